@@ -1,0 +1,43 @@
+import type { DrinkType } from './drink';
+
+export const PINT_ML = 568;
+
+/** The UK Chief Medical Officers' low-risk guideline for one week. */
+export const GUIDELINE_UNITS = 14;
+
+/** A drink at or below this ABV leaves a day drink-free. */
+export const ALCOHOL_FREE_MAX_ABV = 0.5;
+
+export const PINT_COUNTER_TYPES: DrinkType[] = [
+  'pint',
+  'half',
+  'craftAle',
+  'cider',
+];
+
+/**
+ * Returns `volumeMl × abv / 1000` in tenths of a unit, rounded half up. The
+ * ABV becomes an integer first, since 25 × 46 / 1000 is 1.1499… in binary.
+ */
+export function calculateUnitTenths(volumeMl: number, abv: number): number {
+  const abvThousandths = Math.round(abv * 1000);
+  return Math.round((volumeMl * abvThousandths) / 100_000);
+}
+
+export function calculatePintTenths(pintVolumeMl: number): number {
+  return Math.round((pintVolumeMl * 10) / PINT_ML);
+}
+
+export function isOverLimit(unitTenths: number, limitUnits: number): boolean {
+  return unitTenths > limitUnits * 10;
+}
+
+/** 26 is "2.6" and 20 is "2.0". */
+export function formatUnitTenths(unitTenths: number): string {
+  return (unitTenths / 10).toFixed(1);
+}
+
+/** 26 is "2.6 units". */
+export function formatUnits(unitTenths: number): string {
+  return `${formatUnitTenths(unitTenths)} units`;
+}
