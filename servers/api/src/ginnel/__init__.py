@@ -1,0 +1,1 @@
+"""The Ginnel API server."""
