@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { calculateUnitTenths } from './units';
+
 export const DRINK_TYPES = [
   'pint',
   'half',
@@ -11,6 +13,13 @@ export const DRINK_TYPES = [
 ] as const;
 
 export type DrinkType = (typeof DRINK_TYPES)[number];
+
+export const PINT_COUNTER_TYPES: DrinkType[] = [
+  'pint',
+  'half',
+  'craftAle',
+  'cider',
+];
 
 export const MAX_NOTES_LENGTH = 500;
 const MAX_NAME_LENGTH = 100;
@@ -57,11 +66,23 @@ export const drinkEntrySchema = z.object({
 
 export type DrinkEntry = z.infer<typeof drinkEntrySchema>;
 
+export interface DrinkWithPubName extends DrinkEntry {
+  pubName: string | null;
+}
+
 /** The fields of a drink that the user chooses. */
-export type DrinkInput = Omit<DrinkEntry, 'id' | 'units' | 'updatedAt'>;
+export type DrinkInput = Omit<
+  DrinkEntry,
+  'id' | 'units' | 'crawlId' | 'updatedAt'
+>;
 
 /** The fields that a repeat of a drink copies. */
 export type DrinkTemplate = Pick<
   DrinkEntry,
   'type' | 'name' | 'volumeMl' | 'abv'
 >;
+
+export function buildDrinkEntry(fields: Omit<DrinkEntry, 'units'>): DrinkEntry {
+  const unitTenths = calculateUnitTenths(fields.volumeMl, fields.abv);
+  return { ...fields, units: unitTenths / 10 };
+}

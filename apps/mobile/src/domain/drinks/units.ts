@@ -1,5 +1,3 @@
-import type { DrinkType } from './drink';
-
 export const PINT_ML = 568;
 
 /** The UK Chief Medical Officers' low-risk guideline for one week. */
@@ -7,13 +5,6 @@ export const GUIDELINE_UNITS = 14;
 
 /** A drink at or below this ABV leaves a day drink-free. */
 export const ALCOHOL_FREE_MAX_ABV = 0.5;
-
-export const PINT_COUNTER_TYPES: DrinkType[] = [
-  'pint',
-  'half',
-  'craftAle',
-  'cider',
-];
 
 /**
  * Returns `volumeMl × abv / 1000` in tenths of a unit, rounded half up. The

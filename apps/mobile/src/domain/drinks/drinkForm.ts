@@ -1,0 +1,97 @@
+import { z } from 'zod';
+
+import { drinkEntrySchema, type DrinkInput, type DrinkTemplate } from './drink';
+import { DEFAULT_VOLUMES_ML } from './measures';
+import { calculateUnitTenths } from './units';
+
+const fields = drinkEntrySchema.shape;
+
+/** Accepts "568", "568 ml" and "1,000". "1.000" is ambiguous and refused. */
+const volumeTextSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite(text => text.replace(/ml\s*$/i, '').trim())
+  .min(1, 'Enter the volume')
+  .regex(/^-?(\d+|\d[, ]\d{3})(\.\d{0,2})?$/, 'Enter millilitres, like 568')
+  .transform(text => Number(text.replace(/[, ]/, '')))
+  .pipe(fields.volumeMl);
+
+/** Accepts "4.5", "4,5", "4.5%" and "4.5% ABV". */
+const abvTextSchema = z
+  .string()
+  .normalize('NFKC')
+  .overwrite(text => text.replace(/%?\s*(abv|vol)?\s*$/i, '').trim())
+  .min(1, 'Enter the ABV')
+  .regex(/^-?(\d+[.,]?|\d*[.,]\d{1,3})$/, 'Enter a number, like 4.5')
+  .transform(text => Number(text.replace(',', '.')))
+  .pipe(fields.abv);
+
+export function createDrinkFormSchema(getNow: () => Date) {
+  return z.object({
+    type: fields.type,
+    name: z.string().trim().pipe(fields.name),
+    volumeMl: volumeTextSchema,
+    abv: abvTextSchema,
+    rating: fields.rating,
+    notes: z
+      .string()
+      .trim()
+      .transform(text => (text === '' ? null : text))
+      .pipe(fields.notes),
+    pubId: fields.pubId,
+    loggedAt: fields.loggedAt.refine(
+      loggedAt => new Date(loggedAt) <= getNow(),
+      "Choose a time that isn't in the future",
+    ),
+  });
+}
+
+type DrinkFormSchema = ReturnType<typeof createDrinkFormSchema>;
+export type DrinkFormValues = z.input<DrinkFormSchema>;
+
+export function createEmptyFormValues(
+  pubId: string | null,
+  loggedAt: string,
+): DrinkFormValues {
+  return {
+    type: 'pint',
+    name: '',
+    volumeMl: String(DEFAULT_VOLUMES_ML.pint),
+    abv: '',
+    rating: null,
+    notes: '',
+    pubId,
+    loggedAt,
+  };
+}
+
+export function getTemplateFormValues(template: DrinkTemplate) {
+  return {
+    type: template.type,
+    name: template.name,
+    volumeMl: String(template.volumeMl),
+    abv: String(template.abv),
+  };
+}
+
+export function getDrinkFormValues(drink: DrinkInput): DrinkFormValues {
+  return {
+    ...getTemplateFormValues(drink),
+    rating: drink.rating,
+    notes: drink.notes ?? '',
+    pubId: drink.pubId,
+    loggedAt: drink.loggedAt,
+  };
+}
+
+/** Returns null until both texts are valid. */
+export function calculateLiveUnitTenths(
+  volumeText: string,
+  abvText: string,
+): number | null {
+  const volumeMl = volumeTextSchema.safeParse(volumeText);
+  const abv = abvTextSchema.safeParse(abvText);
+  return volumeMl.success && abv.success
+    ? calculateUnitTenths(volumeMl.data, abv.data)
+    : null;
+}

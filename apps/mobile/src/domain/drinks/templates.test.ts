@@ -1,0 +1,56 @@
+import { buildDrink } from '../../../testing/drinkFactory';
+import { formatTemplateLabel } from './drinkLabels';
+import { WATER } from './measures';
+import { selectRepeatTemplates, suggestTemplates } from './templates';
+
+describe('selectRepeatTemplates', () => {
+  it('offers water when the log is empty', () => {
+    expect(selectRepeatTemplates([])).toEqual([WATER]);
+  });
+
+  it('lists each recent drink once, with water last', () => {
+    const templates = selectRepeatTemplates([
+      buildDrink(WATER),
+      buildDrink({ name: 'Stout' }),
+      buildDrink({ name: 'stout' }),
+      buildDrink({ name: '', type: 'wine', volumeMl: 175 }),
+    ]);
+
+    expect(templates.map(formatTemplateLabel)).toEqual([
+      'Stout, pint',
+      'Wine, 175 ml',
+      'Water',
+    ]);
+  });
+
+  it('copies no rating, notes or pub', () => {
+    const drink = buildDrink({ rating: 5, notes: 'Dry', pubId: 'node/1' });
+
+    const [template] = selectRepeatTemplates([drink]);
+
+    expect(template).toEqual({
+      type: 'pint',
+      name: 'Pale ale',
+      volumeMl: 568,
+      abv: 4.5,
+    });
+  });
+});
+
+describe('suggestTemplates', () => {
+  const templates = ['Pale ale', 'Rosé', 'Taylor’s Landlord'].map(name =>
+    buildDrink({ name }),
+  );
+
+  it.each([
+    ['ALE', ['Pale ale']],
+    ['rose', ['Rosé']],
+    ["taylor's", ['Taylor’s Landlord']],
+    ['lord', []],
+    [' ', []],
+  ])('matches %j to %j', (text, expected) => {
+    const names = suggestTemplates(templates, text).map(({ name }) => name);
+
+    expect(names).toEqual(expected);
+  });
+});

@@ -1,0 +1,36 @@
+import { normaliseSearchText } from '../pubs/search';
+import type { DrinkTemplate } from './drink';
+import { formatTemplateLabel, isWater } from './drinkLabels';
+import { WATER } from './measures';
+
+const MAX_REPEAT_COUNT = 3;
+const MAX_SUGGESTION_COUNT = 5;
+
+/** Returns the latest distinct drinks of `recentDrinks` (newest first), then water. */
+export function selectRepeatTemplates(
+  recentDrinks: DrinkTemplate[],
+): DrinkTemplate[] {
+  const templatesByLabel = new Map<string, DrinkTemplate>();
+  for (const { type, name, volumeMl, abv } of recentDrinks) {
+    const template = { type, name, volumeMl, abv };
+    const label = formatTemplateLabel(template).toLowerCase();
+    if (!isWater(template) && !templatesByLabel.has(label)) {
+      templatesByLabel.set(label, template);
+    }
+  }
+  return [...[...templatesByLabel.values()].slice(0, MAX_REPEAT_COUNT), WATER];
+}
+
+/** Returns the templates whose name has a word that starts with `text`. */
+export function suggestTemplates(
+  templates: DrinkTemplate[],
+  text: string,
+): DrinkTemplate[] {
+  const query = normaliseSearchText(text);
+  if (query === '') {
+    return [];
+  }
+  return templates
+    .filter(({ name }) => ` ${normaliseSearchText(name)}`.includes(` ${query}`))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}

@@ -1,0 +1,153 @@
+import { and, desc, eq, max, ne, sql } from 'drizzle-orm';
+
+import type {
+  DrinkEntry,
+  DrinkTemplate,
+  DrinkWithPubName,
+} from '../../domain/drinks/drink';
+import type { HistoryPage } from '../../domain/drinks/history';
+import { calculateUnitTenths } from '../../domain/drinks/units';
+import { getUkDate } from '../../domain/ukTime';
+import { buildUpsertSet, splitIntoBatches } from '../batches';
+import type { Database } from '../database';
+import { pubs } from '../pubs/tables';
+import { deleteTombstone, saveTombstone } from '../sync/tombstones';
+import { listDayTotals } from './drinkStatistics';
+import { drinks } from './tables';
+
+export type DrinkCursor = Pick<DrinkEntry, 'loggedAt' | 'id'>;
+
+interface DrinkPageQuery {
+  /** The last drink of the previous page, or null for the first page. */
+  cursor: DrinkCursor | null;
+  limit: number;
+  pubId?: string;
+}
+
+const templateColumns = {
+  type: drinks.type,
+  name: drinks.name,
+  volumeMl: drinks.volumeMl,
+  abv: drinks.abv,
+};
+
+export const drinkEntryColumns = {
+  id: drinks.id,
+  ...templateColumns,
+  units: sql<number>`${drinks.unitTenths} / 10.0`,
+  rating: drinks.rating,
+  notes: drinks.notes,
+  pubId: drinks.pubId,
+  crawlId: drinks.crawlId,
+  loggedAt: drinks.loggedAt,
+  updatedAt: drinks.updatedAt,
+};
+
+export async function saveDrinks(
+  database: Database,
+  entries: DrinkEntry[],
+  { synced }: { synced: boolean },
+): Promise<void> {
+  for (const batch of splitIntoBatches(entries)) {
+    const rows = batch.map(entry => ({
+      ...entry,
+      unitTenths: calculateUnitTenths(entry.volumeMl, entry.abv),
+      ukDate: getUkDate(entry.loggedAt),
+      synced,
+    }));
+    await database
+      .insert(drinks)
+      .values(rows)
+      .onConflictDoUpdate({ target: drinks.id, set: buildUpsertSet(drinks) });
+  }
+}
+
+/** Saves a change made on this phone, cancelling any deletion of the drink. */
+export function saveLocalDrink(
+  database: Database,
+  drink: DrinkEntry,
+): Promise<void> {
+  return database.transaction(async transaction => {
+    await saveDrinks(transaction, [drink], { synced: false });
+    await deleteTombstone(transaction, 'drink', drink.id);
+  });
+}
+
+export function deleteLocalDrink(
+  database: Database,
+  id: string,
+  updatedAt: string,
+): Promise<void> {
+  return database.transaction(async transaction => {
+    await transaction.delete(drinks).where(eq(drinks.id, id));
+    await saveTombstone(transaction, { entityType: 'drink', id, updatedAt });
+  });
+}
+
+function selectDrinksWithPubName(database: Database) {
+  return database
+    .select({ ...drinkEntryColumns, pubName: pubs.name })
+    .from(drinks)
+    .leftJoin(pubs, eq(drinks.pubId, pubs.id));
+}
+
+export async function getDrink(
+  database: Database,
+  id: string,
+): Promise<DrinkWithPubName | null> {
+  const rows = await selectDrinksWithPubName(database).where(eq(drinks.id, id));
+  return rows[0] ?? null;
+}
+
+/** Newest first. */
+export function listDrinkPage(
+  database: Database,
+  { cursor, limit, pubId }: DrinkPageQuery,
+): Promise<DrinkWithPubName[]> {
+  const isAtPub = pubId === undefined ? undefined : eq(drinks.pubId, pubId);
+  const isAfterCursor = cursor
+    ? sql`(${drinks.loggedAt}, ${drinks.id}) < (${cursor.loggedAt}, ${cursor.id})`
+    : undefined;
+  return selectDrinksWithPubName(database)
+    .where(and(isAtPub, isAfterCursor))
+    .orderBy(desc(drinks.loggedAt), desc(drinks.id))
+    .limit(limit);
+}
+
+export async function getHistoryPage(
+  database: Database,
+  query: Omit<DrinkPageQuery, 'pubId'>,
+): Promise<HistoryPage> {
+  const page = await listDrinkPage(database, query);
+  if (page.length === 0) {
+    return { drinks: [], days: [] };
+  }
+  const days = await listDayTotals(database, {
+    startDate: getUkDate(page[page.length - 1].loggedAt),
+    endDate: getUkDate(page[0].loggedAt),
+  });
+  return { drinks: page, days };
+}
+
+/** Oldest first. */
+export function listAllDrinks(database: Database): Promise<DrinkEntry[]> {
+  return database
+    .select(drinkEntryColumns)
+    .from(drinks)
+    .orderBy(drinks.loggedAt, drinks.id);
+}
+
+/** Returns the latest drink of each name, newest first. */
+export function listNamedTemplates(
+  database: Database,
+  limit: number,
+): Promise<DrinkTemplate[]> {
+  // With max() in a query, SQLite reads the other columns from the row that holds the maximum.
+  return database
+    .select(templateColumns)
+    .from(drinks)
+    .where(ne(drinks.name, ''))
+    .groupBy(sql`lower(${drinks.name})`)
+    .orderBy(desc(max(drinks.loggedAt)))
+    .limit(limit);
+}
