@@ -1,0 +1,111 @@
+import { z } from 'zod';
+
+export const MIN_STOP_COUNT = 2;
+export const MAX_STOP_COUNT = 15;
+export const MAX_CRAWL_NAME_LENGTH = 60;
+export const DEFAULT_MINUTES_PER_STOP = 45;
+
+const timestampSchema = z.iso.datetime();
+
+/** The length is counted in code points, as the server counts it. */
+export const crawlNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Give your crawl a name')
+  .refine(
+    name => Array.from(name).length <= MAX_CRAWL_NAME_LENGTH,
+    `Keep the name to ${MAX_CRAWL_NAME_LENGTH} characters`,
+  );
+
+export const crawlStopSchema = z.object({
+  id: z.uuid(),
+  pubId: z.string().min(1),
+  position: z.int().nonnegative(),
+  status: z.enum(['pending', 'arrived', 'skipped']),
+  arrivedAt: timestampSchema.nullable(),
+});
+
+export const crawlSchema = z.object({
+  id: z.uuid(),
+  name: crawlNameSchema,
+  /** UK calendar date. */
+  date: z.iso.date(),
+  /** UK wall-clock time of the arrival at the first stop, as HH:mm. */
+  startTime: z.iso.time({ precision: -1 }).nullable(),
+  minutesPerStop: z.int().min(5).max(240),
+  /** In walking order: `stops[index].position` equals `index`. */
+  stops: z.array(crawlStopSchema).max(MAX_STOP_COUNT),
+  createdAt: timestampSchema,
+  /** Time of the last plan edit. Progress leaves it unchanged. */
+  updatedAt: timestampSchema,
+
+  state: z.enum(['draft', 'shared', 'active', 'finished']),
+  /** Index of the stop that the user is heading for. */
+  currentIndex: z.int().nonnegative(),
+  /** The stop that the user is in, between Arrived and Next. */
+  presentStopId: z.uuid().nullable(),
+  startedAt: timestampSchema.nullable(),
+  lastActivityAt: timestampSchema.nullable(),
+  finishedAt: timestampSchema.nullable(),
+
+  role: z.enum(['owner', 'member']),
+  ownerId: z.string().nullable(),
+  /** Non-null exactly while the crawl exists on the server. */
+  shareCode: z.string().nullable(),
+  /** Includes the owner. */
+  memberCount: z.int().nonnegative(),
+  /** The owner deleted the shared crawl and the notice is not yet dismissed. */
+  isDetached: z.boolean(),
+  /** The owner's consent to upload `ownerStopId`. */
+  sharesProgress: z.boolean(),
+  ownerStopId: z.uuid().nullable(),
+  ownerStopReachedAt: timestampSchema.nullable(),
+
+  /** False while a plan edit, deletion or departure awaits upload. */
+  synced: z.boolean(),
+  /** False while `ownerStopId` awaits upload. */
+  progressSynced: z.boolean(),
+  deletedAt: timestampSchema.nullable(),
+});
+
+export type Crawl = z.infer<typeof crawlSchema>;
+export type CrawlState = Crawl['state'];
+export type CrawlStop = z.infer<typeof crawlStopSchema>;
+export type StopStatus = CrawlStop['status'];
+
+export function getCurrentStop(crawl: Crawl): CrawlStop | undefined {
+  return crawl.stops[crawl.currentIndex];
+}
+
+export function findStop(
+  crawl: Crawl,
+  stopId: string | null,
+): CrawlStop | undefined {
+  return crawl.stops.find(stop => stop.id === stopId);
+}
+
+/** The latest arrival by time, which a reorder can make differ from the latest by position. */
+export function findLastArrivedStop(crawl: Crawl): CrawlStop | undefined {
+  let latestStop: CrawlStop | undefined;
+  for (const stop of crawl.stops) {
+    if (
+      stop.arrivedAt !== null &&
+      stop.arrivedAt >= (latestStop?.arrivedAt ?? '')
+    ) {
+      latestStop = stop;
+    }
+  }
+  return latestStop;
+}
+
+export function hasPub(crawl: Crawl, pubId: string): boolean {
+  return crawl.stops.some(stop => stop.pubId === pubId);
+}
+
+export function hasEnoughStops(crawl: Crawl): boolean {
+  return crawl.stops.length >= MIN_STOP_COUNT;
+}
+
+export function isEditable(crawl: Crawl): boolean {
+  return crawl.role === 'owner' && crawl.state !== 'finished';
+}

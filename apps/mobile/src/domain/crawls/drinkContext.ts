@@ -1,0 +1,57 @@
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+
+import { findLastArrivedStop, type Crawl } from './crawl';
+
+const FINAL_PUB_WINDOW_MS = hoursToMilliseconds(3);
+
+export interface DrinkContext {
+  crawlId: string;
+  /** The last stop reached by the drink's time; null before the first arrival. */
+  pubId: string | null;
+  /** The drink's time is after the finish, so it counts only at `pubId`. */
+  isAfterFinish: boolean;
+}
+
+/** Finds the crawl and stop that a drink logged at `time` belongs to by default. */
+export function findDrinkContext(
+  crawls: Crawl[],
+  time: Date,
+): DrinkContext | null {
+  const timestamp = time.toISOString();
+  const [crawl] = crawls
+    .filter(({ startedAt }) => startedAt !== null && startedAt <= timestamp)
+    .sort(
+      (first, second) =>
+        Date.parse(second.startedAt ?? '') - Date.parse(first.startedAt ?? ''),
+    );
+  if (!crawl) {
+    return null;
+  }
+  const reachedStops = crawl.stops.filter(
+    ({ arrivedAt }) => arrivedAt !== null && arrivedAt <= timestamp,
+  );
+  const pubId =
+    findLastArrivedStop({ ...crawl, stops: reachedStops })?.pubId ?? null;
+  const timeSinceFinishMs =
+    crawl.finishedAt === null
+      ? 0
+      : time.getTime() - Date.parse(crawl.finishedAt);
+  const isAfterFinish = timeSinceFinishMs > 0;
+  if (
+    isAfterFinish &&
+    (pubId === null || timeSinceFinishMs > FINAL_PUB_WINDOW_MS)
+  ) {
+    return null;
+  }
+  return { crawlId: crawl.id, pubId, isAfterFinish };
+}
+
+/** The `crawlId` to store on a drink, given the pub that the user finally chose. */
+export function resolveDrinkCrawlId(
+  context: DrinkContext | null,
+  pubId: string | null,
+): string | null {
+  return context && (!context.isAfterFinish || pubId === context.pubId)
+    ? context.crawlId
+    : null;
+}

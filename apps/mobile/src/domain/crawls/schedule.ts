@@ -1,0 +1,127 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { getOpeningState } from '../pubs/openingState';
+import type { Pub } from '../pubs/pub';
+import { getUkInstant } from '../ukTime';
+import { findStop, type Crawl } from './crawl';
+import type { Walk } from './leg';
+
+export interface Visit {
+  arrival: Date;
+  departure: Date;
+}
+
+/** `minute` counts from Monday 00:00 on the UK wall clock. */
+export type VisitOpening =
+  | { status: 'open' | 'unknown' | 'closedDown' | 'shut' }
+  | { status: 'opensLate' | 'shutsEarly'; minute: number };
+
+/** A later opening is reported as shut, since nobody would wait for it. */
+const MAX_WAIT_MINUTE_COUNT = 6 * 60;
+
+export function createVisit(arrival: Date, minutesPerStop: number): Visit {
+  return { arrival, departure: addMinutes(arrival, minutesPerStop) };
+}
+
+/** Rounds as `formatDuration` does, so that the times on screen add up. */
+export function addWalkDuration(departure: Date, durationS: number): Date {
+  return addMinutes(departure, Math.max(1, Math.round(durationS / 60)));
+}
+
+/** Returns one more visit than there are `legs`. */
+export function listVisits(
+  firstArrival: Date,
+  minutesPerStop: number,
+  legs: readonly Pick<Walk, 'durationS'>[],
+): Visit[] {
+  let visit = createVisit(firstArrival, minutesPerStop);
+  const visits = [visit];
+  for (const leg of legs) {
+    visit = createVisit(
+      addWalkDuration(visit.departure, leg.durationS),
+      minutesPerStop,
+    );
+    visits.push(visit);
+  }
+  return visits;
+}
+
+/** The stay in the present pub runs its planned length, or ends now if that has passed. */
+function estimateCurrentArrival(
+  crawl: Crawl,
+  legs: readonly Walk[],
+  now: Date,
+): Date {
+  if (crawl.currentIndex === 0) {
+    return now;
+  }
+  const arrivedAt = findStop(crawl, crawl.presentStopId)?.arrivedAt;
+  const plannedDeparture = arrivedAt
+    ? addMinutes(arrivedAt, crawl.minutesPerStop)
+    : now;
+  const departure = plannedDeparture > now ? plannedDeparture : now;
+  return addWalkDuration(departure, legs[crawl.currentIndex - 1].durationS);
+}
+
+/**
+ * The expected visit for each stop, or null where there is none. A plan is timed from its
+ * start time; an active crawl is timed from `now`, for the stops that are still ahead.
+ */
+export function calculateSchedule(
+  crawl: Crawl,
+  legs: readonly Walk[],
+  now: Date,
+): (Visit | null)[] {
+  const { stops, state, currentIndex, startTime, minutesPerStop } = crawl;
+  if (state === 'active') {
+    const visits = listVisits(
+      estimateCurrentArrival(crawl, legs, now),
+      minutesPerStop,
+      legs.slice(currentIndex),
+    );
+    return stops.map(({ position, status }) =>
+      position >= currentIndex && status === 'pending'
+        ? visits[position - currentIndex]
+        : null,
+    );
+  }
+  if (state === 'finished' || startTime === null) {
+    return stops.map(() => null);
+  }
+  return listVisits(
+    getUkInstant(crawl.date, startTime),
+    minutesPerStop,
+    legs,
+  ).slice(0, stops.length);
+}
+
+export function checkVisitOpening(
+  pub: Pub,
+  { arrival, departure }: Visit,
+): VisitOpening {
+  const state = getOpeningState(pub, arrival);
+  switch (state.status) {
+    case 'unknown':
+    case 'closedDown':
+      return { status: state.status };
+    case 'alwaysOpen':
+      return { status: 'open' };
+    case 'closed':
+      return state.minutesUntilOpening <= MAX_WAIT_MINUTE_COUNT
+        ? { status: 'opensLate', minute: state.openingMinute }
+        : { status: 'shut' };
+    case 'open': {
+      // Evaluating the last minute, instead of counting minutes, holds across a clock change.
+      const finalState = getOpeningState(pub, addMinutes(departure, -1));
+      return finalState.status === 'open' &&
+        finalState.closingMinute === state.closingMinute
+        ? { status: 'open' }
+        : { status: 'shutsEarly', minute: state.closingMinute };
+    }
+  }
+}
+
+/** Unknown hours never count as shut. */
+export function isKnownShut({ status }: VisitOpening): boolean {
+  return status !== 'open' && status !== 'unknown';
+}
