@@ -1,0 +1,75 @@
+import { configureStore } from '@reduxjs/toolkit';
+
+import { createApi } from '../api/api';
+import { createTimestampSource } from '../domain/timestamps';
+import type { Services } from '../services/Services';
+import { createDatabase } from '../storage/database';
+import { createDocumentStore } from '../storage/documents';
+import { SessionStore } from '../storage/session';
+import { SyncEngine } from '../sync/syncEngine';
+import { baseApi } from './baseApi';
+import type { Dependencies } from './dependencies';
+import { rootReducer } from './rootReducer';
+import { endSession } from './sessionSlice';
+import { syncActivityChanged } from './sync/syncSlice';
+import type { AppDispatch } from './types';
+import { createWriteListeners } from './writeListeners';
+
+function createDependencies(
+  services: Services,
+  getDispatch: () => AppDispatch,
+): Dependencies {
+  const database = createDatabase(services.sqlite);
+  const documents = createDocumentStore(services.keyValueStore);
+  const sessionStore = new SessionStore(services.keychain, documents);
+  const createTimestamp = createTimestampSource(() => services.clock.getNow());
+  const api = createApi({
+    http: services.http,
+    getToken: () => sessionStore.token,
+    onUnauthorized: () => getDispatch()(endSession()),
+  });
+  const syncEngine = new SyncEngine(
+    {
+      api,
+      database,
+      documents,
+      createTimestamp,
+      isSignedIn: () => sessionStore.token !== null,
+      onDataChanged: recordTypes =>
+        getDispatch()(baseApi.util.invalidateTags([...recordTypes, 'Sync'])),
+    },
+    activity => getDispatch()(syncActivityChanged(activity)),
+  );
+  return {
+    api,
+    database,
+    documents,
+    services,
+    sessionStore,
+    syncEngine,
+    createTimestamp,
+  };
+}
+
+/** Touches neither storage nor the network. `startApp` does that. */
+export function createStore(services: Services) {
+  const dependencies = createDependencies(
+    services,
+    (): AppDispatch => store.dispatch,
+  );
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both development checks would walk every cached pub on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(createWriteListeners(dependencies.syncEngine))
+        .concat(baseApi.middleware),
+  });
+  return store;
+}
+
+export type AppStore = ReturnType<typeof createStore>;

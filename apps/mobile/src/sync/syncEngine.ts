@@ -1,0 +1,119 @@
+import { Mutex } from 'async-mutex';
+
+import { classifyError, type AppError } from '../api/errors';
+import { calculateBackoffMs } from './backoff';
+import { pullCrawls, pushCrawl } from './crawlSync';
+import { syncDrinks } from './drinkSync';
+import { syncMarks } from './markSync';
+import { pushReport } from './reportSync';
+import type { SyncContext, SyncMode, SyncStep } from './syncContext';
+
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
+
+/** Crawls come first because other people wait for them, and drinks last because there can be thousands. */
+const SYNC_STEPS = [pushCrawl, pullCrawls, pushReport, syncMarks, syncDrinks];
+
+export interface SyncActivity {
+  isSyncing: boolean;
+  /** The cause of the last run's failure. */
+  error: AppError | null;
+}
+
+/** Processes the outbox, which is the set of unsynced records, one run at a time. */
+export class SyncEngine {
+  private readonly runMutex = new Mutex();
+  private readonly stepMutex = new Mutex();
+  private isEnabled = false;
+  private requestedMode: SyncMode | null = null;
+  private failureCount = 0;
+  private lastError: AppError | null = null;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly onActivityChanged: (activity: SyncActivity) => void,
+  ) {}
+
+  /** While disabled, `requestSync` does nothing and no retry is scheduled. */
+  setEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled;
+    clearTimeout(this.retryTimer);
+    this.requestSync('pushAndPull');
+  }
+
+  /** Starts a run in the background. Requests made during a run share the next one. */
+  requestSync(mode: SyncMode): void {
+    // The scheduled retry sends the new write once `Retry-After` has passed.
+    const isDeferred =
+      mode === 'push' && this.lastError?.kind === 'rateLimited';
+    if (this.isEnabled && !isDeferred) {
+      this.runSync(mode);
+    }
+  }
+
+  /** Resolves, once a run has ended, to its error or null. Never rejects. */
+  runSync(mode: SyncMode): Promise<AppError | null> {
+    if (this.requestedMode !== 'pushAndPull') {
+      // A failed run may have left a pull unfinished.
+      this.requestedMode = this.lastError ? 'pushAndPull' : mode;
+    }
+    return this.runMutex.runExclusive(async () => {
+      const { requestedMode } = this;
+      this.requestedMode = null;
+      if (requestedMode !== null && this.context.isSignedIn()) {
+        clearTimeout(this.retryTimer);
+        this.onActivityChanged({ isSyncing: true, error: null });
+        this.lastError = await this.processOutbox(requestedMode);
+        this.onActivityChanged({ isSyncing: false, error: this.lastError });
+        this.scheduleRetry();
+      }
+      return this.lastError;
+    });
+  }
+
+  /** Runs `operation` between two steps, so that no response in flight can undo its writes. */
+  runExclusive<Result>(
+    operation: (context: SyncContext) => Promise<Result>,
+  ): Promise<Result> {
+    return this.stepMutex.runExclusive(() => operation(this.context));
+  }
+
+  private async processOutbox(mode: SyncMode): Promise<AppError | null> {
+    let lastError: AppError | null = null;
+    for (const step of SYNC_STEPS) {
+      try {
+        await this.repeatStep(step, mode);
+      } catch (error) {
+        lastError = classifyError(error);
+        // Any other failure can be limited to one route, so the remaining steps still run.
+        if (lastError.kind === 'network') {
+          break;
+        }
+      }
+    }
+    return lastError;
+  }
+
+  private async repeatStep(step: SyncStep, mode: SyncMode): Promise<void> {
+    const { hasMore } = await this.runExclusive(async context =>
+      context.isSignedIn() ? step(context, mode) : { hasMore: false },
+    );
+    if (hasMore) {
+      // The remaining work can be pages to pull, with nothing left to push.
+      await this.repeatStep(step, 'pushAndPull');
+    }
+  }
+
+  private scheduleRetry(): void {
+    this.failureCount = this.lastError ? this.failureCount + 1 : 0;
+    if (this.lastError && this.isEnabled) {
+      this.retryTimer = setTimeout(
+        () => this.requestSync('pushAndPull'),
+        Math.max(
+          calculateBackoffMs(this.failureCount, MAX_RETRY_DELAY_MS),
+          (this.lastError.retryAfterS ?? 0) * 1000,
+        ),
+      );
+    }
+  }
+}
