@@ -1,9 +1,15 @@
+import {
+  countDaysBetween,
+  formatUkDate,
+  getUkDate,
+  type UkDate,
+} from '../ukTime';
 import { crawlSchema, DEFAULT_MINUTES_PER_STOP, type Crawl } from './crawl';
 import { addStop, markUpdated } from './editing';
 
 export interface CrawlDraft {
   name: string;
-  date: string;
+  date: UkDate;
   startTime?: string | null;
   minutesPerStop?: number;
   pubIds: string[];
@@ -53,7 +59,7 @@ export function markCrawlDeleted(crawl: Crawl, now: Date): Crawl {
 }
 
 /** The plan alone, dated `today`. */
-export function createDuplicateDraft(crawl: Crawl, today: string): CrawlDraft {
+export function createDuplicateDraft(crawl: Crawl, today: UkDate): CrawlDraft {
   const { name, startTime, minutesPerStop, stops } = crawl;
   return {
     name,
@@ -62,4 +68,39 @@ export function createDuplicateDraft(crawl: Crawl, today: string): CrawlDraft {
     minutesPerStop,
     pubIds: stops.map(stop => stop.pubId),
   };
+}
+
+export function isUpcoming(crawl: Crawl, today: UkDate): boolean {
+  return (
+    crawl.state === 'active' ||
+    (crawl.state !== 'finished' && crawl.date >= today)
+  );
+}
+
+function getSortRank(crawl: Crawl, today: UkDate): number {
+  if (isUpcoming(crawl, today)) {
+    return crawl.state === 'active' ? 0 : 1;
+  }
+  return crawl.state === 'finished' ? 3 : 2;
+}
+
+/** Active, upcoming, missed, then finished; within each, the date nearest to `today` first. */
+export function sortCrawls(crawls: readonly Crawl[], today: UkDate): Crawl[] {
+  const countDaysAway = (crawl: Crawl) =>
+    Math.abs(countDaysBetween(today, getDisplayDate(crawl)));
+  return [...crawls].sort(
+    (first, second) =>
+      getSortRank(first, today) - getSortRank(second, today) ||
+      countDaysAway(first) - countDaysAway(second) ||
+      Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}
+
+/** The day on which the crawl was walked, or else the planned day. */
+export function getDisplayDate(crawl: Crawl): UkDate {
+  return crawl.startedAt === null ? crawl.date : getUkDate(crawl.startedAt);
+}
+
+export function getDefaultCrawlName(date: UkDate): string {
+  return `${formatUkDate(date, 'weekday')} crawl`;
 }

@@ -1,4 +1,10 @@
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
 
 import type { Crawl, CrawlState, StopStatus } from '../../domain/crawls/crawl';
 import type { Leg } from '../../domain/crawls/leg';
@@ -35,14 +41,21 @@ export const crawlStops = sqliteTable(
   'crawl_stops',
   {
     id: text().notNull(),
-    crawlId: text().notNull().references(() => crawls.id, { onDelete: 'cascade' }),
-    pubId: text().notNull().references(() => pubs.id),
+    crawlId: text()
+      .notNull()
+      .references(() => crawls.id, { onDelete: 'cascade' }),
+    pubId: text()
+      .notNull()
+      .references(() => pubs.id),
     position: integer().notNull(),
     status: text().$type<StopStatus>().notNull(),
     arrivedAt: text(),
   },
-  table => [primaryKey({ columns: [table.crawlId, table.id] }), index('crawl_stops_pub_id').on(table.pubId)],
-});
+  table => [
+    primaryKey({ columns: [table.crawlId, table.id] }),
+    index('crawl_stops_pub_id').on(table.pubId),
+  ],
+);
 
 /** Walking routes between pubs, shared by all crawls. */
 export const legs = sqliteTable('legs', {
