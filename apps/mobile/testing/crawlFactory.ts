@@ -48,6 +48,8 @@ export function buildSharedCrawl(overrides: CrawlOverrides = {}): Crawl {
   return buildCrawl({
     state: 'shared',
     shareCode: 'H4WQ9D',
+    shareUrl: 'https://ginnel.example/join/H4WQ9D',
+    codeValidUntil: '2027-01-23',
     memberCount: 8,
     ...overrides,
   });

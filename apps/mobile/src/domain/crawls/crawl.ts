@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Pub } from '../pubs/pub';
+
 export const MIN_STOP_COUNT = 2;
 export const MAX_STOP_COUNT = 15;
 export const MAX_CRAWL_NAME_LENGTH = 60;
@@ -52,6 +54,9 @@ export const crawlSchema = z.object({
   ownerId: z.string().nullable(),
   /** Non-null exactly while the crawl exists on the server. */
   shareCode: z.string().nullable(),
+  shareUrl: z.string().nullable(),
+  /** The last UK date on which `shareCode` works. */
+  codeValidUntil: z.iso.date().nullable(),
   /** Includes the owner. */
   memberCount: z.int().nonnegative(),
   /** The owner deleted the shared crawl and the notice is not yet dismissed. */
@@ -73,29 +78,59 @@ export type CrawlState = Crawl['state'];
 export type CrawlStop = z.infer<typeof crawlStopSchema>;
 export type StopStatus = CrawlStop['status'];
 
-export function getCurrentStop(crawl: Crawl): CrawlStop | undefined {
+export interface StopWithPub extends CrawlStop {
+  pub: Pub;
+}
+
+/** A crawl whose stops may carry more fields. */
+export type CrawlOf<Stop extends CrawlStop> = Omit<Crawl, 'stops'> & {
+  stops: Stop[];
+};
+
+export type CrawlWithPubs = CrawlOf<StopWithPub>;
+
+/** The sharing and outbox fields of a crawl that the server does not hold. */
+export const UNSHARED_FIELDS = {
+  role: 'owner',
+  ownerId: null,
+  shareCode: null,
+  shareUrl: null,
+  codeValidUntil: null,
+  memberCount: 0,
+  isDetached: false,
+  sharesProgress: false,
+  ownerStopId: null,
+  ownerStopReachedAt: null,
+  synced: true,
+  progressSynced: true,
+  deletedAt: null,
+} satisfies Partial<Crawl>;
+
+export function getCurrentStop<Stop extends CrawlStop>(
+  crawl: CrawlOf<Stop>,
+): Stop | undefined {
   return crawl.stops[crawl.currentIndex];
 }
 
-export function findStop(
-  crawl: Crawl,
+export function findStop<Stop extends CrawlStop>(
+  crawl: CrawlOf<Stop>,
   stopId: string | null,
-): CrawlStop | undefined {
+): Stop | undefined {
   return crawl.stops.find(stop => stop.id === stopId);
 }
 
-/** The latest arrival by time, which a reorder can make differ from the latest by position. */
-export function findLastArrivedStop(crawl: Crawl): CrawlStop | undefined {
-  let latestStop: CrawlStop | undefined;
-  for (const stop of crawl.stops) {
-    if (
-      stop.arrivedAt !== null &&
-      stop.arrivedAt >= (latestStop?.arrivedAt ?? '')
-    ) {
-      latestStop = stop;
-    }
-  }
-  return latestStop;
+/** In order of arrival, which a reorder can make differ from the order of positions. */
+export function listArrivedStops<Stop extends CrawlStop>(
+  crawl: CrawlOf<Stop>,
+): (Stop & { arrivedAt: string })[] {
+  return crawl.stops
+    .flatMap(stop =>
+      stop.arrivedAt === null ? [] : [{ ...stop, arrivedAt: stop.arrivedAt }],
+    )
+    .sort(
+      (first, second) =>
+        Date.parse(first.arrivedAt) - Date.parse(second.arrivedAt),
+    );
 }
 
 export function hasPub(crawl: Crawl, pubId: string): boolean {

@@ -43,12 +43,10 @@ const fixedActions = fc.oneof(
       stopId: buildStopId(oldNumber),
       stop: buildPlannedStop(newNumber),
     })),
-  fc
-    .array(pubNumbers)
-    .map((numbers): CrawlAction => ({
-      type: 'reorderStops',
-      stopIds: numbers.map(buildStopId),
-    })),
+  fc.array(pubNumbers).map((numbers): CrawlAction => ({
+    type: 'reorderStops',
+    stopIds: numbers.map(buildStopId),
+  })),
   fc.constantFrom<CrawlAction>(
     { type: 'start', sharesProgress: false },
     { type: 'advance' },

@@ -13,6 +13,7 @@ import {
   arriveAtStop,
   catchUpWithGroup,
   endCrawl,
+  finishIdleCrawl,
   restoreProgress,
   setSharesProgress,
   skipStop,
@@ -35,6 +36,7 @@ export type CrawlAction =
   | { type: 'advance' }
   | { type: 'catchUp' }
   | { type: 'end' }
+  | { type: 'finishIfIdle' }
   | { type: 'restoreProgress'; snapshot: Crawl }
   | { type: 'dismissDetachedNotice' };
 
@@ -71,6 +73,8 @@ export function applyCrawlAction(
       return catchUpWithGroup(crawl, now);
     case 'end':
       return endCrawl(crawl, now);
+    case 'finishIfIdle':
+      return finishIdleCrawl(crawl, now);
     case 'restoreProgress':
       return restoreProgress(crawl, action.snapshot, now);
     case 'dismissDetachedNotice':

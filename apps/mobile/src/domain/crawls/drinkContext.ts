@@ -1,6 +1,7 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
-import { findLastArrivedStop, type Crawl } from './crawl';
+import { listArrivedStops, type Crawl } from './crawl';
+import { finishIdleCrawl } from './progress';
 
 const FINAL_PUB_WINDOW_MS = hoursToMilliseconds(3);
 
@@ -27,15 +28,13 @@ export function findDrinkContext(
   if (!crawl) {
     return null;
   }
-  const reachedStops = crawl.stops.filter(
-    ({ arrivedAt }) => arrivedAt !== null && arrivedAt <= timestamp,
-  );
   const pubId =
-    findLastArrivedStop({ ...crawl, stops: reachedStops })?.pubId ?? null;
+    listArrivedStops(crawl)
+      .filter(stop => stop.arrivedAt <= timestamp)
+      .at(-1)?.pubId ?? null;
+  const { finishedAt } = finishIdleCrawl(crawl, time);
   const timeSinceFinishMs =
-    crawl.finishedAt === null
-      ? 0
-      : time.getTime() - Date.parse(crawl.finishedAt);
+    finishedAt === null ? 0 : time.getTime() - Date.parse(finishedAt);
   const isAfterFinish = timeSinceFinishMs > 0;
   if (
     isAfterFinish &&

@@ -1,4 +1,5 @@
 import { RuleError } from '../ruleError';
+import { getNextTimestamp } from '../timestamps';
 import {
   crawlSchema,
   findStop,
@@ -16,15 +17,11 @@ export type CrawlDetails = Pick<
   'name' | 'date' | 'startTime' | 'minutesPerStop'
 >;
 
-/**
- * Stamps a write and queues a shared crawl for upload. The server keeps only a
- * strictly later `updatedAt`, so the stamp advances even when the clock has not.
- */
+/** Stamps a write and queues a shared crawl for upload. */
 export function markUpdated(crawl: Crawl, now: Date): Crawl {
-  const updatedAtMs = Math.max(now.getTime(), Date.parse(crawl.updatedAt) + 1);
   return {
     ...crawl,
-    updatedAt: new Date(updatedAtMs).toISOString(),
+    updatedAt: getNextTimestamp(now, crawl.updatedAt),
     synced: crawl.shareCode === null,
   };
 }

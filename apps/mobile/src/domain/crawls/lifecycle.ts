@@ -4,7 +4,12 @@ import {
   getUkDate,
   type UkDate,
 } from '../ukTime';
-import { crawlSchema, DEFAULT_MINUTES_PER_STOP, type Crawl } from './crawl';
+import {
+  crawlSchema,
+  DEFAULT_MINUTES_PER_STOP,
+  UNSHARED_FIELDS,
+  type Crawl,
+} from './crawl';
 import { addStop, markUpdated } from './editing';
 
 export interface CrawlDraft {
@@ -35,17 +40,7 @@ export function createCrawl(
     startedAt: null,
     lastActivityAt: null,
     finishedAt: null,
-    role: 'owner',
-    ownerId: null,
-    shareCode: null,
-    memberCount: 0,
-    isDetached: false,
-    sharesProgress: false,
-    ownerStopId: null,
-    ownerStopReachedAt: null,
-    synced: true,
-    progressSynced: true,
-    deletedAt: null,
+    ...UNSHARED_FIELDS,
   };
   return draft.pubIds.reduce(
     (crawl, pubId) => addStop(crawl, { id: createId(), pubId }, now),

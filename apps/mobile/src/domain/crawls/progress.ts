@@ -2,10 +2,10 @@ import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import { RuleError } from '../ruleError';
 import {
-  findLastArrivedStop,
   findStop,
   getCurrentStop,
   hasEnoughStops,
+  listArrivedStops,
   MIN_STOP_COUNT,
   type Crawl,
   type CrawlStop,
@@ -24,7 +24,7 @@ function recordActivity(crawl: Crawl, now: Date): Crawl {
 
 /** Queues the last arrival for upload, only with the owner's consent. */
 function updateOwnerStop(crawl: Crawl): Crawl {
-  const stop = findLastArrivedStop(crawl);
+  const stop = listArrivedStops(crawl).at(-1);
   const ownerStopId = stop?.id ?? null;
   if (!crawl.sharesProgress || ownerStopId === crawl.ownerStopId) {
     return crawl;
@@ -198,13 +198,17 @@ export function restoreProgress(
   );
 }
 
-/** An idle crawl is dated from its last activity, so the next day's drinks are not part of it. */
-export function finishIdleCrawl(crawl: Crawl, now: Date): Crawl {
-  const isIdle =
+export function isIdle(crawl: Crawl, now: Date): boolean {
+  return (
     crawl.state === 'active' &&
     crawl.lastActivityAt !== null &&
-    now.getTime() - Date.parse(crawl.lastActivityAt) >= IDLE_TIMEOUT_MS;
-  return isIdle
+    now.getTime() - Date.parse(crawl.lastActivityAt) >= IDLE_TIMEOUT_MS
+  );
+}
+
+/** An idle crawl is dated from its last activity, so the next day's drinks are not part of it. */
+export function finishIdleCrawl(crawl: Crawl, now: Date): Crawl {
+  return isIdle(crawl, now)
     ? { ...crawl, state: 'finished', finishedAt: crawl.lastActivityAt }
     : crawl;
 }

@@ -1,6 +1,12 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
-import { findStop, type Crawl, type CrawlStop } from './crawl';
+import {
+  findStop,
+  UNSHARED_FIELDS,
+  type Crawl,
+  type CrawlOf,
+  type CrawlStop,
+} from './crawl';
 import { createCrawl } from './lifecycle';
 import { createStop, setStops, type PlannedStop } from './stops';
 
@@ -18,6 +24,8 @@ export type SharedPlan = Pick<
   | 'startTime'
   | 'minutesPerStop'
   | 'shareCode'
+  | 'shareUrl'
+  | 'codeValidUntil'
   | 'memberCount'
   | 'createdAt'
   | 'updatedAt'
@@ -66,6 +74,8 @@ export function mergeSharedPlan(
     role: plan.role,
     ownerId: plan.ownerId,
     shareCode: plan.shareCode,
+    shareUrl: plan.shareUrl,
+    codeValidUntil: plan.codeValidUntil,
     memberCount: plan.memberCount,
     isDetached: false,
     ownerStopId,
@@ -80,22 +90,18 @@ export function mergeSharedPlan(
 export function detachCrawl(crawl: Crawl): Crawl {
   return {
     ...crawl,
+    ...UNSHARED_FIELDS,
     state: crawl.state === 'shared' ? 'draft' : crawl.state,
-    role: 'owner',
-    ownerId: null,
-    shareCode: null,
-    memberCount: 0,
     isDetached: crawl.role === 'member',
-    sharesProgress: false,
-    ownerStopId: null,
-    ownerStopReachedAt: null,
-    synced: true,
-    progressSynced: true,
+    deletedAt: crawl.deletedAt,
   };
 }
 
 /** The stop that the owner has reached, as a member sees it. */
-export function findGroupStop(crawl: Crawl, now: Date): CrawlStop | undefined {
+export function findGroupStop<Stop extends CrawlStop>(
+  crawl: CrawlOf<Stop>,
+  now: Date,
+): Stop | undefined {
   const isCurrent =
     crawl.ownerStopReachedAt !== null &&
     now.getTime() - Date.parse(crawl.ownerStopReachedAt) <

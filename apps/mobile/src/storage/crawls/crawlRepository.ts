@@ -1,4 +1,4 @@
-import { eq, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 
 import type { Crawl } from '../../domain/crawls/crawl';
 import type { Database } from '../database';
@@ -41,6 +41,16 @@ export async function findCrawl(
 
 export function listCrawls(database: Database): Promise<Crawl[]> {
   return selectCrawls(database, isNull(crawls.deletedAt));
+}
+
+export async function findActiveCrawl(
+  database: Database,
+): Promise<Crawl | null> {
+  const matches = await selectCrawls(
+    database,
+    and(eq(crawls.state, 'active'), isNull(crawls.deletedAt)),
+  );
+  return matches.at(0) ?? null;
 }
 
 /** Oldest edit first. */

@@ -27,6 +27,8 @@ export const crawls = sqliteTable('crawls', {
   role: text().$type<Crawl['role']>().notNull(),
   ownerId: text(),
   shareCode: text(),
+  shareUrl: text(),
+  codeValidUntil: text(),
   memberCount: integer().notNull(),
   isDetached: integer({ mode: 'boolean' }).notNull(),
   sharesProgress: integer({ mode: 'boolean' }).notNull(),
