@@ -28,6 +28,8 @@ CREATE TABLE `crawls` (
 	`role` text NOT NULL,
 	`owner_id` text,
 	`share_code` text,
+	`share_url` text,
+	`code_valid_until` text,
 	`member_count` integer NOT NULL,
 	`is_detached` integer NOT NULL,
 	`shares_progress` integer NOT NULL,
