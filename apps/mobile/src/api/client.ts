@@ -1,8 +1,15 @@
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios from 'axios';
 import type { z } from 'zod';
 
 import type { HttpService } from '../services/http';
 import { classifyError, MalformedResponseError } from './errors';
+import type {
+  ApiPath,
+  HttpMethod,
+  QueryParameters,
+  RequestBody,
+  ResponseBody,
+} from './routeTypes';
 
 /** Short, because a weak signal looks online. */
 const REQUEST_TIMEOUT_MS = 6000;
@@ -14,10 +21,27 @@ export interface ClientOptions {
   onUnauthorized: () => Promise<void>;
 }
 
-interface RequestOptions<Body> extends AxiosRequestConfig {
+interface RequestOptions<
+  Method extends HttpMethod,
+  Path extends ApiPath,
+  Body,
+> {
+  /** Validates the response. Its output must match the route's generated type. */
   schema: z.ZodType<Body>;
+  /** Replaces the placeholder in the path. */
+  pathParameter?: string;
+  params?: QueryParameters<Path>;
+  data?: RequestBody<Method, Path>;
+  timeout?: number;
+  signal?: AbortSignal;
   /** Replaces the session's token. */
   token?: string | null;
+}
+
+/** Slashes are kept, because a pub id such as `node/123` spans two path segments. */
+function buildUrl(path: ApiPath, pathParameter: string): string {
+  const segments = pathParameter.split('/').map(encodeURIComponent);
+  return path.replace(/{\w+}/, segments.join('/'));
 }
 
 /** Returns a function that sends a request and resolves to its validated body. */
@@ -32,14 +56,25 @@ export function createClient({
     timeout: REQUEST_TIMEOUT_MS,
   });
 
-  return async function sendRequest<Body>({
-    schema,
-    token = getToken(),
-    ...config
-  }: RequestOptions<Body>): Promise<Body> {
+  return async function sendRequest<
+    Method extends HttpMethod,
+    Path extends ApiPath,
+    Body extends ResponseBody<Method, Path>,
+  >(
+    method: Method,
+    path: Path,
+    {
+      schema,
+      pathParameter = '',
+      token = getToken(),
+      ...config
+    }: RequestOptions<Method, Path, Body>,
+  ): Promise<Body> {
     try {
       const response = await client.request<unknown>({
         ...config,
+        method,
+        url: buildUrl(path, pathParameter),
         headers: token === null ? {} : { Authorization: `Bearer ${token}` },
       });
       const body = schema.safeParse(response.data);
@@ -57,3 +92,5 @@ export function createClient({
     }
   };
 }
+
+export type SendRequest = ReturnType<typeof createClient>;

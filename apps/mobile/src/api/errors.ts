@@ -93,7 +93,20 @@ export function classifyError(error: unknown): AppError {
   return appError.data ?? { kind: 'local', message: String(error) };
 }
 
-/** True when the server refused the request itself, so that repeating it cannot succeed. */
-export function isRefusal({ kind }: AppError): boolean {
-  return kind === 'rejected' || kind === 'notFound';
+/**
+ * Resolves with `refusal` when the server refuses the request itself, so that
+ * repeating it cannot succeed. Any other failure still rejects.
+ */
+export async function catchRefusal<Body>(
+  request: Promise<Body>,
+): Promise<{ body: Body; refusal: null } | { refusal: AppError }> {
+  try {
+    return { body: await request, refusal: null };
+  } catch (error) {
+    const refusal = classifyError(error);
+    if (refusal.kind === 'rejected' || refusal.kind === 'notFound') {
+      return { refusal };
+    }
+    throw error;
+  }
 }

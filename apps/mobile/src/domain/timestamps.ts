@@ -1,16 +1,11 @@
 /**
- * Returns a source of strictly increasing ISO timestamps. Sync detects an edit
- * by a changed `updatedAt`, so two writes in one millisecond must differ.
+ * The `updatedAt` of a write. It is later than that of the version which the write
+ * replaces, even when that version came from a phone whose clock is ahead.
  */
-export function createTimestampSource(getNow: () => Date): () => string {
-  let previousNowMs = 0;
-  let timestampMs = 0;
-  return () => {
-    const nowMs = getNow().getTime();
-    // The server corrects by the current clock offset, so follow a clock that was set back.
-    const wasClockSetBack = nowMs < previousNowMs;
-    timestampMs = wasClockSetBack ? nowMs : Math.max(nowMs, timestampMs + 1);
-    previousNowMs = nowMs;
-    return new Date(timestampMs).toISOString();
-  };
+export function getNextTimestamp(
+  now: Date,
+  previousTimestamp?: string,
+): string {
+  const earliestMs = previousTimestamp ? Date.parse(previousTimestamp) + 1 : 0;
+  return new Date(Math.max(now.getTime(), earliestMs)).toISOString();
 }

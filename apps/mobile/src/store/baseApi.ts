@@ -7,23 +7,28 @@ import {
 import { classifyError, type AppError } from '../api/errors';
 import type { Dependencies } from './dependencies';
 
-/** The tags of the records that the user writes. */
-export const USER_DATA_TAGS = [
-  'Mark',
-  'Report',
-  'RecentSearch',
-  'Crawl',
-  'Drink',
-  'Sync',
-] as const;
-
 export const baseApi = createApi({
   baseQuery: fakeBaseQuery<AppError>(),
-  tagTypes: [...USER_DATA_TAGS, 'Pub', 'PubList', 'Leg'],
+  tagTypes: [
+    'Mark',
+    'Report',
+    'RecentSearch',
+    'Crawl',
+    'Drink',
+    'Sync',
+    'Pub',
+    'PubList',
+    'Leg',
+  ],
   // By default an invalidation waits for every running request, so a hung server would delay local writes.
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
+
+/** RTK Query types `extra` as unknown, but `createStore` always passes `Dependencies`. */
+export function getDependencies({ extra }: { extra: unknown }): Dependencies {
+  return extra as Dependencies;
+}
 
 /** Adapts a function that returns or throws to RTK Query's `queryFn`. */
 export function createQueryFn<Argument, Result>(
@@ -37,10 +42,8 @@ export function createQueryFn<Argument, Result>(
     argument: Argument,
     queryApi: BaseQueryApi,
   ): Promise<{ data: Result } | { error: AppError }> => {
-    // RTK Query types `extra` as unknown; `createStore` always passes `Dependencies`.
-    const dependencies = queryApi.extra as Dependencies;
     try {
-      const result = await run(argument, dependencies, queryApi);
+      const result = await run(argument, getDependencies(queryApi), queryApi);
       // RTK Query refuses undefined data, so a `void` result is stored as null.
       return { data: (result ?? null) as Result };
     } catch (error) {

@@ -1,7 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 
 import { createApi } from '../api/api';
-import { createTimestampSource } from '../domain/timestamps';
+import { getNextTimestamp } from '../domain/timestamps';
 import type { Services } from '../services/Services';
 import { createDatabase } from '../storage/database';
 import { createDocumentStore } from '../storage/documents';
@@ -10,10 +10,10 @@ import { SyncEngine } from '../sync/syncEngine';
 import { baseApi } from './baseApi';
 import type { Dependencies } from './dependencies';
 import { rootReducer } from './rootReducer';
-import { endSession } from './sessionSlice';
+import { expireSession } from './sessionSlice';
+import { createOutboxMiddleware } from './sync/outboxMiddleware';
 import { syncActivityChanged } from './sync/syncSlice';
 import type { AppDispatch } from './types';
-import { createWriteListeners } from './writeListeners';
 
 function createDependencies(
   services: Services,
@@ -22,11 +22,12 @@ function createDependencies(
   const database = createDatabase(services.sqlite);
   const documents = createDocumentStore(services.keyValueStore);
   const sessionStore = new SessionStore(services.keychain, documents);
-  const createTimestamp = createTimestampSource(() => services.clock.getNow());
+  const createTimestamp = (previousTimestamp?: string) =>
+    getNextTimestamp(services.clock.getNow(), previousTimestamp);
   const api = createApi({
     http: services.http,
     getToken: () => sessionStore.token,
-    onUnauthorized: () => getDispatch()(endSession()),
+    onUnauthorized: () => getDispatch()(expireSession()),
   });
   const syncEngine = new SyncEngine(
     {
@@ -66,7 +67,7 @@ export function createStore(services: Services) {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createWriteListeners(dependencies.syncEngine))
+        .prepend(createOutboxMiddleware(dependencies.syncEngine))
         .concat(baseApi.middleware),
   });
   return store;

@@ -13,6 +13,6 @@ export interface Dependencies {
   services: Services;
   sessionStore: SessionStore;
   syncEngine: SyncEngine;
-  /** The current time for an `updatedAt`. Consecutive results always differ. */
-  createTimestamp: () => string;
+  /** The current time, or 1 ms after `previousTimestamp` when that is later. */
+  createTimestamp: (previousTimestamp?: string) => string;
 }

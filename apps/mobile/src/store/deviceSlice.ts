@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Unsubscribe } from '../services/subscription';
+import { baseApi } from './baseApi';
 import type { AppThunk } from './types';
 
 export const deviceSlice = createSlice({
@@ -26,10 +27,14 @@ export const { selectIsOnline, selectIsInForeground } = deviceSlice.selectors;
 
 /** Tracks connectivity and the foreground state, and syncs when either returns. */
 export function watchDeviceState(): AppThunk<Unsubscribe> {
-  return (dispatch, _getState, { services, syncEngine }) => {
+  return (dispatch, getState, { services, syncEngine }) => {
     const stopWatchingOnlineState = services.connectivity.watchOnlineState(
       isOnline => {
+        const hasReconnected = isOnline && !selectIsOnline(getState());
         dispatch(onlineStateChanged(isOnline));
+        if (hasReconnected) {
+          dispatch(baseApi.util.invalidateTags(['PubList']));
+        }
         syncEngine.setEnabled(isOnline);
       },
     );

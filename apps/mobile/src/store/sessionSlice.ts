@@ -5,9 +5,11 @@ import type { AppThunk } from './types';
 
 interface SessionState {
   account: Account | null;
+  /** True when the server, not the user, ended the last session. */
+  hasExpired: boolean;
 }
 
-const initialState: SessionState = { account: null };
+const initialState: SessionState = { account: null, hasExpired: false };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -15,13 +17,21 @@ export const sessionSlice = createSlice({
   reducers: {
     sessionChanged(state, action: PayloadAction<Account | null>) {
       state.account = action.payload;
+      state.hasExpired = false;
+    },
+    sessionExpired(state) {
+      state.hasExpired = true;
     },
   },
-  selectors: { selectSession: state => state.account },
+  selectors: {
+    selectSession: state => state.account,
+    selectHasSessionExpired: state => state.hasExpired,
+  },
 });
 
 export const { sessionChanged } = sessionSlice.actions;
-export const { selectSession } = sessionSlice.selectors;
+export const { selectSession, selectHasSessionExpired } =
+  sessionSlice.selectors;
 
 export function startSession(
   credentials: Credentials,
@@ -38,5 +48,12 @@ export function endSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { sessionStore }) => {
     dispatch(sessionChanged(null));
     await sessionStore.removeToken();
+  };
+}
+
+export function expireSession(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(endSession());
+    dispatch(sessionSlice.actions.sessionExpired());
   };
 }

@@ -22,5 +22,5 @@ export type SyncStep = (
   mode: SyncMode,
 ) => Promise<{ hasMore: boolean }>;
 
-/** The most rows in one upload. The server accepts 500, which is slow on a weak signal. */
+/** The most changes that the server accepts in one request. */
 export const UPLOAD_BATCH_SIZE = 200;

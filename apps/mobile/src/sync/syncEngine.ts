@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { classifyError, type AppError } from '../api/errors';
 import { calculateBackoffMs } from './backoff';
-import { pullCrawls, pushCrawl } from './crawlSync';
+import { pullCrawls, pushCrawl, pushOwnerStop } from './crawlSync';
 import { syncDrinks } from './drinkSync';
 import { syncMarks } from './markSync';
 import { pushReport } from './reportSync';
@@ -11,7 +11,14 @@ import type { SyncContext, SyncMode, SyncStep } from './syncContext';
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 /** Crawls come first because other people wait for them, and drinks last because there can be thousands. */
-const SYNC_STEPS = [pushCrawl, pullCrawls, pushReport, syncMarks, syncDrinks];
+const SYNC_STEPS = [
+  pushCrawl,
+  pushOwnerStop,
+  pullCrawls,
+  pushReport,
+  syncMarks,
+  syncDrinks,
+];
 
 export interface SyncActivity {
   isSyncing: boolean;

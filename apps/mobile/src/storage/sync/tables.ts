@@ -9,7 +9,7 @@ import {
 export const tombstones = sqliteTable(
   'tombstones',
   {
-    entityType: text({ enum: ['drink', 'crawl', 'membership'] }).notNull(),
+    entityType: text({ enum: ['drink'] }).notNull(),
     id: text().notNull(),
     updatedAt: text().notNull(),
     synced: integer({ mode: 'boolean' }).notNull(),
@@ -20,11 +20,11 @@ export const tombstones = sqliteTable(
 /** The server-issued position up to which each collection has been pulled. */
 export const syncCursors = sqliteTable('sync_cursors', {
   collection: text({ enum: ['marks', 'drinks'] }).primaryKey(),
-  cursor: text().notNull(),
+  cursor: text(),
 });
 
 /** Changes that the server refused, kept until the user dismisses them. */
 export const rejectedItems = sqliteTable('rejected_items', {
-  id: text().primaryKey(),
+  id: integer().primaryKey({ autoIncrement: true }),
   message: text().notNull(),
 });

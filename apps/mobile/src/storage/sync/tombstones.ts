@@ -39,3 +39,15 @@ export function listTombstones(
     .from(tombstones)
     .where(eq(tombstones.entityType, entityType));
 }
+
+export function findTombstone(
+  database: Database,
+  entityType: EntityType,
+  id: string,
+): Promise<Tombstone | undefined> {
+  return database
+    .select()
+    .from(tombstones)
+    .where(and(eq(tombstones.entityType, entityType), eq(tombstones.id, id)))
+    .get();
+}

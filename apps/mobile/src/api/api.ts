@@ -1,0 +1,16 @@
+import { createAccountRoutes } from './accountRoutes';
+import { createClient, type ClientOptions } from './client';
+import { createCrawlRoutes } from './crawlRoutes';
+import { createPubRoutes } from './pubRoutes';
+
+/** Each function resolves to a validated body, or rejects with an error for `classifyError`. */
+export function createApi(options: ClientOptions) {
+  const sendRequest = createClient(options);
+  return {
+    ...createPubRoutes(sendRequest),
+    ...createAccountRoutes(sendRequest),
+    ...createCrawlRoutes(sendRequest),
+  };
+}
+
+export type Api = ReturnType<typeof createApi>;

@@ -1,0 +1,29 @@
+import type { paths } from './generated';
+
+export type ApiPath = keyof paths;
+export type HttpMethod = 'get' | 'post' | 'put' | 'delete';
+
+interface JsonContent<Body> {
+  content: { 'application/json': Body };
+}
+
+export type QueryParameters<Path extends ApiPath> = paths[Path]['get'] extends {
+  parameters: { query?: infer Query };
+}
+  ? Query
+  : never;
+
+export type RequestBody<
+  Method extends HttpMethod,
+  Path extends ApiPath,
+> = paths[Path][Method] extends { requestBody: JsonContent<infer Body> }
+  ? Body
+  : never;
+
+/** `void` for a route that answers 204. */
+export type ResponseBody<
+  Method extends HttpMethod,
+  Path extends ApiPath,
+> = paths[Path][Method] extends { responses: { 200: JsonContent<infer Body> } }
+  ? Body
+  : void;

@@ -1,0 +1,41 @@
+import { DEFAULT_SETTINGS } from '../../domain/settings';
+import { clearDatabase } from '../../storage/database';
+import { settingsDocument } from '../../storage/settings';
+import { baseApi } from '../baseApi';
+import { localDataCleared } from '../rootReducer';
+import { endSession } from '../sessionSlice';
+import { startupStatusChanged } from '../startupSlice';
+import type { AppThunk } from '../types';
+
+const ONBOARDED_SETTINGS = {
+  ...DEFAULT_SETTINGS,
+  ageConfirmed: true,
+  locationExplained: true,
+};
+
+/**
+ * Empties the keychain, the exported files, SQLite, AsyncStorage and Redux.
+ * The app returns to the age gate unless `skipsOnboarding` is set.
+ */
+export function clearLocalData({ skipsOnboarding = false } = {}): AppThunk<
+  Promise<void>
+> {
+  return async (dispatch, _getState, dependencies) => {
+    const { database, documents, services, syncEngine } = dependencies;
+    await dispatch(endSession());
+    await syncEngine.runExclusive(async () => {
+      await services.files.deleteExportFiles();
+      await clearDatabase(database);
+      // Last, because it records the account that any remaining data belongs to.
+      await documents.clear();
+    });
+    if (skipsOnboarding) {
+      await documents.update(settingsDocument, () => ONBOARDED_SETTINGS);
+      dispatch(localDataCleared(ONBOARDED_SETTINGS));
+    } else {
+      dispatch(startupStatusChanged('ageGate'));
+      dispatch(localDataCleared(DEFAULT_SETTINGS));
+    }
+    dispatch(baseApi.util.resetApiState());
+  };
+}

@@ -1,0 +1,150 @@
+import { catchRefusal, classifyError } from '../api/errors';
+import type { SharedCrawl } from '../api/schemas';
+import {
+  hasEnoughStops,
+  MIN_STOP_COUNT,
+  type Crawl,
+} from '../domain/crawls/crawl';
+import { markUpdated } from '../domain/crawls/editing';
+import {
+  detachCrawl,
+  mergeSharedPlan,
+  type SharedPlan,
+} from '../domain/crawls/sharing';
+import { RuleError } from '../domain/ruleError';
+import {
+  findCrawl,
+  saveCrawl,
+  updateCrawl,
+} from '../storage/crawls/crawlRepository';
+import { savePubs } from '../storage/pubs/pubRepository';
+import { accountDocument } from '../storage/session';
+import type { SyncContext } from './syncContext';
+
+/** Stop statuses and arrival times are left out: they stay on the phone. */
+export function encodePlan(crawl: Crawl, sentAt: string) {
+  const { name, date, startTime, minutesPerStop, updatedAt } = crawl;
+  const stops = crawl.stops.map(({ id, pubId, position }) => ({
+    id,
+    pubId,
+    position,
+  }));
+  return { name, date, startTime, minutesPerStop, stops, updatedAt, sentAt };
+}
+
+function decodePlan(crawl: SharedCrawl, userId: string | null): SharedPlan {
+  return {
+    ...crawl,
+    stops: crawl.stops.map(({ id, pubId }) => ({ id, pubId })),
+    role: crawl.isOwner ? 'owner' : 'member',
+    ownerId: crawl.isOwner ? userId : null,
+    createdAt: crawl.updatedAt,
+    ownerStopReachedAt: crawl.ownerStopUpdatedAt,
+  };
+}
+
+/** Queues edits that the owner made before this phone learned that sharing had succeeded. */
+function queueLaterEdits(crawl: Crawl, plan: SharedPlan): Crawl {
+  const hasLaterEdits =
+    plan.role === 'owner' &&
+    crawl.shareCode === null &&
+    crawl.updatedAt > plan.updatedAt;
+  return hasLaterEdits ? { ...crawl, synced: false } : crawl;
+}
+
+/** Merges the server's crawl into the local one, after applying `prepareCrawl` to that. */
+export async function saveSharedCrawl(
+  { database, documents, createTimestamp, onDataChanged }: SyncContext,
+  sharedCrawl: SharedCrawl,
+  prepareCrawl = (crawl: Crawl) => crawl,
+): Promise<Crawl> {
+  const account = await documents.read(accountDocument);
+  const plan = decodePlan(sharedCrawl, account?.userId ?? null);
+  const pubs = sharedCrawl.stops.map(stop => stop.pub);
+  const timestamp = createTimestamp();
+  const savedCrawl = await database.transaction(async transaction => {
+    const localCrawl = await findCrawl(transaction, plan.id);
+    const crawl = mergeSharedPlan(
+      localCrawl && queueLaterEdits(prepareCrawl(localCrawl), plan),
+      plan,
+      new Date(timestamp),
+    );
+    await savePubs(transaction, pubs, timestamp);
+    await saveCrawl(transaction, crawl);
+    return crawl;
+  });
+  onDataChanged(['Pub', 'Crawl']);
+  return savedCrawl;
+}
+
+/** Keeps a crawl that the server no longer has as the user's own copy. */
+export async function saveDetachedCrawl(
+  { database, onDataChanged }: SyncContext,
+  crawlId: string,
+): Promise<void> {
+  await updateCrawl(database, crawlId, crawl =>
+    crawl.deletedAt === null ? detachCrawl(crawl) : crawl,
+  );
+  onDataChanged(['Crawl']);
+}
+
+/** Sends no request for a crawl that already has a code. */
+export async function shareCrawl(
+  context: SyncContext,
+  crawlId: string,
+): Promise<Crawl> {
+  const timestamp = context.createTimestamp();
+  // A new `updatedAt` lets the crawl outlive the tombstone of an earlier share.
+  const crawl = await updateCrawl(context.database, crawlId, storedCrawl =>
+    storedCrawl.shareCode === null
+      ? markUpdated(storedCrawl, new Date(timestamp))
+      : storedCrawl,
+  );
+  if (crawl === null) {
+    throw new Error(`crawl ${crawlId} is not stored`);
+  }
+  if (crawl.shareCode !== null) {
+    return crawl;
+  }
+  if (!hasEnoughStops(crawl)) {
+    throw new RuleError(`Add at least ${MIN_STOP_COUNT} stops to share`);
+  }
+  try {
+    const plan = { ...encodePlan(crawl, timestamp), id: crawlId };
+    return await saveSharedCrawl(context, await context.api.publishCrawl(plan));
+  } catch (error) {
+    // A detached or imported copy keeps an id that belongs to its first owner.
+    if (classifyError(error).errorCode === 'not_crawl_owner') {
+      throw new RuleError('Duplicate this crawl to share your own version');
+    }
+    throw error;
+  }
+}
+
+export async function joinCrawl(
+  context: SyncContext,
+  shareCode: string,
+): Promise<Crawl> {
+  const cancelQueuedDeparture = (crawl: Crawl) =>
+    crawl.deletedAt === null
+      ? crawl
+      : { ...crawl, deletedAt: null, synced: true };
+  const sharedCrawl = await context.api.joinCrawl(shareCode);
+  return saveSharedCrawl(context, sharedCrawl, cancelQueuedDeparture);
+}
+
+export async function refreshCrawl(
+  context: SyncContext,
+  crawlId: string,
+): Promise<void> {
+  const crawl = await findCrawl(context.database, crawlId);
+  if (!crawl?.shareCode) {
+    return;
+  }
+  const result = await catchRefusal(context.api.getCrawl(crawlId));
+  if (result.refusal) {
+    await saveDetachedCrawl(context, crawlId);
+  } else {
+    await saveSharedCrawl(context, result.body);
+  }
+}
