@@ -26,6 +26,12 @@ export interface FilterResult {
 
 type FilterOutcome = 'match' | 'mismatch' | 'unknown';
 
+export function getFeatureFilters(
+  filters: readonly PubFilter[],
+): FeatureFilter[] {
+  return filters.filter(filter => filter !== 'openNow');
+}
+
 function evaluateFilter(
   pub: Pub,
   filter: PubFilter,

@@ -40,6 +40,9 @@ describe('toggling a mark', () => {
   });
 
   it('does not queue a visit for upload', () => {
-    expect(toggleMark(buildMark(), 'visited', true).synced).toBe(true);
+    expect(toggleMark(buildMark(), 'visited', true)).toMatchObject({
+      synced: true,
+      saveUpdatedAt: null,
+    });
   });
 });

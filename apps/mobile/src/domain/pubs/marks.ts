@@ -11,6 +11,8 @@ export const pubMarkSchema = z.object({
   wantToVisit: z.boolean(),
   visitedAt: z.iso.datetime().nullable(),
   updatedAt: z.iso.datetime(),
+  /** When `favourite` or `wantToVisit` last changed. Sync uploads this, not `updatedAt`. */
+  saveUpdatedAt: z.iso.datetime().nullable(),
   /** False while `favourite` or `wantToVisit` awaits upload. `visited` is never uploaded. */
   synced: z.boolean(),
 });
@@ -28,6 +30,7 @@ export function createEmptyMark(pubId: string, updatedAt: string): PubMark {
     wantToVisit: false,
     visitedAt: null,
     updatedAt,
+    saveUpdatedAt: null,
     synced: true,
   };
 }
@@ -56,7 +59,9 @@ export function applyMarkChanges(
   const isSaveUnchanged =
     changedMark.favourite === mark.favourite &&
     changedMark.wantToVisit === mark.wantToVisit;
-  return { ...changedMark, synced: mark.synced && isSaveUnchanged };
+  return isSaveUnchanged
+    ? changedMark
+    : { ...changedMark, saveUpdatedAt: updatedAt, synced: false };
 }
 
 export function hasAnyMark(mark: PubMark): boolean {

@@ -1,4 +1,5 @@
 import { calculateDistanceM, type Area } from '../geo';
+import { filterPubs, getFeatureFilters, type PubFilter } from './filters';
 import type { Pub } from './pub';
 
 export const RADIUS_OPTIONS_M = [500, 1000, 1500, 3000, 5000, 10_000, 20_000];
@@ -16,6 +17,16 @@ export interface PubPage {
   totalCount: number;
 }
 
+export interface PubCounts {
+  /** Pubs that pass the feature filters, before the cap and before Open now. */
+  totalCount: number;
+  unknownCount: number;
+}
+
+export interface NearbyList extends PubCounts {
+  pubs: Pub[];
+}
+
 /** The part of `area` in which an unfiltered `page` lists every pub. */
 export function getCoveredArea(area: PubArea, page: PubPage): PubArea {
   const farthestPub = page.pubs.at(-1);
@@ -26,4 +37,25 @@ export function getCoveredArea(area: PubArea, page: PubPage): PubArea {
 
 export function getWiderRadiusM(radiusM: number): number | null {
   return RADIUS_OPTIONS_M.find(optionM => optionM > radiusM) ?? null;
+}
+
+/**
+ * Applies `filters` to an area's cached pubs, which are nearest first. When the
+ * area holds more pubs than were loaded, `serverCounts` supplies the totals.
+ */
+export function buildNearbyList(
+  cachedPubs: readonly Pub[],
+  filters: readonly PubFilter[],
+  serverCounts: PubCounts | null,
+  now: Date,
+): NearbyList {
+  const matches = filterPubs(cachedPubs, getFeatureFilters(filters), now);
+  const nearestPubs = matches.pubs.slice(0, MAX_LISTED_PUB_COUNT);
+  const hoursFilters = filters.filter(filter => filter === 'openNow');
+  const listed = filterPubs(nearestPubs, hoursFilters, now);
+  return {
+    pubs: listed.pubs,
+    totalCount: serverCounts?.totalCount ?? matches.pubs.length,
+    unknownCount: (serverCounts ?? matches).unknownCount + listed.unknownCount,
+  };
 }

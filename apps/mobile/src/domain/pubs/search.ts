@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { placeSchema, pubSchema } from './pub';
+import { placeSchema, pubSchema, type Place } from './pub';
 
 const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 100;
@@ -8,7 +8,10 @@ const MAX_RECENT_SEARCH_COUNT = 8;
 
 export const recentSearchSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('place'), place: placeSchema }),
-  z.object({ kind: z.literal('pub'), pub: pubSchema }),
+  z.object({
+    kind: z.literal('pub'),
+    pub: pubSchema.pick({ id: true, name: true, address: true }),
+  }),
 ]);
 export type RecentSearch = z.infer<typeof recentSearchSchema>;
 
@@ -28,10 +31,20 @@ export function normaliseSearchText(text: string): string {
     .replace(/^the /, '');
 }
 
+export function findPlaceByName(
+  places: readonly Place[],
+  name: string,
+): Place | undefined {
+  const searchText = normaliseSearchText(name);
+  return places.find(place => normaliseSearchText(place.name) === searchText);
+}
+
+export function getPlaceKey({ name, lat, lon }: Place): string {
+  return `${name}@${lat},${lon}`;
+}
+
 export function getRecentSearchKey(search: RecentSearch): string {
-  return search.kind === 'pub'
-    ? search.pub.id
-    : `${search.place.name}@${search.place.lat},${search.place.lon}`;
+  return search.kind === 'pub' ? search.pub.id : getPlaceKey(search.place);
 }
 
 /** Returns the list with `search` first, without a duplicate and capped in length. */

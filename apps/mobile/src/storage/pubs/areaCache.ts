@@ -99,7 +99,9 @@ export async function evictPubs(
   }
   await database.transaction(async transaction => {
     const unreferencedConditions = [crawlStops, drinks, reports].map(table =>
-      notExists(transaction.select().from(table).where(eq(table.pubId, pubs.id))),
+      notExists(
+        transaction.select().from(table).where(eq(table.pubId, pubs.id)),
+      ),
     );
     await transaction
       .delete(pubs)

@@ -1,0 +1,57 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { getFeatureFilters, PUB_FILTERS } from '../domain/pubs/filters';
+import { hasQuiz, type Pub } from '../domain/pubs/pub';
+import { spacing } from '../theme/metrics';
+import { AppText } from './AppText';
+import { FILTER_APPEARANCE, type FilterAppearance } from './filterAppearance';
+import { Tag } from './Tag';
+
+interface FeatureTagsProps {
+  tags: FilterAppearance[];
+  /** Further tags are summarised as "+2". */
+  maxTagCount?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function listFeatureTags(pub: Pub): FilterAppearance[] {
+  return getFeatureFilters(PUB_FILTERS)
+    .filter(filter => (filter === 'quiz' ? hasQuiz(pub) : pub[filter]))
+    .filter(filter => !(filter === 'outdoorSeating' && pub.beerGarden))
+    .map(filter =>
+      filter === 'quiz' && pub.quizDay
+        ? { ...FILTER_APPEARANCE.quiz, label: `Quiz ${pub.quizDay}` }
+        : FILTER_APPEARANCE[filter],
+    );
+}
+
+export function FeatureTags({
+  tags,
+  maxTagCount = tags.length,
+  style,
+}: FeatureTagsProps) {
+  if (tags.length === 0) {
+    return null;
+  }
+  return (
+    <View style={[styles.tags, style]}>
+      {tags.slice(0, maxTagCount).map(tag => (
+        <Tag key={tag.label} {...tag} />
+      ))}
+      {tags.length > maxTagCount && (
+        <AppText variant="caption" weight="medium" color="textMuted">
+          +{tags.length - maxTagCount}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+});

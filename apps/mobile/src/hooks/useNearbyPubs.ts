@@ -1,0 +1,68 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo } from 'react';
+
+import { getFeatureFilters, type PubFilter } from '../domain/pubs/filters';
+import {
+  buildNearbyList,
+  MAX_LISTED_PUB_COUNT,
+  type PubArea,
+} from '../domain/pubs/nearby';
+import {
+  useFetchAreaPubsQuery,
+  useGetAreaPubsQuery,
+} from '../store/pubs/pubsApi';
+import { useIsOnline } from './useIsOnline';
+import { useNow } from './useNow';
+
+/** `unavailable` means that nothing is cached and nothing could be fetched. */
+export type NearbyStatus = 'loading' | 'ready' | 'unavailable';
+
+/** Filters run on the cache. The server filters only an area too large to cache whole. */
+function useAreaFetch(area: PubArea | null, filters: readonly PubFilter[]) {
+  const featureFilters = getFeatureFilters(filters);
+  const unfiltered = useFetchAreaPubsQuery(
+    area ? { area, filters: [] } : skipToken,
+  );
+  const isCapped =
+    (unfiltered.currentData?.totalCount ?? 0) > MAX_LISTED_PUB_COUNT;
+  const filtered = useFetchAreaPubsQuery(
+    area && isCapped ? { area, filters: featureFilters } : skipToken,
+  );
+  return {
+    serverCounts: filtered.currentData ?? null,
+    isRefreshing: unfiltered.isFetching || filtered.isFetching,
+    hasRefreshFailed: unfiltered.isError || filtered.isError,
+  };
+}
+
+/** Lists the cached pubs in `area` at once, nearest first, and refreshes them from the server. */
+export function useNearbyPubs(
+  area: PubArea | null,
+  filters: readonly PubFilter[],
+) {
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const cache = useGetAreaPubsQuery(area ?? skipToken);
+  const cachedArea = cache.currentData;
+  const { serverCounts, isRefreshing, hasRefreshFailed } = useAreaFetch(
+    isOnline ? area : null,
+    filters,
+  );
+
+  const list = useMemo(
+    () => buildNearbyList(cachedArea?.pubs ?? [], filters, serverCounts, now),
+    [cachedArea, filters, serverCounts, now],
+  );
+
+  function getStatus(): NearbyStatus {
+    if (list.pubs.length > 0 || cachedArea?.isFetched) {
+      return 'ready';
+    }
+    if (isRefreshing || cache.isFetching) {
+      return 'loading';
+    }
+    return cachedArea?.pubs.length ? 'ready' : 'unavailable';
+  }
+
+  return { ...list, status: getStatus(), isRefreshing, hasRefreshFailed };
+}

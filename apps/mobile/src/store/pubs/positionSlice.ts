@@ -1,0 +1,80 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type {
+  LocationFailure,
+  LocationFix,
+  LocationResult,
+} from '../../services/location';
+import type { AppThunk } from '../types';
+
+export type PositionFailure = LocationFailure | 'blocked';
+type PositionResult = LocationResult | { status: 'blocked' };
+
+interface PositionState {
+  /** The latest fix. It is kept in memory only. */
+  fix: LocationFix | null;
+  /** Why the latest attempt gave no fix. */
+  failure: PositionFailure | null;
+  isLocating: boolean;
+}
+
+const initialState: PositionState = {
+  fix: null,
+  failure: null,
+  isLocating: false,
+};
+
+export const positionSlice = createSlice({
+  name: 'position',
+  initialState,
+  reducers: {
+    locatingStarted(state) {
+      state.isLocating = true;
+    },
+    positionReceived(state, { payload }: PayloadAction<PositionResult>) {
+      state.isLocating = false;
+      if (payload.status === 'located') {
+        state.fix = payload.fix;
+        state.failure = null;
+        return;
+      }
+      // Only a prompt reveals a block; reading a fix reports it as denied.
+      const isStillBlocked =
+        state.failure === 'blocked' && payload.status === 'denied';
+      state.failure = isStillBlocked ? 'blocked' : payload.status;
+      const isTransient =
+        payload.status === 'timedOut' || payload.status === 'unavailable';
+      if (!isTransient) {
+        state.fix = null;
+      }
+    },
+  },
+  selectors: { selectPosition: state => state, selectFix: state => state.fix },
+});
+
+const { locatingStarted } = positionSlice.actions;
+export const { positionReceived } = positionSlice.actions;
+export const { selectPosition, selectFix } = positionSlice.selectors;
+
+/** Never prompts. */
+export function refreshPosition(): AppThunk<Promise<PositionResult>> {
+  return async (dispatch, _getState, { services }) => {
+    dispatch(locatingStarted());
+    const result = await services.location.getFix();
+    dispatch(positionReceived(result));
+    return result;
+  };
+}
+
+/** Prompts for permission when the system allows it. */
+export function requestPosition(): AppThunk<Promise<PositionResult>> {
+  return async (dispatch, _getState, { services }) => {
+    const permission = await services.location.requestPermission();
+    if (permission === 'granted') {
+      return dispatch(refreshPosition());
+    }
+    const result = { status: permission };
+    dispatch(positionReceived(result));
+    return result;
+  };
+}
