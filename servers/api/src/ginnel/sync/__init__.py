@@ -1,0 +1,1 @@
+"""The last-write-wins protocol that marks, drinks and crawls share."""
