@@ -1,0 +1,116 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import with_expression
+
+from ginnel.accounts.models import User
+from ginnel.crawls.models import Crawl, CrawlMember, CrawlTombstone
+from ginnel.crawls.schemas import CrawlPublishRequest
+
+
+async def find_crawl_by_code(session: AsyncSession, share_code: str) -> Crawl | None:
+    crawls = await _list_crawls(session, Crawl.share_code == share_code)
+    return crawls[0] if crawls else None
+
+
+async def find_joined_crawl(session: AsyncSession, crawl_id: UUID, user_id: UUID) -> Crawl | None:
+    crawls = await _list_crawls(session, Crawl.id == crawl_id, _has_member(user_id))
+    return crawls[0] if crawls else None
+
+
+async def list_joined_crawls(session: AsyncSession, user_id: UUID) -> list[Crawl]:
+    return await _list_crawls(session, _has_member(user_id))
+
+
+async def count_owned_crawls(session: AsyncSession, owner_id: UUID) -> int:
+    result = await session.execute(select(func.count()).where(Crawl.owner_id == owner_id))
+    return result.scalar_one()
+
+
+async def lock_against_deletion(session: AsyncSession, crawl_id: UUID) -> bool:
+    """Return whether the crawl exists; if so, it stays until this transaction ends."""
+    locked_id = await session.scalar(
+        select(Crawl.id).where(Crawl.id == crawl_id).with_for_update(read=True, key_share=True)
+    )
+    return locked_id is not None
+
+
+async def insert_crawl(
+    session: AsyncSession,
+    plan: CrawlPublishRequest,
+    owner_id: UUID,
+    share_code: str,
+    updated_at: datetime,
+) -> bool:
+    """Insert the crawl without its stops. Return False if its id or `share_code` is taken."""
+    inserted_id = await session.scalar(
+        insert(Crawl)
+        .values(
+            id=plan.id,
+            owner_id=owner_id,
+            share_code=share_code,
+            name=plan.name,
+            date=plan.date,
+            start_time=plan.start_time,
+            minutes_per_stop=plan.minutes_per_stop,
+            updated_at=updated_at,
+        )
+        .on_conflict_do_nothing()
+        .returning(Crawl.id)
+    )
+    return inserted_id is not None
+
+
+async def replace_with_tombstone(session: AsyncSession, crawl: Crawl, deleted_at: datetime) -> None:
+    await session.merge(
+        CrawlTombstone(owner_id=crawl.owner_id, crawl_id=crawl.id, deleted_at=deleted_at)
+    )
+    await session.delete(crawl)
+
+
+async def find_tombstone(
+    session: AsyncSession, crawl_id: UUID, owner_id: UUID
+) -> CrawlTombstone | None:
+    return await session.get(CrawlTombstone, {"owner_id": owner_id, "crawl_id": crawl_id})
+
+
+async def delete_tombstone(session: AsyncSession, tombstone: CrawlTombstone) -> None:
+    await session.delete(tombstone)
+
+
+async def add_member(session: AsyncSession, crawl_id: UUID, user_id: UUID, now: datetime) -> bool:
+    """Return False if the user was a member already."""
+    added_id = await session.scalar(
+        insert(CrawlMember)
+        .values(crawl_id=crawl_id, user_id=user_id, joined_at=now)
+        .on_conflict_do_nothing()
+        .returning(CrawlMember.user_id)
+    )
+    return added_id is not None
+
+
+async def delete_member(session: AsyncSession, crawl_id: UUID, user_id: UUID) -> None:
+    await session.execute(
+        delete(CrawlMember).where(CrawlMember.crawl_id == crawl_id, CrawlMember.user_id == user_id)
+    )
+
+
+def _has_member(user_id: UUID) -> ColumnElement[bool]:
+    return Crawl.id.in_(select(CrawlMember.crawl_id).where(CrawlMember.user_id == user_id))
+
+
+async def _list_crawls(session: AsyncSession, *conditions: ColumnElement[bool]) -> list[Crawl]:
+    member_count = select(func.count()).where(CrawlMember.crawl_id == Crawl.id).scalar_subquery()
+    crawls = await session.scalars(
+        select(Crawl)
+        .options(with_expression(Crawl.member_count, member_count))
+        # A deleted account's crawls disappear at once, before the purge has run.
+        .join(User, User.id == Crawl.owner_id)
+        .where(User.deleted_at.is_(None), *conditions)
+        .order_by(Crawl.date.desc(), Crawl.id)
+        .execution_options(populate_existing=True)
+    )
+    return list(crawls.unique())
