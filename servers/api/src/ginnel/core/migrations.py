@@ -1,0 +1,15 @@
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+ALEMBIC_CONFIG_PATH = Path(__file__).parents[3] / "alembic.ini"
+
+
+def create_alembic_config(database_url: str) -> Config:
+    """Return a configuration that targets `database_url` instead of DATABASE_URL."""
+    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
+
+
+def upgrade_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")

@@ -1,0 +1,1 @@
+"""Trending, popular and hidden-gem rankings."""

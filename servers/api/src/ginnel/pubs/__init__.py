@@ -1,0 +1,1 @@
+"""Pubs and places from OpenStreetMap, combined with users' reports."""

@@ -1,0 +1,1 @@
+"""Quiz and feature reports that signed-in users submit."""

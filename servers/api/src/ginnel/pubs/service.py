@@ -1,0 +1,53 @@
+from collections.abc import Collection
+from datetime import datetime, timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from ginnel.core.errors import ErrorCode, NotFoundError
+from ginnel.pubs import repository
+from ginnel.pubs.schemas import NearbyPubsQuery, NearbyPubsResponse, PubResponse
+
+QUIZ_REPORT_LIFETIME = timedelta(days=60)
+
+
+async def list_nearby_pubs(
+    session: AsyncSession, query: NearbyPubsQuery, now: datetime
+) -> NearbyPubsResponse:
+    quiz_window_start = now - QUIZ_REPORT_LIFETIME
+    pubs, total_count = await repository.list_nearby_pubs(session, query, quiz_window_start)
+    unknown_count = 0
+    if query.filters:
+        unknown_count = await repository.count_unknown_pubs(session, query, quiz_window_start)
+    return NearbyPubsResponse(pubs=pubs, total_count=total_count, unknown_count=unknown_count)
+
+
+async def resolve_pub_ids(session: AsyncSession, pub_ids: Collection[str]) -> dict[str, str]:
+    """Map each known id to its canonical id, which differs only for an alias."""
+    return await repository.resolve_pub_ids(session, pub_ids) if pub_ids else {}
+
+
+async def list_pubs(
+    session: AsyncSession, canonical_ids: Collection[str], now: datetime
+) -> list[PubResponse]:
+    """Return the pubs of ids that were read from the `pubs` table, in the order given."""
+    if not canonical_ids:
+        return []
+    pubs = await repository.list_pubs_by_id(session, canonical_ids, now - QUIZ_REPORT_LIFETIME)
+    pubs_by_id = {pub.id: pub for pub in pubs}
+    return [pubs_by_id[pub_id] for pub_id in canonical_ids]
+
+
+async def get_pubs_by_id(
+    session: AsyncSession, pub_ids: Collection[str], now: datetime
+) -> dict[str, PubResponse]:
+    """Map each known id to its pub. Aliases and closed pubs resolve; unknown ids are omitted."""
+    canonical_ids = await resolve_pub_ids(session, pub_ids)
+    pubs = await list_pubs(session, canonical_ids.values(), now)
+    return dict(zip(canonical_ids, pubs, strict=True))
+
+
+async def get_pub(session: AsyncSession, pub_id: str, now: datetime) -> PubResponse:
+    pubs_by_id = await get_pubs_by_id(session, [pub_id], now)
+    if pub_id not in pubs_by_id:
+        raise NotFoundError(ErrorCode.PUB_NOT_FOUND, f"no pub has the id {pub_id}")
+    return pubs_by_id[pub_id]

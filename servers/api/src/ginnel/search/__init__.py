@@ -1,0 +1,1 @@
+"""Typo-tolerant search for pubs, places and postcode districts."""
