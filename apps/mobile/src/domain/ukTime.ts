@@ -1,3 +1,4 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import {
   millisecondsInDay,
   millisecondsInHour,
@@ -6,7 +7,6 @@ import {
 } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
 /** A Date, an ISO 8601 timestamp with an offset, or epoch milliseconds. */
 export type Instant = Date | string | number;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { drinkEntrySchema, type DrinkInput, type DrinkTemplate } from './drink';
+import { drinkEntrySchema, type DrinkInput } from './drink';
 import { DEFAULT_VOLUMES_ML } from './measures';
 import { calculateUnitTenths } from './units';
 
@@ -38,7 +38,6 @@ export function createDrinkFormSchema(getNow: () => Date) {
       .trim()
       .transform(text => (text === '' ? null : text))
       .pipe(fields.notes),
-    pubId: fields.pubId,
     loggedAt: fields.loggedAt.refine(
       loggedAt => new Date(loggedAt) <= getNow(),
       "Choose a time that isn't in the future",
@@ -49,10 +48,7 @@ export function createDrinkFormSchema(getNow: () => Date) {
 type DrinkFormSchema = ReturnType<typeof createDrinkFormSchema>;
 export type DrinkFormValues = z.input<DrinkFormSchema>;
 
-export function createEmptyFormValues(
-  pubId: string | null,
-  loggedAt: string,
-): DrinkFormValues {
+export function createEmptyFormValues(now: Date): DrinkFormValues {
   return {
     type: 'pint',
     name: '',
@@ -60,26 +56,18 @@ export function createEmptyFormValues(
     abv: '',
     rating: null,
     notes: '',
-    pubId,
-    loggedAt,
-  };
-}
-
-export function getTemplateFormValues(template: DrinkTemplate) {
-  return {
-    type: template.type,
-    name: template.name,
-    volumeMl: String(template.volumeMl),
-    abv: String(template.abv),
+    loggedAt: now.toISOString(),
   };
 }
 
 export function getDrinkFormValues(drink: DrinkInput): DrinkFormValues {
   return {
-    ...getTemplateFormValues(drink),
+    type: drink.type,
+    name: drink.name,
+    volumeMl: String(drink.volumeMl),
+    abv: String(drink.abv),
     rating: drink.rating,
     notes: drink.notes ?? '',
-    pubId: drink.pubId,
     loggedAt: drink.loggedAt,
   };
 }

@@ -45,3 +45,8 @@ export function formatTemplateLabel(template: DrinkTemplate): string {
 export function formatServing({ volumeMl, abv }: DrinkTemplate): string {
   return `${formatMeasure(volumeMl)} · ${abv}%`;
 }
+
+/** 4.25 is "4.3". */
+export function formatRating(averageRating: number): string {
+  return (Math.round(averageRating * 10) / 10).toFixed(1);
+}

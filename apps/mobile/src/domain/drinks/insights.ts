@@ -11,7 +11,7 @@ import {
   type DayTotals,
   type DrinkTotals,
 } from './totals';
-import { ALCOHOL_FREE_MAX_ABV } from './units';
+import { ALCOHOL_FREE_MAX_ABV, isOverLimit } from './units';
 
 export const WEEKS_PER_PERIOD = 12;
 
@@ -75,6 +75,13 @@ export function groupDaysByWeek(days: DayTotals[]): WeekTotals[] {
       const weekDays = days.slice(startIndex, startIndex + DAYS_PER_WEEK);
       return { weekStart: monday.date, ...sumTotals(weekDays) };
     });
+}
+
+export function countWeeksOver(
+  weeks: WeekTotals[],
+  limitUnits: number,
+): number {
+  return weeks.filter(week => isOverLimit(week.unitTenths, limitUnits)).length;
 }
 
 /** `firstDate` is the date of the first entry, or null for an empty log. */

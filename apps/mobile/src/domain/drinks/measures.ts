@@ -29,10 +29,3 @@ export const WATER: DrinkTemplate = {
   volumeMl: PINT_ML,
   abv: 0,
 };
-
-export const ALCOHOL_FREE: DrinkTemplate = {
-  type: 'other',
-  name: 'Alcohol-free',
-  volumeMl: 330,
-  abv: 0,
-};

@@ -2,6 +2,7 @@ export const PINT_ML = 568;
 
 /** The UK Chief Medical Officers' low-risk guideline for one week. */
 export const GUIDELINE_UNITS = 14;
+export const OVER_GUIDELINE_LABEL = `Over the ${GUIDELINE_UNITS}-unit low-risk guideline`;
 
 /** A drink at or below this ABV leaves a day drink-free. */
 export const ALCOHOL_FREE_MAX_ABV = 0.5;
@@ -31,4 +32,21 @@ export function formatUnitTenths(unitTenths: number): string {
 /** 26 is "2.6 units". */
 export function formatUnits(unitTenths: number): string {
   return `${formatUnitTenths(unitTenths)} units`;
+}
+
+/** Names the highest limit that a week's total exceeds, or returns null. */
+export function formatExceededLimit(
+  unitTenths: number,
+  limitUnits: number | null,
+): string | null {
+  if (isOverLimit(unitTenths, GUIDELINE_UNITS)) {
+    return OVER_GUIDELINE_LABEL;
+  }
+  return limitUnits !== null && isOverLimit(unitTenths, limitUnits)
+    ? formatOverLimitLabel(limitUnits)
+    : null;
+}
+
+export function formatOverLimitLabel(limitUnits: number): string {
+  return `Over your ${limitUnits}-unit limit`;
 }

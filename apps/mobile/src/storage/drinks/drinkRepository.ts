@@ -1,17 +1,23 @@
 import { and, desc, eq, max, ne, sql } from 'drizzle-orm';
 
-import type {
-  DrinkEntry,
-  DrinkTemplate,
-  DrinkWithPubName,
+import {
+  buildDrinkEntry,
+  type DrinkEntry,
+  type DrinkTemplate,
+  type DrinkWithPubName,
 } from '../../domain/drinks/drink';
 import type { HistoryPage } from '../../domain/drinks/history';
 import { calculateUnitTenths } from '../../domain/drinks/units';
+import { getNextTimestamp } from '../../domain/timestamps';
 import { getUkDate } from '../../domain/ukTime';
 import { buildUpsertSet, splitIntoBatches } from '../batches';
 import type { Database } from '../database';
 import { pubs } from '../pubs/tables';
-import { deleteTombstone, saveTombstone } from '../sync/tombstones';
+import {
+  deleteTombstone,
+  findTombstone,
+  saveTombstone,
+} from '../sync/tombstones';
 import { listDayTotals } from './drinkStatistics';
 import { drinks } from './tables';
 
@@ -62,40 +68,48 @@ export async function saveDrinks(
   }
 }
 
+async function getNextUpdatedAt(database: Database, id: string, now: Date) {
+  const storedVersion =
+    (await getDrink(database, id)) ??
+    (await findTombstone(database, 'drink', id));
+  return getNextTimestamp(now, storedVersion?.updatedAt);
+}
+
 /** Saves a change made on this phone, cancelling any deletion of the drink. */
 export function saveLocalDrink(
   database: Database,
-  drink: DrinkEntry,
-): Promise<void> {
+  fields: Omit<DrinkEntry, 'units' | 'updatedAt'>,
+  now: Date,
+): Promise<DrinkEntry> {
   return database.transaction(async transaction => {
+    const updatedAt = await getNextUpdatedAt(transaction, fields.id, now);
+    const drink = buildDrinkEntry({ ...fields, updatedAt });
     await saveDrinks(transaction, [drink], { synced: false });
     await deleteTombstone(transaction, 'drink', drink.id);
+    return drink;
   });
 }
 
 export function deleteLocalDrink(
   database: Database,
   id: string,
-  updatedAt: string,
+  now: Date,
 ): Promise<void> {
   return database.transaction(async transaction => {
+    const updatedAt = await getNextUpdatedAt(transaction, id, now);
     await transaction.delete(drinks).where(eq(drinks.id, id));
     await saveTombstone(transaction, { entityType: 'drink', id, updatedAt });
   });
 }
 
-function selectDrinksWithPubName(database: Database) {
-  return database
-    .select({ ...drinkEntryColumns, pubName: pubs.name })
-    .from(drinks)
-    .leftJoin(pubs, eq(drinks.pubId, pubs.id));
-}
-
 export async function getDrink(
   database: Database,
   id: string,
-): Promise<DrinkWithPubName | null> {
-  const rows = await selectDrinksWithPubName(database).where(eq(drinks.id, id));
+): Promise<DrinkEntry | null> {
+  const rows = await database
+    .select(drinkEntryColumns)
+    .from(drinks)
+    .where(eq(drinks.id, id));
   return rows[0] ?? null;
 }
 
@@ -108,7 +122,10 @@ export function listDrinkPage(
   const isAfterCursor = cursor
     ? sql`(${drinks.loggedAt}, ${drinks.id}) < (${cursor.loggedAt}, ${cursor.id})`
     : undefined;
-  return selectDrinksWithPubName(database)
+  return database
+    .select({ ...drinkEntryColumns, pubName: pubs.name })
+    .from(drinks)
+    .leftJoin(pubs, eq(drinks.pubId, pubs.id))
     .where(and(isAtPub, isAfterCursor))
     .orderBy(desc(drinks.loggedAt), desc(drinks.id))
     .limit(limit);
@@ -135,6 +152,14 @@ export function listAllDrinks(database: Database): Promise<DrinkEntry[]> {
     .select(drinkEntryColumns)
     .from(drinks)
     .orderBy(drinks.loggedAt, drinks.id);
+}
+
+export function listDrinkVersions(
+  database: Database,
+): Promise<Pick<DrinkEntry, 'id' | 'updatedAt'>[]> {
+  return database
+    .select({ id: drinks.id, updatedAt: drinks.updatedAt })
+    .from(drinks);
 }
 
 /** Returns the latest drink of each name, newest first. */

@@ -1,21 +1,13 @@
-import { v4 as createUuid } from 'uuid';
-
-import {
-  findDrinkContext,
-  resolveDrinkCrawlId,
-} from '../../domain/crawls/drinkContext';
-import {
-  buildDrinkEntry,
-  type DrinkEntry,
-  type DrinkInput,
-  type DrinkTemplate,
-  type DrinkWithPubName,
+import type {
+  DrinkEntry,
+  DrinkInput,
+  DrinkTemplate,
+  DrinkWithPubName,
 } from '../../domain/drinks/drink';
 import type { HistoryPage } from '../../domain/drinks/history';
 import { selectRepeatTemplates } from '../../domain/drinks/templates';
 import type { RatedTotals } from '../../domain/drinks/totals';
-import { listCrawls } from '../../storage/crawls/crawlRepository';
-import type { Database } from '../../storage/database';
+import type { LocationFix } from '../../services/location';
 import {
   deleteLocalDrink,
   getDrink,
@@ -30,6 +22,14 @@ import {
   getPubTotals,
 } from '../../storage/drinks/drinkStatistics';
 import { baseApi, createQueryFn } from '../baseApi';
+import { findDefaultPub, type DefaultPub } from './defaultPub';
+import {
+  addDrink,
+  repeatDrink,
+  updateDrink,
+  type DrinkRepeat,
+  type DrinkUpdate,
+} from './drinkWrites';
 
 const PAGE_SIZE = 50;
 const MAX_NAMED_TEMPLATE_COUNT = 500;
@@ -40,15 +40,6 @@ function getNextCursor(page: DrinkEntry[]): DrinkCursor | undefined {
   }
   const { loggedAt, id } = page[page.length - 1];
   return { loggedAt, id };
-}
-
-async function findCrawlId(
-  database: Database,
-  { loggedAt, pubId }: DrinkInput,
-): Promise<string | null> {
-  const crawls = await listCrawls(database);
-  const context = findDrinkContext(crawls, new Date(loggedAt));
-  return resolveDrinkCrawlId(context, pubId);
 }
 
 export const drinksApi = baseApi.injectEndpoints({
@@ -81,9 +72,17 @@ export const drinksApi = baseApi.injectEndpoints({
       ),
       providesTags: ['Drink'],
     }),
-    getDrink: build.query<DrinkWithPubName | null, string>({
+    /** A snapshot for the form, which a sync must not close while the user types. */
+    getDrink: build.query<DrinkEntry | null, string>({
       queryFn: createQueryFn((id, { database }) => getDrink(database, id)),
-      providesTags: ['Drink'],
+      keepUnusedDataFor: 0,
+    }),
+    getDefaultDrinkPub: build.query<DefaultPub | null, LocationFix | null>({
+      queryFn: createQueryFn((fix, { database, services }) =>
+        findDefaultPub(database, fix, services.clock.getNow()),
+      ),
+      providesTags: ['Crawl'],
+      keepUnusedDataFor: 0,
     }),
     listRepeatTemplates: build.query<DrinkTemplate[], void>({
       queryFn: createQueryFn(async (_, { database }) =>
@@ -110,46 +109,32 @@ export const drinksApi = baseApi.injectEndpoints({
       providesTags: ['Drink'],
     }),
     addDrink: build.mutation<DrinkEntry, DrinkInput>({
-      queryFn: createQueryFn(async (input, { database, createTimestamp }) => {
-        const drink = buildDrinkEntry({
-          ...input,
-          id: createUuid(),
-          crawlId: await findCrawlId(database, input),
-          updatedAt: createTimestamp(),
-        });
-        await saveLocalDrink(database, drink);
-        return drink;
-      }),
-      invalidatesTags: ['Drink'],
-    }),
-    updateDrink: build.mutation<void, { drink: DrinkEntry; input: DrinkInput }>(
-      {
-        queryFn: createQueryFn(
-          async ({ drink, input }, { database, createTimestamp }) => {
-            const hasMoved =
-              input.loggedAt !== drink.loggedAt || input.pubId !== drink.pubId;
-            const crawlId = hasMoved
-              ? await findCrawlId(database, input)
-              : drink.crawlId;
-            const updatedAt = createTimestamp();
-            await saveLocalDrink(
-              database,
-              buildDrinkEntry({ ...input, id: drink.id, crawlId, updatedAt }),
-            );
-          },
-        ),
-        invalidatesTags: ['Drink'],
-      },
-    ),
-    deleteDrink: build.mutation<void, string>({
-      queryFn: createQueryFn((id, { database, createTimestamp }) =>
-        deleteLocalDrink(database, id, createTimestamp()),
+      queryFn: createQueryFn((input, { database, services }) =>
+        addDrink(database, input, services.clock.getNow()),
       ),
       invalidatesTags: ['Drink'],
     }),
-    restoreDrink: build.mutation<void, DrinkEntry>({
-      queryFn: createQueryFn((drink, { database, createTimestamp }) =>
-        saveLocalDrink(database, { ...drink, updatedAt: createTimestamp() }),
+    repeatDrink: build.mutation<DrinkEntry, DrinkRepeat>({
+      queryFn: createQueryFn((repeat, { database, services }) =>
+        repeatDrink(database, repeat, services.clock.getNow()),
+      ),
+      invalidatesTags: ['Drink'],
+    }),
+    updateDrink: build.mutation<DrinkEntry, DrinkUpdate>({
+      queryFn: createQueryFn((update, { database, services }) =>
+        updateDrink(database, update, services.clock.getNow()),
+      ),
+      invalidatesTags: ['Drink'],
+    }),
+    deleteDrink: build.mutation<void, string>({
+      queryFn: createQueryFn((id, { database, services }) =>
+        deleteLocalDrink(database, id, services.clock.getNow()),
+      ),
+      invalidatesTags: ['Drink'],
+    }),
+    restoreDrink: build.mutation<DrinkEntry, DrinkEntry>({
+      queryFn: createQueryFn((drink, { database, services }) =>
+        saveLocalDrink(database, drink, services.clock.getNow()),
       ),
       invalidatesTags: ['Drink'],
     }),

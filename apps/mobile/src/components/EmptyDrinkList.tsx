@@ -1,0 +1,28 @@
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { SkeletonList } from './SkeletonList';
+
+interface EmptyDrinkListProps {
+  query: { isLoading: boolean; isError: boolean; refetch: () => void };
+  icon?: IconDefinition;
+  title: string;
+  hint: string;
+}
+
+/** What a screen shows in place of drinks: its loading, error or empty state. */
+export function EmptyDrinkList({
+  query,
+  icon = faBookOpen,
+  title,
+  hint,
+}: EmptyDrinkListProps) {
+  if (query.isLoading) {
+    return <SkeletonList rowCount={4} />;
+  }
+  if (query.isError) {
+    return (
+      <ErrorState title="Couldn't load your drinks" onRetry={query.refetch} />
+    );
+  }
+  return <EmptyState icon={icon} title={title} hint={hint} />;
+}

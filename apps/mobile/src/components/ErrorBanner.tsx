@@ -1,0 +1,14 @@
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+
+import { Banner } from './Banner';
+
+interface ErrorBannerProps {
+  message: string;
+}
+
+/** Reports a failed action beside the button that repeats it. */
+export function ErrorBanner({ message }: ErrorBannerProps) {
+  return (
+    <Banner icon={faTriangleExclamation} tone="danger" message={message} />
+  );
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+
+interface StatisticRowProps {
+  statistics: { label: string; value: string }[];
+}
+
+/** Figures side by side, each above its label. */
+export function StatisticRow({ statistics }: StatisticRowProps) {
+  return (
+    <View style={styles.row}>
+      {statistics.map(({ label, value }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}, ${value}`}
+          style={styles.statistic}
+        >
+          <AppText variant="title" align="center" isTabular>
+            {value}
+          </AppText>
+          <AppText variant="caption" color="textMuted" align="center">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  statistic: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+
+import { RuleError } from '../ruleError';
+import {
+  EXPORT_FORMAT,
+  EXPORT_VERSION,
+  exportFileSchema,
+  listReferencedPubIds,
+  type ExportFile,
+} from './exportFile';
+
+const MAX_FILE_SIZE_MB = 50;
+const BYTES_PER_MB = 1_000_000;
+
+/** The part of the format that every version keeps. */
+const headerSchema = z.object({
+  format: z.literal(EXPORT_FORMAT),
+  version: z.unknown(),
+});
+
+function createDamagedFileError(cause: string): RuleError {
+  return new RuleError(`This file is damaged: ${cause}.`);
+}
+
+export function assertImportableSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_FILE_SIZE_MB * BYTES_PER_MB) {
+    throw new RuleError(
+      `This file is over ${MAX_FILE_SIZE_MB} MB, which is too big to import.`,
+    );
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    // trim() also removes a byte order mark.
+    return JSON.parse(text.trim());
+  } catch (cause) {
+    throw new RuleError(
+      "This file is damaged or isn't a Ginnel export: it can't be read as JSON.",
+      { cause },
+    );
+  }
+}
+
+function assertSupportedHeader(json: unknown): void {
+  const header = headerSchema.safeParse(json);
+  if (!header.success) {
+    throw new RuleError("This file isn't a Ginnel export.");
+  }
+  if (Number(header.data.version) > EXPORT_VERSION) {
+    throw new RuleError(
+      'This file comes from a newer version of Ginnel. Update the app, then try again.',
+    );
+  }
+}
+
+function assertUniqueIds({ drinks, crawls }: ExportFile): void {
+  const ids = new Set<string>();
+  for (const { id } of [
+    ...drinks,
+    ...crawls,
+    ...crawls.flatMap(({ stops }) => stops),
+  ]) {
+    if (ids.has(id)) {
+      throw createDamagedFileError(`the id ${id} appears twice`);
+    }
+    ids.add(id);
+  }
+}
+
+function assertPubsIncluded(file: ExportFile): void {
+  const includedIds = new Set(file.pubs.map(pub => pub.id));
+  const missingId = listReferencedPubIds(file).find(id => !includedIds.has(id));
+  if (missingId !== undefined) {
+    throw createDamagedFileError(`the pub ${missingId} is missing`);
+  }
+}
+
+/** Throws a `RuleError` that names the first fault. */
+export function parseExportFile(text: string): ExportFile {
+  const json = parseJson(text);
+  assertSupportedHeader(json);
+  const file = exportFileSchema.safeParse(json);
+  if (!file.success) {
+    const path = z.core.toDotPath(file.error.issues[0].path);
+    throw createDamagedFileError(`${path} is missing or not valid`);
+  }
+  assertUniqueIds(file.data);
+  assertPubsIncluded(file.data);
+  return file.data;
+}

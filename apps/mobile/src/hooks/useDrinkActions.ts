@@ -1,0 +1,68 @@
+import { useToast } from '../components/ToastProvider';
+import type { DrinkEntry, DrinkTemplate } from '../domain/drinks/drink';
+import { formatDrinkTitle } from '../domain/drinks/drinkLabels';
+import { useServices } from '../services/ServicesContext';
+import {
+  useDeleteDrinkMutation,
+  useRestoreDrinkMutation,
+} from '../store/drinks/drinksApi';
+import { useAppSelector } from '../store/hooks';
+import { selectFix } from '../store/pubs/positionSlice';
+
+export const SAVE_DRINK_ERROR =
+  "Couldn't save this drink. Your phone may be out of space.";
+
+/** Writes that take one gesture and offer undo. */
+export function useDrinkActions() {
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const fix = useAppSelector(selectFix);
+  const [addRepeat] = useRepeatDrinkMutation();
+  const [deleteDrink] = useDeleteDrinkMutation();
+  const [restoreDrink] = useRestoreDrinkMutation();
+
+  function showUndoToast(
+    message: string,
+    undo: () => Promise<{ error?: unknown }>,
+  ) {
+    async function handleUndo() {
+      const { error } = await undo();
+      if (error) {
+        showToast({
+          message: "Couldn't undo that",
+          isError: true,
+          action: { label: 'Retry', onPress: handleUndo },
+        });
+      }
+    }
+    showToast({ message, action: { label: 'Undo', onPress: handleUndo } });
+  }
+
+  async function repeatDrink(template: DrinkTemplate) {
+    const { data: drink } = await addRepeat({ template, fix });
+    if (!drink) {
+      showToast({ message: SAVE_DRINK_ERROR, isError: true });
+      return;
+    }
+    haptics.playFeedback('selection');
+    showUndoToast(`${formatDrinkTitle(drink)} logged`, () =>
+      deleteDrink(drink.id),
+    );
+  }
+
+  /** Resolves to whether the drink was deleted. */
+  async function removeDrink(drink: DrinkEntry) {
+    const { error } = await deleteDrink(drink.id);
+    if (error) {
+      showToast({ message: "Couldn't delete this drink", isError: true });
+      return false;
+    }
+    haptics.playFeedback('impact');
+    showUndoToast(`${formatDrinkTitle(drink)} deleted`, () =>
+      restoreDrink(drink),
+    );
+    return true;
+  }
+
+  return { repeatDrink, removeDrink };
+}

@@ -1,0 +1,99 @@
+import { faChartSimple } from '@fortawesome/free-solid-svg-icons/faChartSimple';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { EmptyDrinkList } from '../../components/EmptyDrinkList';
+import { TabScreen } from '../../components/TabScreen';
+import { DrinkEntryRow } from '../../containers/DrinkEntryRow';
+import {
+  buildHistoryItems,
+  type HistoryItem,
+} from '../../domain/drinks/history';
+import { formatUkTime } from '../../domain/ukTime';
+import type { MainTabScreenProps } from '../../navigation/types';
+import { useListDrinkHistoryInfiniteQuery } from '../../store/drinks/drinksApi';
+import { spacing } from '../../theme/metrics';
+import { DayHeader } from './components/DayHeader';
+import { RepeatChips } from './components/RepeatChips';
+import { TodayCard } from './components/TodayCard';
+
+function renderHistoryItem({ item }: { item: HistoryItem }) {
+  return (
+    <View style={styles.gutter}>
+      {item.kind === 'day' ? (
+        <DayHeader day={item.day} />
+      ) : (
+        <DrinkEntryRow
+          drink={item.drink}
+          pubName={item.drink.pubName}
+          timeText={formatUkTime(item.drink.loggedAt)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function DrinkLogScreen({ navigation }: MainTabScreenProps<'Drinks'>) {
+  const tabBarHeight = useBottomTabBarHeight();
+  const history = useListDrinkHistoryInfiniteQuery();
+  const pages = history.data?.pages;
+  const items = useMemo(() => buildHistoryItems(pages ?? []), [pages]);
+
+  return (
+    <TabScreen
+      title="Drinks"
+      headerAction={
+        <Chip
+          label="Insights"
+          icon={faChartSimple}
+          onPress={() => navigation.navigate('Insights')}
+        />
+      }
+    >
+      <FlashList
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={item => item.kind}
+        renderItem={renderHistoryItem}
+        // Anchoring to the first row would scroll the totals away when a drink is added above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() => history.hasNextPage && history.fetchNextPage()}
+        contentContainerStyle={{ paddingBottom: tabBarHeight + spacing.gutter }}
+        ListHeaderComponent={
+          <>
+            <View style={[styles.gutter, styles.summary]}>
+              <TodayCard />
+              <Button
+                label="Log a drink"
+                icon={faPlus}
+                onPress={() => navigation.navigate('DrinkForm')}
+              />
+            </View>
+            <RepeatChips />
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyDrinkList
+            query={history}
+            title="No drinks logged yet"
+            hint="Keep count of your units and remember the good ones. Only you can see your log."
+          />
+        }
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: spacing.gutter },
+  summary: {
+    gap: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

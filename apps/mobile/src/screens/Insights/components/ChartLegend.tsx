@@ -1,0 +1,64 @@
+import { faCircle } from '@fortawesome/free-solid-svg-icons/faCircle';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import {
+  countWeeksOver,
+  type WeekTotals,
+} from '../../../domain/drinks/insights';
+import {
+  formatOverLimitLabel,
+  GUIDELINE_UNITS,
+  OVER_GUIDELINE_LABEL,
+} from '../../../domain/drinks/units';
+import { formatCount } from '../../../domain/formatting';
+import type { ColorName } from '../../../theme/colors';
+import { spacing } from '../../../theme/metrics';
+
+interface LegendLineProps {
+  color: ColorName;
+  label: string;
+  weekCount: number;
+}
+
+function LegendLine({ color, label, weekCount }: LegendLineProps) {
+  return (
+    <View style={styles.line}>
+      <Icon icon={faCircle} size={8} color={weekCount > 0 ? color : 'border'} />
+      <AppText variant="metadata" color="textMuted" style={styles.label}>
+        {label}: {weekCount > 0 ? formatCount(weekCount, 'week') : 'no weeks'}
+      </AppText>
+    </View>
+  );
+}
+
+interface ChartLegendProps {
+  weeks: WeekTotals[];
+  limitUnits: number | null;
+}
+
+export function ChartLegend({ weeks, limitUnits }: ChartLegendProps) {
+  return (
+    <View style={styles.legend}>
+      <LegendLine
+        color="warning"
+        label={OVER_GUIDELINE_LABEL}
+        weekCount={countWeeksOver(weeks, GUIDELINE_UNITS)}
+      />
+      {limitUnits !== null && (
+        <LegendLine
+          color="accent"
+          label={formatOverLimitLabel(limitUnits)}
+          weekCount={countWeeksOver(weeks, limitUnits)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { gap: spacing.xs, marginTop: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flex: 1 },
+});

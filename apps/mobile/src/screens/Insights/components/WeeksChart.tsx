@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import type { WeekTotals } from '../../../domain/drinks/insights';
+import { formatTotals, type Metric } from '../../../domain/drinks/totals';
+import { formatExceededLimit } from '../../../domain/drinks/units';
+import {
+  formatUkDate,
+  formatWeekRange,
+  getWeekStart,
+  type UkDate,
+} from '../../../domain/ukTime';
+import { maxFontScale } from '../../../theme/typography';
+import { LINE_LABEL_WIDTH, WeeksPlot } from './WeeksPlot';
+
+interface WeeksChartProps {
+  weeks: WeekTotals[];
+  metric: Metric;
+  limitUnits: number | null;
+  today: UkDate;
+  onSelectWeek: (weekStart: UkDate) => void;
+}
+
+/** The plot, with a button over each week that also speaks its figures. */
+export function WeeksChart({ onSelectWeek, ...plotProps }: WeeksChartProps) {
+  const { weeks, metric, limitUnits, today } = plotProps;
+  const [plotWidth, setPlotWidth] = useState(0);
+  const axisWeeks = [
+    weeks[0],
+    weeks[weeks.length / 2],
+    weeks[weeks.length - 1],
+  ];
+
+  function describeWeek(week: WeekTotals): string {
+    return [
+      formatWeekRange(week.weekStart, today),
+      formatTotals(week, metric),
+      formatExceededLimit(week.unitTenths, limitUnits),
+    ]
+      .filter(Boolean)
+      .join('. ');
+  }
+
+  return (
+    <View>
+      <WeeksPlot {...plotProps} plotWidth={plotWidth} />
+      <View
+        style={styles.buttons}
+        onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
+      >
+        {weeks.map(week => (
+          <Touchable
+            key={week.weekStart}
+            accessibilityLabel={describeWeek(week)}
+            accessibilityHint="Shows each day of this week"
+            onPress={() => onSelectWeek(week.weekStart)}
+            style={styles.button}
+          />
+        ))}
+      </View>
+      <View aria-hidden style={styles.axis}>
+        {axisWeeks.map(({ weekStart }) => (
+          <AppText
+            key={weekStart}
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={maxFontScale.compact}
+          >
+            {weekStart === getWeekStart(today)
+              ? 'This week'
+              : formatUkDate(weekStart, 'short')}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: LINE_LABEL_WIDTH,
+    flexDirection: 'row',
+  },
+  button: { flex: 1 },
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginTop: 6,
+    marginRight: LINE_LABEL_WIDTH,
+    pointerEvents: 'none',
+  },
+});

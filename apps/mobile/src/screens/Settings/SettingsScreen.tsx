@@ -1,0 +1,65 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { TabScreen } from '../../components/TabScreen';
+import { useSession } from '../../hooks/useSession';
+import type { MainTabScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme/metrics';
+import { AccountRow } from './components/AccountRow';
+import { ClearDataRow } from './components/ClearDataRow';
+import { DeleteAccountButton } from './components/DeleteAccountButton';
+import { ExportRow } from './components/ExportRow';
+import { ImportRow } from './components/ImportRow';
+import { PreferenceRows } from './components/PreferenceRows';
+import { RejectedItemsRow } from './components/RejectedItemsRow';
+import { SyncStatusRow } from './components/SyncStatusRow';
+import { SyncSwitch } from './components/SyncSwitch';
+
+export function SettingsScreen({ navigation }: MainTabScreenProps<'Settings'>) {
+  const tabBarHeight = useBottomTabBarHeight();
+  const { isSignedIn } = useSession();
+
+  return (
+    <TabScreen title="Settings">
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: tabBarHeight + spacing.gutter },
+        ]}
+      >
+        <RowGroup title="Account">
+          <AccountRow />
+          {isSignedIn && <SyncStatusRow />}
+          <RejectedItemsRow />
+        </RowGroup>
+        <RowGroup title="Preferences">
+          <PreferenceRows />
+        </RowGroup>
+        <RowGroup title="Privacy and data">
+          <SyncSwitch collection="drinks" />
+          <SyncSwitch collection="marks" />
+          <ExportRow />
+          <ImportRow />
+          <ClearDataRow />
+        </RowGroup>
+        <RowGroup>
+          <ListRow
+            label="About Ginnel"
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+        {isSignedIn && <DeleteAccountButton />}
+      </ScrollView>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+});

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { radii, spacing } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeContext';
+import { ClearDataDialog } from './ClearDataDialog';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+
+export function DeleteAccountButton() {
+  const { colors } = useTheme();
+  const [openDialog, setOpenDialog] = useState<'delete' | 'clear' | null>(null);
+  const closeDialog = () => setOpenDialog(null);
+
+  return (
+    <>
+      <Touchable
+        accessibilityLabel="Delete my account and data"
+        onPress={() => setOpenDialog('delete')}
+        style={[styles.button, { backgroundColor: colors.dangerTint }]}
+      >
+        <AppText variant="row" color="dangerText" align="center">
+          Delete my account and data
+        </AppText>
+      </Touchable>
+      {openDialog === 'delete' && (
+        <DeleteAccountDialog
+          onClearInstead={() => setOpenDialog('clear')}
+          onClose={closeDialog}
+        />
+      )}
+      {openDialog === 'clear' && <ClearDataDialog onClose={closeDialog} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { padding: spacing.gutter, borderRadius: radii.tile },
+});
