@@ -1,0 +1,50 @@
+import type {
+  LocationResult,
+  LocationService,
+} from '../../src/services/location';
+import {
+  convertPosition,
+  convertPositionError,
+} from '../../src/services/geolocationResults';
+
+const OPTIONS: PositionOptions = { timeout: 10_000, maximumAge: 10_000 };
+
+function requestFix(): Promise<LocationResult> {
+  return new Promise(resolve =>
+    navigator.geolocation.getCurrentPosition(
+      position => resolve(convertBrowserPosition(position)),
+      error => resolve(convertPositionError(error)),
+      OPTIONS,
+    ),
+  );
+}
+
+/** The browser's own timestamp ignores a clock that a test has set. */
+function convertBrowserPosition({ coords }: GeolocationPosition) {
+  return convertPosition({ coords, timestamp: Date.now() });
+}
+
+export const previewLocation: LocationService = {
+  async requestPermission() {
+    const { status } = await requestFix();
+    return status === 'denied' ? 'denied' : 'granted';
+  },
+  async getFix() {
+    const { state } = await navigator.permissions.query({
+      name: 'geolocation',
+    });
+    return state === 'granted' ? requestFix() : { status: 'denied' };
+  },
+  watchFixes(listener) {
+    const watchId = navigator.geolocation.watchPosition(
+      position => listener(convertBrowserPosition(position)),
+      error => listener(convertPositionError(error)),
+    );
+    return () => navigator.geolocation.clearWatch(watchId);
+  },
+  async openSettings(permission) {
+    console.info(
+      `A phone would open the system settings: location is ${permission}`,
+    );
+  },
+};

@@ -1,0 +1,3 @@
+import { generateMarkerImages } from './images/markers';
+
+await generateMarkerImages();
