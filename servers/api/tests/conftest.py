@@ -1,6 +1,5 @@
 """Fixtures on real PostgreSQL and Redis. Each run has a database of its own."""
 
-import os
 from collections.abc import Iterator
 from pathlib import Path
 from uuid import uuid4
@@ -8,8 +7,6 @@ from uuid import uuid4
 import pytest
 from fastapi import FastAPI
 from fastapi.testclient import TestClient
-from pydantic import SecretStr
-from redis import Redis
 from sqlalchemy import Connection
 from sqlalchemy.orm import Session
 
@@ -26,10 +23,7 @@ from ginnel.core.migrations import upgrade_database
 from ginnel.core.settings import Settings
 from tests.support.clock import FakeClock
 from tests.support.mailer import RecordingMailer
-
-# Only the server and credentials of DATABASE_URL are used, never the database that it names.
-SERVER_DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
-REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0")
+from tests.support.services import SERVER_DATABASE_URL, create_settings, delete_redis_keys
 
 
 def pytest_configure() -> None:
@@ -70,9 +64,7 @@ def database(connection: Connection) -> Iterator[Session]:
 def redis_key_prefix() -> Iterator[str]:
     key_prefix = f"ginnel_test_{uuid4().hex}"
     yield key_prefix
-    with Redis.from_url(REDIS_URL) as redis:
-        for key in redis.scan_iter(f"{key_prefix}*", count=1000):
-            redis.delete(key)
+    delete_redis_keys(key_prefix)
 
 
 @pytest.fixture
@@ -80,18 +72,7 @@ def settings(
     database_url: str, database: Session, redis_key_prefix: str, tmp_path: Path
 ) -> Settings:
     """Depends on `database`, so that whatever a server writes is removed after the test."""
-    return Settings(
-        _env_file=None,
-        database_url=database_url,
-        data_directory=tmp_path / "data",
-        redis_url=REDIS_URL,
-        redis_key_prefix=redis_key_prefix,
-        secret_key=SecretStr(uuid4().hex),
-        public_url="https://ginnel.example",
-        trusted_proxies=[],
-        smtp_host="smtp.invalid",
-        mail_from="Ginnel <hello@ginnel.example>",
-    )
+    return create_settings(database_url, redis_key_prefix, tmp_path / "data")
 
 
 @pytest.fixture

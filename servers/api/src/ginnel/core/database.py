@@ -113,15 +113,17 @@ def _get_database_name(database_url: str) -> str:
     return database_name
 
 
-def create_database(database_url: str) -> None:
-    """Create the database that `database_url` names, unless it exists."""
+def create_database(database_url: str, template_url: str | None = None) -> None:
+    """Create the database of `database_url` unless it exists: empty, or a copy of a template."""
     database_name = _get_database_name(database_url)
+    template_name = _get_database_name(template_url) if template_url else "template0"
     with _connect_to_maintenance_database(database_url) as connection:
         exists_query = text("SELECT true FROM pg_database WHERE datname = :name")
         if not connection.scalar(exists_query, {"name": database_name}):
-            quoted_name = connection.dialect.identifier_preparer.quote(database_name)
+            quote = connection.dialect.identifier_preparer.quote
             connection.exec_driver_sql(
-                f"CREATE DATABASE {quoted_name} TEMPLATE template0 ENCODING 'UTF8'"
+                f"CREATE DATABASE {quote(database_name)} "
+                f"TEMPLATE {quote(template_name)} ENCODING 'UTF8'"
             )
 
 
