@@ -26,14 +26,12 @@ export function useSettingsAction() {
     return {
       label: 'Open settings',
       onPress: () =>
-        location
-          .openSettings(failure)
-          .catch(() =>
-            showToast({
-              message: "Couldn't open your phone's settings",
-              isError: true,
-            }),
-          ),
+        location.openSettings(failure).catch(() =>
+          showToast({
+            message: "Couldn't open your phone's settings",
+            isError: true,
+          }),
+        ),
     };
   };
 }

@@ -5,6 +5,7 @@ import { getFeatureFilters, type PubFilter } from '../domain/pubs/filters';
 import {
   buildNearbyList,
   MAX_LISTED_PUB_COUNT,
+  type NearbyList,
   type PubArea,
 } from '../domain/pubs/nearby';
 import {
@@ -14,8 +15,12 @@ import {
 import { useIsOnline } from './useIsOnline';
 import { useNow } from './useNow';
 
-/** `unavailable` means that nothing is cached and nothing could be fetched. */
-export type NearbyStatus = 'loading' | 'ready' | 'unavailable';
+export interface NearbyPubs extends NearbyList {
+  /** `unavailable` means that nothing is cached and nothing could be fetched. */
+  status: 'loading' | 'ready' | 'unavailable';
+  isRefreshing: boolean;
+  hasRefreshFailed: boolean;
+}
 
 /** Filters run on the cache. The server filters only an area too large to cache whole. */
 function useAreaFetch(area: PubArea | null, filters: readonly PubFilter[]) {
@@ -39,7 +44,7 @@ function useAreaFetch(area: PubArea | null, filters: readonly PubFilter[]) {
 export function useNearbyPubs(
   area: PubArea | null,
   filters: readonly PubFilter[],
-) {
+): NearbyPubs {
   const now = useNow();
   const isOnline = useIsOnline();
   const cache = useGetAreaPubsQuery(area ?? skipToken);
@@ -54,7 +59,7 @@ export function useNearbyPubs(
     [cachedArea, filters, serverCounts, now],
   );
 
-  function getStatus(): NearbyStatus {
+  function getStatus(): NearbyPubs['status'] {
     if (list.pubs.length > 0 || cachedArea?.isFetched) {
       return 'ready';
     }

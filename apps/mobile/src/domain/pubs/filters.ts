@@ -32,6 +32,17 @@ export function getFeatureFilters(
   return filters.filter(filter => filter !== 'openNow');
 }
 
+export function replaceFilter(
+  filters: readonly PubFilter[],
+  removed: PubFilter,
+  added: PubFilter,
+): PubFilter[] {
+  return [
+    ...filters.filter(filter => filter !== removed && filter !== added),
+    added,
+  ];
+}
+
 function evaluateFilter(
   pub: Pub,
   filter: PubFilter,

@@ -15,6 +15,8 @@ export type DiscoverCenter = Coordinate &
 interface DiscoverState {
   /** Null follows the user's position, or their town when there is none. */
   chosenCenter: DiscoverCenter | null;
+  /** Counts the user's choices of centre, so that repeating one moves the map back. */
+  centerRevision: number;
   /** Null follows the default radius in the settings. */
   chosenRadiusM: number | null;
   filters: PubFilter[];
@@ -23,6 +25,7 @@ interface DiscoverState {
 
 const initialState: DiscoverState = {
   chosenCenter: null,
+  centerRevision: 0,
   chosenRadiusM: null,
   filters: [],
   includeBars: false,
@@ -34,6 +37,7 @@ export const discoverSlice = createSlice({
   reducers: {
     placeChosen(state, { payload }: PayloadAction<Place>) {
       state.chosenCenter = { kind: 'place', ...payload };
+      state.centerRevision += 1;
     },
     mapAreaChosen(
       state,
@@ -44,9 +48,11 @@ export const discoverSlice = createSlice({
         ...payload.center,
         zoom: payload.zoom,
       };
+      state.centerRevision += 1;
     },
     centerReset(state) {
       state.chosenCenter = null;
+      state.centerRevision += 1;
     },
     radiusChosen(state, { payload }: PayloadAction<number>) {
       state.chosenRadiusM = payload;

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type {
   LocationFailure,
   LocationFix,
+  LocationPermission,
   LocationResult,
 } from '../../services/location';
 import type { AppThunk } from '../types';
@@ -66,15 +67,24 @@ export function refreshPosition(): AppThunk<Promise<PositionResult>> {
   };
 }
 
-/** Prompts for permission when the system allows it. */
-export function requestPosition(): AppThunk<Promise<PositionResult>> {
+/** Prompts when the system allows it. */
+export function requestLocationPermission(): AppThunk<
+  Promise<LocationPermission>
+> {
   return async (dispatch, _getState, { services }) => {
     const permission = await services.location.requestPermission();
-    if (permission === 'granted') {
-      return dispatch(refreshPosition());
+    if (permission !== 'granted') {
+      dispatch(positionReceived({ status: permission }));
     }
-    const result = { status: permission };
-    dispatch(positionReceived(result));
-    return result;
+    return permission;
+  };
+}
+
+export function requestPosition(): AppThunk<Promise<PositionResult>> {
+  return async dispatch => {
+    const permission = await dispatch(requestLocationPermission());
+    return permission === 'granted'
+      ? dispatch(refreshPosition())
+      : { status: permission };
   };
 }

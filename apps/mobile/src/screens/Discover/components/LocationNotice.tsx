@@ -1,0 +1,75 @@
+import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../../components/Banner';
+import {
+  POSITION_FAILURE_MESSAGES,
+  useLocateUser,
+  useSettingsAction,
+} from '../../../hooks/useLocateUser';
+import { usePosition } from '../../../hooks/usePosition';
+import { useAppSelector } from '../../../store/hooks';
+import { selectDiscover } from '../../../store/pubs/discoverSlice';
+import { spacing } from '../../../theme/metrics';
+
+/** Warns when the list is meant to follow the user but their position is old, vague or missing. */
+export function LocationNotice() {
+  const { chosenCenter } = useAppSelector(selectDiscover);
+  const { fix, failure, isStale, isLocating } = usePosition();
+  const locateUser = useLocateUser();
+  const getSettingsAction = useSettingsAction();
+
+  if (chosenCenter || isLocating) {
+    return null;
+  }
+  if (isStale) {
+    return (
+      <Banner
+        icon={faClockRotateLeft}
+        tone="neutral"
+        message="Your location may be out of date."
+        action={{ label: 'Refresh', onPress: locateUser }}
+        style={styles.banner}
+      />
+    );
+  }
+  if (fix?.isApproximate) {
+    return (
+      <Banner
+        icon={faLocationCrosshairs}
+        tone="neutral"
+        message="Your location is approximate, so distances are rough."
+        action={getSettingsAction('blocked')}
+        style={styles.banner}
+      />
+    );
+  }
+  // A user who refused location and picked a town needs no reminder.
+  if (
+    fix ||
+    failure === null ||
+    failure === 'denied' ||
+    failure === 'blocked'
+  ) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={faLocationCrosshairs}
+      tone="warning"
+      message={POSITION_FAILURE_MESSAGES[failure]}
+      action={
+        getSettingsAction(failure) ?? {
+          label: 'Try again',
+          onPress: locateUser,
+        }
+      }
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+});

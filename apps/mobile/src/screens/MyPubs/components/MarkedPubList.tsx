@@ -1,0 +1,82 @@
+import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { ListHeading } from '../../../components/ListHeading';
+import { OsmCredit } from '../../../components/OsmCredit';
+import { SwipeRow } from '../../../components/SwipeRow';
+import { PubRow } from '../../../containers/PubRow';
+import { MIN_STOP_COUNT } from '../../../domain/crawls/crawl';
+import type { MarkKind } from '../../../domain/pubs/marks';
+import type { Pub } from '../../../domain/pubs/pub';
+import { useCreateCrawlFromPubs } from '../../../hooks/useCreateCrawlFromPubs';
+import { useDistanceOrigin } from '../../../hooks/useDistanceOrigin';
+import { useOpenPub } from '../../../hooks/useOpenPub';
+import { spacing } from '../../../theme/metrics';
+import { useRemoveMark } from '../hooks/useRemoveMark';
+
+const CRAWL_NAMES: Record<MarkKind, string> = {
+  favourite: 'My favourites',
+  visited: 'Old haunts',
+  wantToVisit: 'Pubs to try',
+};
+
+interface MarkedPubListProps {
+  kind: MarkKind;
+  pubs: Pub[];
+}
+
+export function MarkedPubList({ kind, pubs }: MarkedPubListProps) {
+  const { origin, townName } = useDistanceOrigin();
+  const tabBarHeight = useBottomTabBarHeight();
+  const openPub = useOpenPub();
+  const removeMark = useRemoveMark(kind);
+  const createCrawlFromPubs = useCreateCrawlFromPubs();
+  const tradingPubs = pubs.filter(pub => !pub.isClosed);
+
+  return (
+    <FlashList
+      data={pubs}
+      keyExtractor={pub => pub.id}
+      renderItem={({ item: pub }) => (
+        <SwipeRow itemName={pub.name} onRemove={() => removeMark(pub)}>
+          <PubRow
+            pub={pub}
+            origin={origin}
+            onPress={openPub}
+            onRemove={removeMark}
+          />
+        </SwipeRow>
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        townName ? (
+          <ListHeading title={`Distances from the centre of ${townName}`} />
+        ) : null
+      }
+      ListFooterComponent={
+        <>
+          {tradingPubs.length >= MIN_STOP_COUNT && (
+            <Button
+              label="Make a crawl from these"
+              variant="secondary"
+              icon={faRoute}
+              onPress={() =>
+                createCrawlFromPubs(CRAWL_NAMES[kind], tradingPubs)
+              }
+              style={styles.crawlButton}
+            />
+          )}
+          <OsmCredit />
+        </>
+      }
+      contentContainerStyle={{ paddingBottom: tabBarHeight }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  crawlButton: { marginHorizontal: spacing.gutter, marginTop: spacing.section },
+});
