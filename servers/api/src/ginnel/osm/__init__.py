@@ -1,0 +1,1 @@
+"""The OpenStreetMap importer behind `ginnel import-osm`."""
