@@ -1,0 +1,2 @@
+class StartupError(Exception):
+    """The development server cannot start. The message is one line that names the setting."""

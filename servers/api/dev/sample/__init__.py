@@ -1,0 +1,1 @@
+"""Invented pubs on invented streets, around the real centres of a few cities."""
