@@ -8,6 +8,7 @@ import { faWineGlass } from '@fortawesome/free-solid-svg-icons/faWineGlass';
 import type { DrinkTemplate, DrinkType } from '../domain/drinks/drink';
 import { isWater } from '../domain/drinks/drinkLabels';
 import { ALCOHOL_FREE_MAX_ABV } from '../domain/drinks/units';
+import type { IconDefinition } from './Icon';
 import { IconTile } from './IconTile';
 
 const ICONS: Record<DrinkType, IconDefinition> = {

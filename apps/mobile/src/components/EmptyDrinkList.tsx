@@ -1,5 +1,8 @@
+import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
+
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
+import type { IconDefinition } from './Icon';
 import { SkeletonList } from './SkeletonList';
 
 interface EmptyDrinkListProps {

@@ -21,7 +21,7 @@ export const emailFormSchema = z.object({
 /** Finds a complete code in pasted text, such as a sentence from the email. */
 export function findSignInCode(text: string): string | null {
   const match = text.match(/\b(\d{3})[\s-]?(\d{3})\b/);
-  return match ? match[1] + match[2] : null;
+  return match ? `${match[1]}${match[2]}` : null;
 }
 
 /** Returns a complete code, or else the digits typed so far. */

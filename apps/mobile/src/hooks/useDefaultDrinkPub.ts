@@ -1,4 +1,5 @@
 import type { DefaultPub } from '../store/drinks/defaultPub';
+import { useGetDefaultDrinkPubQuery } from '../store/drinks/drinksApi';
 import { useAppSelector } from '../store/hooks';
 import { selectFix } from '../store/pubs/positionSlice';
 

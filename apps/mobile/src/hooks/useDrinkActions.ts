@@ -4,6 +4,7 @@ import { formatDrinkTitle } from '../domain/drinks/drinkLabels';
 import { useServices } from '../services/ServicesContext';
 import {
   useDeleteDrinkMutation,
+  useRepeatDrinkMutation,
   useRestoreDrinkMutation,
 } from '../store/drinks/drinksApi';
 import { useAppSelector } from '../store/hooks';

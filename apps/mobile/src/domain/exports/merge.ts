@@ -1,6 +1,5 @@
 import { UNSHARED_FIELDS, type Crawl } from '../crawls/crawl';
 import {
-  applyMarkChanges,
   createEmptyMark,
   type MarksByPubId,
   type PubMark,
@@ -38,21 +37,33 @@ export function selectNewerRecords<Imported extends RecordVersion>(
   );
 }
 
+function mergeSave(mark: PubMark, imported: ExportedMark): PubMark {
+  const { favourite, wantToVisit, saveUpdatedAt } = imported;
+  return (saveUpdatedAt ?? '') > (mark.saveUpdatedAt ?? '')
+    ? { ...mark, favourite, wantToVisit, saveUpdatedAt, synced: false }
+    : mark;
+}
+
+function mergeVisit(mark: PubMark, imported: ExportedMark): PubMark {
+  const { visited, visitedAt, updatedAt } = imported;
+  if (updatedAt > mark.updatedAt) {
+    return { ...mark, visited, visitedAt, updatedAt };
+  }
+  // Sync delivers a save without Visited, so a newer save does not cancel the file's visit.
+  const isSaveOnly = !mark.visited && mark.updatedAt === mark.saveUpdatedAt;
+  return visited && isSaveOnly ? { ...mark, visited, visitedAt } : mark;
+}
+
 /** Returns the marks that the import adds or changes. */
 export function mergeMarks(
   importedMarks: ExportedMark[],
   localMarks: MarksByPubId,
 ): PubMark[] {
-  return importedMarks.flatMap(({ pubId, updatedAt, ...flags }) => {
-    const localMark = localMarks[pubId] ?? createEmptyMark(pubId, '');
-    if (updatedAt > localMark.updatedAt) {
-      return applyMarkChanges(localMark, flags, updatedAt);
-    }
-    // Sync delivers the same version without Visited, which moves only by export.
-    const lacksVisit = flags.visited && !localMark.visited;
-    return updatedAt === localMark.updatedAt && lacksVisit
-      ? { ...localMark, visited: true, visitedAt: flags.visitedAt }
-      : [];
+  return importedMarks.flatMap(imported => {
+    const localMark =
+      localMarks[imported.pubId] ?? createEmptyMark(imported.pubId, '');
+    const mark = mergeSave(mergeVisit(localMark, imported), imported);
+    return mark === localMark ? [] : [mark];
   });
 }
 

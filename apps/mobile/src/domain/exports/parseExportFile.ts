@@ -82,7 +82,7 @@ export function parseExportFile(text: string): ExportFile {
   assertSupportedHeader(json);
   const file = exportFileSchema.safeParse(json);
   if (!file.success) {
-    const path = z.core.toDotPath(file.error.issues[0].path);
+    const path = z.core.toDotPath(file.error.issues[0]?.path ?? []);
     throw createDamagedFileError(`${path} is missing or not valid`);
   }
   assertUniqueIds(file.data);

@@ -1,6 +1,7 @@
 import { faChartSimple } from '@fortawesome/free-solid-svg-icons/faChartSimple';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,6 @@ import {
   type HistoryItem,
 } from '../../domain/drinks/history';
 import { formatUkTime } from '../../domain/ukTime';
-import type { MainTabScreenProps } from '../../navigation/types';
 import { useListDrinkHistoryInfiniteQuery } from '../../store/drinks/drinksApi';
 import { spacing } from '../../theme/metrics';
 import { DayHeader } from './components/DayHeader';
@@ -38,7 +38,8 @@ function renderHistoryItem({ item }: { item: HistoryItem }) {
   );
 }
 
-export function DrinkLogScreen({ navigation }: MainTabScreenProps<'Drinks'>) {
+export function DrinkLogScreen() {
+  const navigation = useNavigation();
   const tabBarHeight = useBottomTabBarHeight();
   const history = useListDrinkHistoryInfiniteQuery();
   const pages = history.data?.pages;

@@ -1,11 +1,11 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { TabScreen } from '../../components/TabScreen';
 import { useSession } from '../../hooks/useSession';
-import type { MainTabScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/metrics';
 import { AccountRow } from './components/AccountRow';
 import { ClearDataRow } from './components/ClearDataRow';
@@ -17,7 +17,8 @@ import { RejectedItemsRow } from './components/RejectedItemsRow';
 import { SyncStatusRow } from './components/SyncStatusRow';
 import { SyncSwitch } from './components/SyncSwitch';
 
-export function SettingsScreen({ navigation }: MainTabScreenProps<'Settings'>) {
+export function SettingsScreen() {
+  const navigation = useNavigation();
   const tabBarHeight = useBottomTabBarHeight();
   const { isSignedIn } = useSession();
 

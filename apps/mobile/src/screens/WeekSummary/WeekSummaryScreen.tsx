@@ -77,7 +77,7 @@ export function WeekSummaryScreen({
       <ScrollView contentContainerStyle={styles.content}>
         <Card>
           <AppText variant="metadata" color="textMuted" aria-live="polite">
-            {formatWeekRange(days[0].date, today)}
+            {formatWeekRange(weekStart, today)}
           </AppText>
           <DrinkFigure tenths={totals.unitTenths} metric="units" />
           {exceededLimit !== null && (

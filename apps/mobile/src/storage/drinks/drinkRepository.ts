@@ -136,12 +136,14 @@ export async function getHistoryPage(
   query: Omit<DrinkPageQuery, 'pubId'>,
 ): Promise<HistoryPage> {
   const page = await listDrinkPage(database, query);
-  if (page.length === 0) {
+  const newestDrink = page.at(0);
+  const oldestDrink = page.at(-1);
+  if (!newestDrink || !oldestDrink) {
     return { drinks: [], days: [] };
   }
   const days = await listDayTotals(database, {
-    startDate: getUkDate(page[page.length - 1].loggedAt),
-    endDate: getUkDate(page[0].loggedAt),
+    startDate: getUkDate(oldestDrink.loggedAt),
+    endDate: getUkDate(newestDrink.loggedAt),
   });
   return { drinks: page, days };
 }

@@ -18,7 +18,11 @@ import type {
   LogStatistics,
   TopPub,
 } from '../../domain/drinks/insights';
-import type { DayTotals, RatedTotals } from '../../domain/drinks/totals';
+import {
+  ZERO_TOTALS,
+  type DayTotals,
+  type RatedTotals,
+} from '../../domain/drinks/totals';
 import { ALCOHOL_FREE_MAX_ABV } from '../../domain/drinks/units';
 import type { UkDate } from '../../domain/ukTime';
 import type { Database } from '../database';
@@ -60,7 +64,7 @@ async function getTotals(
     .select({ ...totalsColumns, averageRating })
     .from(drinks)
     .where(condition);
-  return totals;
+  return totals ?? { ...ZERO_TOTALS, averageRating: null };
 }
 
 export function getTotalsSince(database: Database, timestamp: string) {
@@ -80,7 +84,7 @@ export async function getLogStatistics(
   today: UkDate,
 ): Promise<LogStatistics | null> {
   const isPastAlcohol = sql`${drinks.abv} > ${ALCOHOL_FREE_MAX_ABV} and ${drinks.ukDate} < ${today}`;
-  const [{ firstDate, ...statistics }] = await database
+  const [row] = await database
     .select({
       firstDate: min(drinks.ukDate),
       unitTenths: totalsColumns.unitTenths,
@@ -88,7 +92,7 @@ export async function getLogStatistics(
       averageRating,
     })
     .from(drinks);
-  return firstDate === null ? null : { firstDate, ...statistics };
+  return row?.firstDate ? { ...row, firstDate: row.firstDate } : null;
 }
 
 /** Ranks pubs by the number of days on which a drink was logged there. */

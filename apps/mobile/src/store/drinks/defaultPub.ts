@@ -26,9 +26,10 @@ export async function findDefaultPub(
   }
   // After the finish the user may have moved on, so their position outranks the final stop.
   const nearbyPubs = await listNearbyPubs(database, fix, now);
+  const [nearestPub] = nearbyPubs;
   const hasLeftStop = nearbyPubs.every(pub => pub.id !== stopPub?.id);
-  if (nearbyPubs.length > 0 && hasLeftStop) {
-    return { pub: nearbyPubs[0], source: 'nearest' };
+  if (nearestPub && hasLeftStop) {
+    return { pub: nearestPub, source: 'nearest' };
   }
   return stopPub && { pub: stopPub, source: 'crawl' };
 }

@@ -34,12 +34,10 @@ import {
 const PAGE_SIZE = 50;
 const MAX_NAMED_TEMPLATE_COUNT = 500;
 
+/** Returns undefined after a page that is not full. */
 function getNextCursor(page: DrinkEntry[]): DrinkCursor | undefined {
-  if (page.length < PAGE_SIZE) {
-    return undefined;
-  }
-  const { loggedAt, id } = page[page.length - 1];
-  return { loggedAt, id };
+  const lastDrink = page[PAGE_SIZE - 1];
+  return lastDrink && { loggedAt: lastDrink.loggedAt, id: lastDrink.id };
 }
 
 export const drinksApi = baseApi.injectEndpoints({
@@ -145,11 +143,13 @@ export const {
   useListDrinkHistoryInfiniteQuery,
   useListPubDrinksInfiniteQuery,
   useGetDrinkQuery,
+  useGetDefaultDrinkPubQuery,
   useListRepeatTemplatesQuery,
   useListNamedTemplatesQuery,
   useGetPubDrinkTotalsQuery,
   useGetCrawlDrinkTotalsQuery,
   useAddDrinkMutation,
+  useRepeatDrinkMutation,
   useUpdateDrinkMutation,
   useDeleteDrinkMutation,
   useRestoreDrinkMutation,

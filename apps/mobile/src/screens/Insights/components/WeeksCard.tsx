@@ -13,6 +13,7 @@ import {
   calculateWeeklyAverage,
   getPeriodRange,
   groupDaysByWeek,
+  type DateRange,
 } from '../../../domain/drinks/insights';
 import {
   getMetricTenths,
@@ -42,17 +43,18 @@ interface WeeksCardProps {
 /** This week's total, or the weekly average of an earlier period. */
 function getHeadline(
   days: DayTotals[],
+  range: DateRange,
   metric: Metric,
   { firstDate, today }: WeeksCardProps,
 ) {
-  const endDate = days[days.length - 1].date;
+  const { endDate } = range;
   if (endDate >= today) {
     return {
       caption: `This week, ${formatWeekRange(getWeekStart(today), today)}`,
       tenths: getMetricTenths(sumTotals(days.slice(-DAYS_PER_WEEK)), metric),
     };
   }
-  const startDate = firstDate > days[0].date ? firstDate : days[0].date;
+  const startDate = firstDate > range.startDate ? firstDate : range.startDate;
   const totalTenths = getMetricTenths(sumTotals(days), metric);
   return {
     caption: `Weekly average, ${formatUkDate(startDate, 'short')} to ${formatUkDate(endDate, 'short', today)}`,
@@ -75,7 +77,7 @@ export function WeeksCard({ firstDate, today }: WeeksCardProps) {
     return <Skeleton height={360} borderRadius={radii.glass} />;
   }
   const weeks = groupDaysByWeek(days);
-  const headline = getHeadline(days, metric, { firstDate, today });
+  const headline = getHeadline(days, range, metric, { firstDate, today });
   return (
     <Card>
       <AppText variant="metadata" color="textMuted">

@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import type { WeekTotals } from '../../../domain/drinks/insights';
+import {
+  WEEKS_PER_PERIOD,
+  type WeekTotals,
+} from '../../../domain/drinks/insights';
 import { formatTotals, type Metric } from '../../../domain/drinks/totals';
 import { formatExceededLimit } from '../../../domain/drinks/units';
 import {
@@ -14,6 +17,8 @@ import {
 } from '../../../domain/ukTime';
 import { maxFontScale } from '../../../theme/typography';
 import { LINE_LABEL_WIDTH, WeeksPlot } from './WeeksPlot';
+
+const AXIS_INDEXES = [0, WEEKS_PER_PERIOD / 2, WEEKS_PER_PERIOD - 1];
 
 interface WeeksChartProps {
   weeks: WeekTotals[];
@@ -27,11 +32,7 @@ interface WeeksChartProps {
 export function WeeksChart({ onSelectWeek, ...plotProps }: WeeksChartProps) {
   const { weeks, metric, limitUnits, today } = plotProps;
   const [plotWidth, setPlotWidth] = useState(0);
-  const axisWeeks = [
-    weeks[0],
-    weeks[weeks.length / 2],
-    weeks[weeks.length - 1],
-  ];
+  const axisWeeks = weeks.filter((_, index) => AXIS_INDEXES.includes(index));
 
   function describeWeek(week: WeekTotals): string {
     return [

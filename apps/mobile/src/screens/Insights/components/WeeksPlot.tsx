@@ -80,8 +80,8 @@ export function WeeksPlot({
     return tenths === 0 ? colors.border : colors.primaryMuted;
   }
 
-  function renderBar(week: WeekTotals, index: number) {
-    const tenths = values[index];
+  function renderBar(week: WeekTotals) {
+    const tenths = getMetricTenths(week, metric);
     const centerX = (index + 0.5) * columnWidth;
     const y = Math.min(calculateY(tenths), HEIGHT - MIN_BAR_HEIGHT);
     const isOver = isOverLimit(week.unitTenths, GUIDELINE_UNITS);

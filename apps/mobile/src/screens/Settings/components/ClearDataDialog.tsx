@@ -18,12 +18,7 @@ export function ClearDataDialog({ onClose }: ClearDataDialogProps) {
   const { drinks, crawls, marks, reports } = useSyncStatus().unsyncedCounts;
   const { exportData, isExporting } = useExportData();
   const [clearLocalData, { isLoading, isError }] = useClearLocalDataMutation();
-  const unsyncedParts = [
-    drinks > 0 && formatCount(drinks, 'drink'),
-    marks > 0 && formatCount(marks, 'saved pub'),
-    crawls > 0 && formatCount(crawls, 'crawl'),
-    reports > 0 && formatCount(reports, 'report'),
-  ].filter(Boolean);
+  const unsyncedCount = drinks + crawls + marks + reports;
   const signOutText = isSignedIn ? ', and signs you out' : '';
 
   return (
@@ -47,11 +42,12 @@ export function ClearDataDialog({ onClose }: ClearDataDialogProps) {
       ]}
       onClose={onClose}
     >
-      {unsyncedParts.length > 0 && (
+      {unsyncedCount > 0 && (
         <Banner
           icon={faTriangleExclamation}
           tone="warning"
-          message={`Not synced, so lost for good: ${unsyncedParts.join(', ')}.`}
+          title={`${formatCount(unsyncedCount, 'change')} not synced`}
+          message="What's only on this phone will be lost, unless you export it first."
         />
       )}
       {isError && (

@@ -1,0 +1,126 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+
+import { createPhoneWithDrinks } from '../../../testing/drinkPhone';
+import type { Phone } from '../../../testing/phone';
+import { renderScreen } from '../../../testing/render';
+import { drinkRoutes } from '../../navigation/drinkRoutes';
+import { listAllDrinks } from '../../storage/drinks/drinkRepository';
+import { DrinkLogScreen } from './DrinkLogScreen';
+
+const user = userEvent.setup();
+
+function renderLog(phone: Phone) {
+  return renderScreen(phone, {
+    tab: 'Drinks',
+    content: <DrinkLogScreen />,
+    routes: drinkRoutes,
+  });
+}
+
+function findPaleAleRow() {
+  return screen.findByRole('button', { name: /^Pale ale, 2.6 units/ });
+}
+
+it('explains an empty log', async () => {
+  await renderLog(await createPhoneWithDrinks([]));
+
+  expect(await screen.findByText('No drinks logged yet')).toBeOnTheScreen();
+});
+
+it("shows today's figures apart from the week's", async () => {
+  await renderLog(
+    await createPhoneWithDrinks([{}, { loggedAt: '2027-01-13T20:00:00.000Z' }]),
+  );
+
+  expect(await screen.findByLabelText('2.6 units today')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 pint today')).toBeOnTheScreen();
+  expect(screen.getByLabelText('This week, 5.2 units')).toBeOnTheScreen();
+});
+
+it('leads with pints when the setting says so', async () => {
+  await renderLog(
+    await createPhoneWithDrinks([{}], { settings: { unitsDisplay: 'pints' } }),
+  );
+
+  expect(
+    await screen.findByLabelText('This week, 1 pint · 2.6 units'),
+  ).toBeOnTheScreen();
+});
+
+it('repeats a recent drink in one tap', async () => {
+  await renderLog(await createPhoneWithDrinks([{}]));
+
+  await user.press(
+    await screen.findByRole('button', { name: 'Log Pale ale, pint' }),
+  );
+
+  expect(await screen.findByLabelText('2 pints today')).toBeOnTheScreen();
+});
+
+it('undoes a repeat', async () => {
+  await renderLog(await createPhoneWithDrinks([{}]));
+  await user.press(
+    await screen.findByRole('button', { name: 'Log Pale ale, pint' }),
+  );
+  await screen.findByLabelText('2 pints today');
+
+  await user.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByLabelText('1 pint today')).toBeOnTheScreen();
+});
+
+it('deletes a drink on a long press', async () => {
+  await renderLog(await createPhoneWithDrinks([{}]));
+
+  await user.longPress(await findPaleAleRow());
+
+  expect(await screen.findByText('No drinks logged yet')).toBeOnTheScreen();
+});
+
+it('restores a drink that a screen reader deleted', async () => {
+  const phone = await createPhoneWithDrinks([
+    { notes: 'Citrus', pubId: 'node/1' },
+  ]);
+  await renderLog(phone);
+  fireEvent(await findPaleAleRow(), 'accessibilityAction', {
+    nativeEvent: { actionName: 'Delete' },
+  });
+  await screen.findByText('No drinks logged yet');
+
+  await user.press(screen.getByRole('button', { name: 'Undo' }));
+
+  await findPaleAleRow();
+  expect(await listAllDrinks(phone.database)).toMatchObject([
+    { notes: 'Citrus', pubId: 'node/1' },
+  ]);
+});
+
+describe('when midnight passes while the screen is open', () => {
+  beforeEach(async () => {
+    const phone = await createPhoneWithDrinks([{}]);
+    phone.services.clock.setNow('2027-01-16T23:59:00.000Z');
+    jest.useFakeTimers();
+    await renderLog(phone);
+    await screen.findByLabelText('2.6 units today');
+
+    phone.services.clock.setNow('2027-01-17T00:00:00.000Z');
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  it('resets today', async () => {
+    expect(await screen.findByLabelText('0.0 units today')).toBeOnTheScreen();
+  });
+
+  it("keeps the evening's total as Tonight", async () => {
+    expect(
+      await screen.findByLabelText('Tonight, 2.6 units'),
+    ).toBeOnTheScreen();
+  });
+});
