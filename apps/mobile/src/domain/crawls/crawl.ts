@@ -6,6 +6,7 @@ export const MIN_STOP_COUNT = 2;
 export const MAX_STOP_COUNT = 15;
 export const MAX_CRAWL_NAME_LENGTH = 60;
 export const DEFAULT_MINUTES_PER_STOP = 45;
+export const DEFAULT_START_TIME = '19:00';
 
 const timestampSchema = z.iso.datetime();
 
@@ -131,6 +132,15 @@ export function listArrivedStops<Stop extends CrawlStop>(
       (first, second) =>
         Date.parse(first.arrivedAt) - Date.parse(second.arrivedAt),
     );
+}
+
+/** Each stop's status by position, with the stop that an active crawl is heading for as `current`. */
+export function listStopStatuses(crawl: Crawl): (StopStatus | 'current')[] {
+  return crawl.stops.map(({ position, status }) =>
+    crawl.state === 'active' && position === crawl.currentIndex
+      ? 'current'
+      : status,
+  );
 }
 
 export function hasPub(crawl: Crawl, pubId: string): boolean {

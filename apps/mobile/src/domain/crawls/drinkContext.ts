@@ -1,9 +1,9 @@
-import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { addHours } from 'date-fns/addHours';
 
 import { listArrivedStops, type Crawl } from './crawl';
 import { finishIdleCrawl } from './progress';
 
-const FINAL_PUB_WINDOW_MS = hoursToMilliseconds(3);
+const FINAL_PUB_HOUR_COUNT = 3;
 
 export interface DrinkContext {
   crawlId: string;
@@ -11,6 +11,10 @@ export interface DrinkContext {
   pubId: string | null;
   /** The drink's time is after the finish, so it counts only at `pubId`. */
   isAfterFinish: boolean;
+}
+
+export function getFinalPubDeadline(finishedAt: string): Date {
+  return addHours(finishedAt, FINAL_PUB_HOUR_COUNT);
 }
 
 /** Finds the crawl and stop that a drink logged at `time` belongs to by default. */
@@ -33,12 +37,10 @@ export function findDrinkContext(
       .filter(stop => stop.arrivedAt <= timestamp)
       .at(-1)?.pubId ?? null;
   const { finishedAt } = finishIdleCrawl(crawl, time);
-  const timeSinceFinishMs =
-    finishedAt === null ? 0 : time.getTime() - Date.parse(finishedAt);
-  const isAfterFinish = timeSinceFinishMs > 0;
+  const isAfterFinish = finishedAt !== null && timestamp > finishedAt;
   if (
     isAfterFinish &&
-    (pubId === null || timeSinceFinishMs > FINAL_PUB_WINDOW_MS)
+    (pubId === null || time > getFinalPubDeadline(finishedAt))
   ) {
     return null;
   }

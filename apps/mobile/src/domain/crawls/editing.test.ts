@@ -6,6 +6,7 @@ import {
   CRAWL_START as NOW,
   walkCrawl,
 } from '../../../testing/crawlFactory';
+import { getElement } from '../arrays';
 import { crawlNameSchema, getCurrentStop, type Crawl } from './crawl';
 import {
   addStop,
@@ -125,7 +126,7 @@ describe('removeStop', () => {
 
     const restoredCrawl = insertStop(
       removeStop(crawl, buildStopId(1), NOW),
-      crawl.stops[0],
+      getElement(crawl.stops, 0),
       NOW,
     );
 
@@ -159,7 +160,7 @@ describe('replaceStop', () => {
       NOW,
     );
 
-    expect(crawl.stops[0].pubId).toBe('node/16');
+    expect(crawl.stops[0]?.pubId).toBe('node/16');
   });
 
   it('refuses a pub that is already a stop', () => {

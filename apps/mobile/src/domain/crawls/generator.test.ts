@@ -6,6 +6,7 @@ import {
   buildPubs,
   LEEDS,
 } from '../../../testing/pubFactory';
+import { getElement } from '../arrays';
 import type { Pub } from '../pubs/pub';
 import { generateCrawl, type CrawlRequest } from './generator';
 
@@ -46,10 +47,13 @@ describe('generateCrawl', () => {
 
   it('starts at the chosen pub', () => {
     const pubs = buildPubs(8);
+    const firstPub = getElement(pubs, 7);
 
-    expect(
-      generatePubIds(pubs, { firstPub: pubs[7], origin: pubs[7] }),
-    ).toEqual(['node/8', 'node/7', 'node/6']);
+    expect(generatePubIds(pubs, { firstPub, origin: firstPub })).toEqual([
+      'node/8',
+      'node/7',
+      'node/6',
+    ]);
   });
 
   it('walks a little further for a saved pub', () => {
@@ -60,7 +64,7 @@ describe('generateCrawl', () => {
 
   it('leaves out a pub that shuts during its visit', () => {
     const pubs = buildPubs(4);
-    pubs[2].openingPeriods = buildDailyPeriods(12, 22);
+    getElement(pubs, 2).openingPeriods = buildDailyPeriods(12, 22);
 
     expect(generatePubIds(pubs)).toEqual(['node/1', 'node/2', 'node/4']);
   });

@@ -1,3 +1,4 @@
+import { getElement } from '../arrays';
 import {
   calculateDistanceM,
   estimateWalkDurationS,
@@ -6,7 +7,6 @@ import {
 } from '../geo';
 import type { Pub } from '../pubs/pub';
 import { resolveLegs } from './leg';
-import { improveOrder } from './localSearch';
 import {
   addWalkDuration,
   checkVisitOpening,
@@ -15,7 +15,7 @@ import {
   listVisits,
   type Visit,
 } from './schedule';
-import { calculateStraightLineMatrix } from './stopOrder';
+import { sortForShortWalk } from './stopOrder';
 
 /** The extra walk that a saved pub is worth. */
 const SAVED_PUB_BONUS_M = 250;
@@ -130,18 +130,14 @@ function completePlan(
 
 /** Reorders for a shorter walk, unless that reaches a pub while it is shut. */
 function shortenWalk(pubs: Pub[], request: CrawlRequest): Pub[] {
-  const order = improveOrder(
-    pubs.map((_, index) => index),
-    calculateStraightLineMatrix(pubs),
-  );
-  const orderedPubs = order.map(index => pubs[index]);
+  const orderedPubs = sortForShortWalk(pubs);
   const visits = listVisits(
     request.firstArrival,
     request.minutesPerStop,
     resolveLegs(orderedPubs, {}),
   );
   const hasShutPub = orderedPubs.some(
-    (pub, index) => index > 0 && isShutDuring(pub, visits[index]),
+    (pub, index) => index > 0 && isShutDuring(pub, getElement(visits, index)),
   );
   return hasShutPub ? pubs : orderedPubs;
 }

@@ -29,10 +29,15 @@ export interface Leg extends Walk {
 
 export type LegsByKey = Partial<Record<string, Leg>>;
 
-export interface LegEndpoints {
+interface LegEndpoints {
   key: string;
   from: Coordinate;
   to: Coordinate;
+}
+
+/** Drops the other fields of a pub or a fix, which would otherwise become part of a cache key. */
+export function getCoordinate({ lat, lon }: Coordinate): Coordinate {
+  return { lat, lon };
 }
 
 /** Keys are built from coordinates, so a pub that has moved gets new legs. */

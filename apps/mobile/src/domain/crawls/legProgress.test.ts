@@ -32,7 +32,7 @@ describe('getRemainingLeg', () => {
         instruction: 'Continue on New Briggate.',
         distanceM: expect.closeTo(50, 0),
       },
-      { instruction: 'Bear left onto North Street.', pointIndex: 1 },
+      { instruction: 'Bear left onto North Street.', distanceM: 100 },
     ]);
   });
 

@@ -1,8 +1,14 @@
+import { getElement } from '../arrays';
 import { calculateDistanceM, type Coordinate } from '../geo';
-import { decodePath, encodePath, type Leg } from './leg';
+import { decodePath, type Leg, type LegStep, type Walk } from './leg';
 
 const ARRIVAL_RADIUS_M = 40;
 const MAX_ROUTE_OFFSET_M = 40;
+
+export interface RemainingLeg extends Walk {
+  /** Starts with the step being walked, whose distance is what is left of it. */
+  steps: LegStep[];
+}
 
 interface Projection {
   point: Coordinate;
@@ -41,7 +47,11 @@ function projectOntoPath(position: Coordinate, path: Coordinate[]): Projection {
     offsetM: Infinity,
   };
   for (let index = 1; index < path.length; index += 1) {
-    const point = projectOntoSegment(position, path[index - 1], path[index]);
+    const point = projectOntoSegment(
+      position,
+      getElement(path, index - 1),
+      getElement(path, index),
+    );
     const offsetM = calculateDistanceM(position, point);
     if (offsetM < nearest.offsetM) {
       nearest = { point, nextPointIndex: index, offsetM };
@@ -54,13 +64,17 @@ function calculatePathLengthM(path: Coordinate[]): number {
   return path
     .slice(1)
     .reduce(
-      (sum, point, index) => sum + calculateDistanceM(path[index], point),
+      (sum, point, index) =>
+        sum + calculateDistanceM(getElement(path, index), point),
       0,
     );
 }
 
 /** The part of `leg` that lies ahead of `position`, or null when the position is off the route. */
-export function getRemainingLeg(leg: Leg, position: Coordinate): Leg | null {
+export function getRemainingLeg(
+  leg: Leg,
+  position: Coordinate,
+): RemainingLeg | null {
   const path = decodePath(leg.polyline);
   const { point, nextPointIndex, offsetM } = projectOntoPath(position, path);
   if (leg.isEstimate || offsetM > MAX_ROUTE_OFFSET_M) {
@@ -70,24 +84,20 @@ export function getRemainingLeg(leg: Leg, position: Coordinate): Leg | null {
   const lengthM = calculatePathLengthM(path);
   const remainingFraction =
     lengthM === 0 ? 0 : calculatePathLengthM(remainingPath) / lengthM;
-  // The step being walked stays first, with the distance left until the next turn.
   const currentStep = leg.steps
     .filter(step => step.pointIndex < nextPointIndex)
     .at(-1);
-  const laterSteps = leg.steps
-    .filter(step => step.pointIndex >= nextPointIndex)
-    .map(step => ({
-      ...step,
-      pointIndex: step.pointIndex - nextPointIndex + 1,
-    }));
-  const turnPointIndex = laterSteps.at(0)?.pointIndex ?? remainingPath.length;
-  const turnDistanceM = calculatePathLengthM(
-    remainingPath.slice(0, turnPointIndex + 1),
+  const laterSteps = leg.steps.filter(
+    step => step.pointIndex >= nextPointIndex,
   );
+  const turnPointIndex = laterSteps.at(0)?.pointIndex ?? path.length;
+  const turnDistanceM = calculatePathLengthM([
+    point,
+    ...path.slice(nextPointIndex, turnPointIndex + 1),
+  ]);
   return {
     distanceM: leg.distanceM * remainingFraction,
     durationS: leg.durationS * remainingFraction,
-    polyline: encodePath(remainingPath),
     steps: currentStep
       ? [
           { ...currentStep, distanceM: turnDistanceM, pointIndex: 0 },

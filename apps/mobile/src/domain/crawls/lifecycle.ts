@@ -53,6 +53,11 @@ export function markCrawlDeleted(crawl: Crawl, now: Date): Crawl {
   return { ...markUpdated(crawl, now), deletedAt: now.toISOString() };
 }
 
+/** Removing a shared crawl affects other people, and another crawl can start in an active one's absence. */
+export function isRemovalUndoable(crawl: Crawl): boolean {
+  return crawl.shareCode === null && crawl.state !== 'active';
+}
+
 /** The plan alone, dated `today`. */
 export function createDuplicateDraft(crawl: Crawl, today: UkDate): CrawlDraft {
   const { name, startTime, minutesPerStop, stops } = crawl;
@@ -80,7 +85,10 @@ function getSortRank(crawl: Crawl, today: UkDate): number {
 }
 
 /** Active, upcoming, missed, then finished; within each, the date nearest to `today` first. */
-export function sortCrawls(crawls: readonly Crawl[], today: UkDate): Crawl[] {
+export function sortCrawls<Item extends Crawl>(
+  crawls: readonly Item[],
+  today: UkDate,
+): Item[] {
   const countDaysAway = (crawl: Crawl) =>
     Math.abs(countDaysBetween(today, getDisplayDate(crawl)));
   return [...crawls].sort(

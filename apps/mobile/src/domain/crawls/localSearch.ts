@@ -8,13 +8,15 @@ export type Order = readonly number[];
 const MIN_GAIN_M = 0.001;
 const MAX_SEGMENT_LENGTH = 3;
 
-/** The walk is an open path, so the link after its last stop has no length. */
-function getLinkDistanceM(
+/** The walk is an open path, so a link past either of its ends has no length. */
+export function getLinkDistanceM(
   distancesM: DistanceMatrix,
-  from: number,
+  from: number | undefined,
   to: number | undefined,
 ): number {
-  return to === undefined ? 0 : distancesM[from][to];
+  return from === undefined || to === undefined
+    ? 0
+    : (distancesM[from]?.[to] ?? Infinity);
 }
 
 /** 2-opt: the first reversal of a segment that shortens the walk. */
@@ -28,10 +30,10 @@ function findShorterByReversal(
       const first = order[start];
       const last = order[end - 1];
       const removedM =
-        distancesM[before][first] +
+        getLinkDistanceM(distancesM, before, first) +
         getLinkDistanceM(distancesM, last, order[end]);
       const addedM =
-        distancesM[before][last] +
+        getLinkDistanceM(distancesM, before, last) +
         getLinkDistanceM(distancesM, first, order[end]);
       if (removedM - addedM > MIN_GAIN_M) {
         return [
@@ -54,7 +56,7 @@ function calculateInsertionCostM(
 ): number {
   const before = order[index - 1];
   return (
-    distancesM[before][segment[0]] +
+    getLinkDistanceM(distancesM, before, segment[0]) +
     getLinkDistanceM(distancesM, segment[segment.length - 1], order[index]) -
     getLinkDistanceM(distancesM, before, order[index])
   );

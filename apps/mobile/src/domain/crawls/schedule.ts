@@ -1,9 +1,16 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
+import { getElement } from '../arrays';
 import { getOpeningState } from '../pubs/openingState';
 import type { Pub } from '../pubs/pub';
-import { getUkInstant } from '../ukTime';
-import { findStop, type Crawl } from './crawl';
+import {
+  formatClockMinute,
+  formatUkTime,
+  getUkDate,
+  getUkInstant,
+} from '../ukTime';
+import { DEFAULT_START_TIME, findStop, type Crawl } from './crawl';
 import type { Walk } from './leg';
 
 export interface Visit {
@@ -60,7 +67,10 @@ function estimateCurrentArrival(
     ? addMinutes(arrivedAt, crawl.minutesPerStop)
     : now;
   const departure = plannedDeparture > now ? plannedDeparture : now;
-  return addWalkDuration(departure, legs[crawl.currentIndex - 1].durationS);
+  return addWalkDuration(
+    departure,
+    getElement(legs, crawl.currentIndex - 1).durationS,
+  );
 }
 
 /**
@@ -81,7 +91,7 @@ export function calculateSchedule(
     );
     return stops.map(({ position, status }) =>
       position >= currentIndex && status === 'pending'
-        ? visits[position - currentIndex]
+        ? getElement(visits, position - currentIndex)
         : null,
     );
   }
@@ -95,10 +105,15 @@ export function calculateSchedule(
   ).slice(0, stops.length);
 }
 
+/** Without a `visit`, only a permanent closure is known to affect the stop. */
 export function checkVisitOpening(
   pub: Pub,
-  { arrival, departure }: Visit,
+  visit?: Visit | null,
 ): VisitOpening {
+  if (!visit) {
+    return { status: pub.isClosed ? 'closedDown' : 'open' };
+  }
+  const { arrival, departure } = visit;
   const state = getOpeningState(pub, arrival);
   switch (state.status) {
     case 'unknown':
@@ -124,4 +139,30 @@ export function checkVisitOpening(
 /** Unknown hours never count as shut. */
 export function isKnownShut({ status }: VisitOpening): boolean {
   return status !== 'open' && status !== 'unknown';
+}
+
+/** Returns null when the pub is open for the whole visit. */
+export function describeVisitOpening(opening: VisitOpening): string | null {
+  switch (opening.status) {
+    case 'open':
+      return null;
+    case 'unknown':
+      return 'Hours unknown';
+    case 'closedDown':
+      return 'Closed down';
+    case 'shut':
+      return 'Shut by then';
+    case 'opensLate':
+      return `Shut until ${formatClockMinute(opening.minute)}`;
+    case 'shutsEarly':
+      return `Shuts at ${formatClockMinute(opening.minute)}`;
+  }
+}
+
+/** The next five-minute mark, or the evening when it is morning and most pubs are shut. */
+export function getDefaultFirstArrival(now: Date): Date {
+  const time = formatUkTime(now);
+  return time >= '04:00' && time < '12:00'
+    ? getUkInstant(getUkDate(now), DEFAULT_START_TIME)
+    : roundToNearestMinutes(now, { nearestTo: 5, roundingMethod: 'ceil' });
 }

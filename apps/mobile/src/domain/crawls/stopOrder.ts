@@ -1,5 +1,11 @@
+import { getElement } from '../arrays';
 import { calculateDistanceM, type Coordinate } from '../geo';
-import { improveOrder, type DistanceMatrix, type Order } from './localSearch';
+import {
+  getLinkDistanceM,
+  improveOrder,
+  type DistanceMatrix,
+  type Order,
+} from './localSearch';
 
 /** Distances are shown to the nearest 10 m, so a smaller saving would read as none. */
 const MIN_OFFERED_SAVING_M = 5;
@@ -28,12 +34,11 @@ export function calculateOrderDistanceM(
   order: Order,
   distancesM: DistanceMatrix,
 ): number {
-  return order
-    .slice(1)
-    .reduce(
-      (sum, stopIndex, index) => sum + distancesM[order[index]][stopIndex],
-      0,
-    );
+  return order.reduce(
+    (sum, stopIndex, index) =>
+      sum + getLinkDistanceM(distancesM, stopIndex, order[index + 1]),
+    0,
+  );
 }
 
 function completeByNearestNeighbour(
@@ -42,13 +47,14 @@ function completeByNearestNeighbour(
 ): Order {
   const order = [...prefix];
   while (order.length < distancesM.length) {
-    const row = distancesM[order[order.length - 1]];
-    const unvisitedIndexes = row
+    const getDistanceM = (index: number) =>
+      getLinkDistanceM(distancesM, order.at(-1), index);
+    const unvisitedIndexes = distancesM
       .map((_, index) => index)
       .filter(index => !order.includes(index));
     order.push(
       unvisitedIndexes.reduce((nearest, index) =>
-        row[index] < row[nearest] ? index : nearest,
+        getDistanceM(index) < getDistanceM(nearest) ? index : nearest,
       ),
     );
   }
@@ -56,10 +62,7 @@ function completeByNearestNeighbour(
 }
 
 /** Runs the local search from `order` and from each possible second stop, to escape local minima. */
-export function findShortOrder(
-  order: Order,
-  distancesM: DistanceMatrix,
-): Order {
+function findShortOrder(order: Order, distancesM: DistanceMatrix): Order {
   const symmetricDistancesM = distancesM.map((row, from) =>
     row.map((distanceM, to) => (distanceM + distancesM[to][from]) / 2),
   );
@@ -104,4 +107,15 @@ export function optimiseOrder(distancesM: DistanceMatrix): OrderOptimisation {
     offered:
       shortChange.savedDistanceM >= MIN_OFFERED_SAVING_M ? shortChange : null,
   };
+}
+
+/** Orders `waypoints` for a short straight-line walk from the first. */
+export function sortForShortWalk<Waypoint extends Coordinate>(
+  waypoints: readonly Waypoint[],
+): Waypoint[] {
+  const order = improveOrder(
+    waypoints.map((_, index) => index),
+    calculateStraightLineMatrix(waypoints),
+  );
+  return order.map(index => getElement(waypoints, index));
 }

@@ -1,0 +1,47 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect } from 'react';
+
+import type { CrawlWithPubs } from '../domain/crawls/crawl';
+import { getCoordinate } from '../domain/crawls/leg';
+import { isUpcoming } from '../domain/crawls/lifecycle';
+import { isIdle } from '../domain/crawls/progress';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useNow } from '../hooks/useNow';
+import { useToday } from '../hooks/useToday';
+import {
+  useChangeCrawlMutation,
+  useListCrawlsQuery,
+} from '../store/crawls/crawlsApi';
+import { useDownloadLegsQuery } from '../store/crawls/routesApi';
+
+interface UpcomingCrawlMaintenanceProps {
+  crawl: CrawlWithPubs;
+}
+
+function UpcomingCrawlMaintenance({ crawl }: UpcomingCrawlMaintenanceProps) {
+  const isOnline = useIsOnline();
+  const hasTimedOut = isIdle(crawl, useNow());
+  const [changeCrawl] = useChangeCrawlMutation();
+  const waypoints = isOnline
+    ? crawl.stops.map(stop => getCoordinate(stop.pub))
+    : skipToken;
+  useDownloadLegsQuery(waypoints);
+  useDownloadSurroundingsQuery(waypoints);
+
+  useEffect(() => {
+    if (hasTimedOut) {
+      changeCrawl({ crawlId: crawl.id, action: { type: 'finishIfIdle' } });
+    }
+  }, [changeCrawl, crawl.id, hasTimedOut]);
+
+  return null;
+}
+
+/** Whichever screen is open, saves what upcoming crawls need offline and finishes an idle one. */
+export function CrawlMaintenance() {
+  const today = useToday();
+  const { data: crawls = [] } = useListCrawlsQuery();
+  return crawls
+    .filter(crawl => isUpcoming(crawl, today))
+    .map(crawl => <UpcomingCrawlMaintenance key={crawl.id} crawl={crawl} />);
+}

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { getCoordinate, type Leg } from '../domain/crawls/leg';
+import { formatCount } from '../domain/formatting';
+import type { Pub } from '../domain/pubs/pub';
+import type { StopMarker } from '../services/map';
+import { useServices } from '../services/ServicesContext';
+import { createLegPolyline, createStopMarkers } from './routeOverlays';
+
+const HEIGHT_FRACTION = 0.22;
+const MAP_PADDING = { top: 8, right: 16, bottom: 8, left: 16 };
+
+interface RouteMapProps {
+  pubs: readonly Pub[];
+  legs: readonly Leg[];
+  /** By position. A stop without one is pending. */
+  statuses?: readonly StopMarker['status'][];
+}
+
+/** A still overview of a whole crawl. */
+export function RouteMap({ pubs, legs, statuses = [] }: RouteMapProps) {
+  const { MapView } = useServices();
+  const { height } = useWindowDimensions();
+  const polylines = useMemo(
+    () => legs.map((leg, index) => createLegPolyline(`leg-${index}`, leg)),
+    [legs],
+  );
+
+  return (
+    <MapView
+      accessibilityLabel={`Map of the route, with ${formatCount(pubs.length, 'stop')}`}
+      camera={{
+        kind: 'fit',
+        coordinates: [
+          ...pubs.map(getCoordinate),
+          ...polylines.flatMap(polyline => polyline.coordinates),
+        ],
+      }}
+      padding={MAP_PADDING}
+      markers={createStopMarkers(pubs, statuses)}
+      polylines={polylines}
+      isInteractive={false}
+      style={{ height: Math.round(height * HEIGHT_FRACTION) }}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import type { CrawlWithPubs, StopWithPub } from '../../../domain/crawls/crawl';
+import { createVisit } from '../../../domain/crawls/schedule';
+import {
+  getSavedPubIds,
+  getSurroundingArea,
+  selectSuggestions,
+} from '../../../domain/crawls/suggestions';
+import { sortByDistance } from '../../../domain/geo';
+import type { PubFilter } from '../../../domain/pubs/filters';
+import { useDistanceOrigin } from '../../../hooks/useDistanceOrigin';
+import { useItinerary } from '../../../hooks/useItinerary';
+import { useNearbyPubs } from '../../../hooks/useNearbyPubs';
+import {
+  useGetMarksQuery,
+  useListMarkedPubsQuery,
+} from '../../../store/pubs/marksApi';
+
+const NO_FILTERS: PubFilter[] = [];
+
+/** Pubs near the last stop, or near the one being replaced, that are not shut at its time. */
+export function useStopSuggestions(
+  crawl: CrawlWithPubs,
+  replacedStop: StopWithPub | undefined,
+) {
+  const { origin: userOrigin, townName } = useDistanceOrigin();
+  const { visits } = useItinerary(crawl);
+  const { data: marks = {} } = useGetMarksQuery();
+  const { data: markedPubs = [] } = useListMarkedPubsQuery();
+  const referencePub = (replacedStop ?? crawl.stops.at(-1))?.pub;
+  const origin = referencePub ?? userOrigin;
+  const nearby = useNearbyPubs(
+    origin && getSurroundingArea(origin),
+    NO_FILTERS,
+  );
+
+  const lastVisit = visits.at(-1);
+  const visit = replacedStop
+    ? visits[replacedStop.position]
+    : lastVisit && createVisit(lastVisit.departure, crawl.minutesPerStop);
+  const savedPubIds = getSavedPubIds(marks);
+  const savedPubs = markedPubs.filter(pub => savedPubIds.has(pub.id));
+  const savedSuggestions = selectSuggestions(
+    origin ? sortByDistance(savedPubs, origin) : savedPubs,
+    crawl,
+    visit,
+  );
+  const nearbySuggestions = selectSuggestions(nearby.pubs, crawl, visit);
+  const sections = [
+    {
+      title: `Near ${referencePub?.name ?? townName ?? 'you'}`,
+      pubs: nearbySuggestions,
+    },
+    {
+      title: 'Your saved pubs',
+      pubs: savedSuggestions.filter(
+        pub => !nearbySuggestions.some(other => other.id === pub.id),
+      ),
+    },
+  ];
+
+  return {
+    origin,
+    sections: sections.filter(section => section.pubs.length > 0),
+    isLoading: nearby.status === 'loading',
+  };
+}

@@ -1,0 +1,116 @@
+import { faGripLines } from '@fortawesome/free-solid-svg-icons/faGripLines';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createAccessibilityActions } from '../../../components/createAccessibilityActions';
+import { Icon } from '../../../components/Icon';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { SwipeRow } from '../../../components/SwipeRow';
+import { TextButton } from '../../../components/TextButton';
+import { Touchable } from '../../../components/Touchable';
+import { StopRow } from '../../../containers/StopRow';
+import {
+  isEditable,
+  type CrawlWithPubs,
+  type StopWithPub,
+} from '../../../domain/crawls/crawl';
+import { formatStopOutcome } from '../../../domain/crawls/crawlText';
+import type { Leg } from '../../../domain/crawls/leg';
+import {
+  checkVisitOpening,
+  isKnownShut,
+  type Visit,
+} from '../../../domain/crawls/schedule';
+import { isPending } from '../../../domain/crawls/stops';
+import { sizes } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeContext';
+import { useStopActions } from '../hooks/useStopActions';
+
+interface EditorStopRowProps {
+  crawl: CrawlWithPubs;
+  stop: StopWithPub;
+  visit?: Visit | null;
+  nextLeg?: Leg;
+  isDragged: boolean;
+  onDragStart: () => void;
+}
+
+export function EditorStopRow({
+  crawl,
+  stop,
+  visit,
+  nextLeg,
+  isDragged,
+  onDragStart,
+}: EditorStopRowProps) {
+  const { shadows } = useTheme();
+  const { menuItems, openPub, swapStop, removeStop } = useStopActions(
+    crawl,
+    stop,
+  );
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { pub, position, status } = stop;
+  const rowProps = {
+    pub,
+    status,
+    visit,
+    nextLeg,
+    stopNumber: position + 1,
+    outcomeText: formatStopOutcome(stop),
+  };
+
+  if (!isEditable(crawl) || !isPending(stop)) {
+    return <StopRow {...rowProps} onPress={openPub} />;
+  }
+  return (
+    <View style={isDragged && shadows.floating}>
+      <SwipeRow itemName={pub.name} onRemove={removeStop}>
+        <StopRow
+          {...rowProps}
+          {...createAccessibilityActions(
+            Object.fromEntries(
+              menuItems.map(item => [item.label, item.onPress]),
+            ),
+          )}
+          onPress={() => setIsMenuOpen(true)}
+          onLongPress={onDragStart}
+          trailing={
+            <>
+              {isKnownShut(checkVisitOpening(pub, visit)) && (
+                <TextButton
+                  label="Swap"
+                  accessibilityLabel={`Swap ${pub.name}`}
+                  onPress={swapStop}
+                />
+              )}
+              <Touchable
+                accessibilityLabel={`Drag to reorder ${pub.name}`}
+                onPressIn={onDragStart}
+                style={styles.handle}
+              >
+                <Icon icon={faGripLines} color="textMuted" />
+              </Touchable>
+            </>
+          }
+        />
+      </SwipeRow>
+      {isMenuOpen && (
+        <MenuSheet
+          title={pub.name}
+          subtitle={pub.address ?? undefined}
+          items={menuItems}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import DraggableFlatList, {
+  type DragEndParams,
+} from 'react-native-draggable-flatlist';
+
+import {
+  MAX_STOP_COUNT,
+  type CrawlWithPubs,
+  type StopWithPub,
+} from '../../../domain/crawls/crawl';
+import type { Leg } from '../../../domain/crawls/leg';
+import type { Visit } from '../../../domain/crawls/schedule';
+import { useCrawlActions } from '../../../hooks/useCrawlActions';
+import { useCrawlRefresh } from '../../../hooks/useCrawlRefresh';
+import { useSession } from '../../../hooks/useSession';
+import { useServices } from '../../../services/ServicesContext';
+import { useRefreshCrawlMutation } from '../../../store/sync/sharingApi';
+import { spacing } from '../../../theme/metrics';
+import { EditorStopRow } from './EditorStopRow';
+
+/** Longer than the platforms' scroll thresholds, so that scrolling, pulling and swiping win until a drag begins. */
+const DRAG_ACTIVATION_DISTANCE = 14;
+
+interface StopListProps {
+  crawl: CrawlWithPubs;
+  legs: Leg[];
+  visits: (Visit | null)[];
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+export function StopList({
+  crawl,
+  legs,
+  visits,
+  header,
+  footer,
+}: StopListProps) {
+  const { haptics } = useServices();
+  const { isSignedIn } = useSession();
+  const { changeCrawl } = useCrawlActions();
+  const [refreshCrawl] = useRefreshCrawlMutation();
+  const refreshProps = useCrawlRefresh(() => refreshCrawl(crawl.id).unwrap());
+  // Holds a dropped row in its new position until the saved order has been read back.
+  const [drop, setDrop] = useState<{
+    savedStops: StopWithPub[];
+    stops: StopWithPub[];
+  } | null>(null);
+
+  async function handleDragEnd({ data, from, to }: DragEndParams<StopWithPub>) {
+    if (from === to) {
+      return;
+    }
+    setDrop({
+      savedStops: crawl.stops,
+      stops: data.map((stop, position) => ({ ...stop, position })),
+    });
+    const changedCrawl = await changeCrawl(crawl.id, {
+      type: 'reorderStops',
+      stopIds: data.map(stop => stop.id),
+    });
+    if (!changedCrawl) {
+      setDrop(null);
+    }
+  }
+
+  return (
+    <DraggableFlatList
+      data={drop?.savedStops === crawl.stops ? drop.stops : crawl.stops}
+      keyExtractor={stop => stop.id}
+      renderItem={({ item: stop, drag, isActive }) => (
+        <EditorStopRow
+          crawl={crawl}
+          stop={stop}
+          visit={visits[stop.position]}
+          nextLeg={legs[stop.position]}
+          isDragged={isActive}
+          onDragStart={drag}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      initialNumToRender={MAX_STOP_COUNT}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onDragBegin={() => haptics.playFeedback('impact')}
+      onPlaceholderIndexChange={() => haptics.playFeedback('selection')}
+      onDragEnd={handleDragEnd}
+      refreshControl={
+        isSignedIn && crawl.shareCode !== null ? (
+          <RefreshControl {...refreshProps} />
+        ) : undefined
+      }
+      containerStyle={styles.list}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { flexGrow: 1, paddingBottom: spacing.gutter },
+  footer: { flexGrow: 1 },
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { PubSign } from '../../../components/PubSign/PubSign';
+import { Touchable } from '../../../components/Touchable';
+import { OpeningStatus } from '../../../containers/OpeningStatus';
+import { formatLeg } from '../../../domain/crawls/crawlText';
+import type { Walk } from '../../../domain/crawls/leg';
+import type { Pub } from '../../../domain/pubs/pub';
+import { useSettings } from '../../../hooks/useSettings';
+import { spacing } from '../../../theme/metrics';
+
+interface DestinationProps {
+  pub: Pub;
+  walk: Walk | null;
+  isAtStop: boolean;
+  /** The user is still in the previous pub. */
+  isUpNext: boolean;
+}
+
+export function Destination({
+  pub,
+  walk,
+  isAtStop,
+  isUpNext,
+}: DestinationProps) {
+  const navigation = useNavigation();
+  const { distanceUnit } = useSettings().settings;
+  const walkText = walk
+    ? formatLeg(walk, distanceUnit)
+    : (pub.address ?? 'First stop');
+  const title = isUpNext ? `Next: ${pub.name}` : pub.name;
+  const detailText = isAtStop ? "You're here" : walkText;
+
+  return (
+    <Touchable
+      accessibilityLabel={`${title}, ${detailText}`}
+      onPress={() => navigation.navigate('PubDetail', { pubId: pub.id })}
+      style={styles.row}
+    >
+      <PubSign pub={pub} size={52} />
+      <View style={styles.text}>
+        <AppText variant="title" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="small" color="textMuted">
+          {detailText}
+          <OpeningStatus pub={pub} variant="small" prefix=" · " />
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,120 @@
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faListOl } from '@fortawesome/free-solid-svg-icons/faListOl';
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from '../../../components/Banner';
+import { IconButton } from '../../../components/IconButton';
+import {
+  findStop,
+  type CrawlWithPubs,
+  type StopWithPub,
+} from '../../../domain/crawls/crawl';
+import type { Guidance } from '../../../domain/crawls/guidance';
+import {
+  checkVisitOpening,
+  describeVisitOpening,
+  isKnownShut,
+  type Visit,
+} from '../../../domain/crawls/schedule';
+import { formatUkTime } from '../../../domain/ukTime';
+import { ANIMATION_DURATION_MS, radii, spacing } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeContext';
+import { Destination } from './Destination';
+import { DirectionsRow } from './DirectionsRow';
+import { PresentPub } from './PresentPub';
+import { ProgressButtons } from './ProgressButtons';
+
+interface StopPanelProps {
+  crawl: CrawlWithPubs;
+  stop: StopWithPub;
+  visit?: Visit | null;
+  guidance: Guidance;
+  isAtStop: boolean;
+}
+
+export function StopPanel({
+  crawl,
+  stop,
+  visit,
+  guidance,
+  isAtStop,
+}: StopPanelProps) {
+  const { colors, shadows } = useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const presentStop = findStop(crawl, crawl.presentStopId);
+  const opening = checkVisitOpening(stop.pub, visit);
+
+  return (
+    <View
+      style={[
+        styles.panel,
+        shadows.card,
+        {
+          backgroundColor: colors.elevated,
+          paddingBottom: Math.max(insets.bottom, spacing.md),
+        },
+      ]}
+    >
+      <ScrollView alwaysBounceVertical={false}>
+        <Animated.View
+          key={stop.id}
+          entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+          style={styles.details}
+        >
+          {presentStop && <PresentPub stop={presentStop} />}
+          <View style={styles.destination}>
+            <Destination
+              pub={stop.pub}
+              walk={guidance.walk}
+              isAtStop={isAtStop}
+              isUpNext={presentStop !== undefined}
+            />
+            <IconButton
+              icon={faListOl}
+              accessibilityLabel="All stops"
+              onPress={() =>
+                navigation.navigate('CrawlEditor', { crawlId: crawl.id })
+              }
+              style={{ backgroundColor: colors.control }}
+            />
+          </View>
+          {visit && isKnownShut(opening) && (
+            <Banner
+              icon={faClock}
+              tone="warning"
+              message={`You're due at ${formatUkTime(visit.arrival)}. ${describeVisitOpening(opening)}.`}
+              action={{
+                label: 'Swap',
+                onPress: () =>
+                  navigation.navigate('AddStop', {
+                    crawlId: crawl.id,
+                    replacedStopId: stop.id,
+                  }),
+              }}
+            />
+          )}
+          {!presentStop && !isAtStop && (
+            <DirectionsRow pub={stop.pub} guidance={guidance} />
+          )}
+        </Animated.View>
+      </ScrollView>
+      <ProgressButtons crawl={crawl} stop={stop} isAtStop={isAtStop} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    gap: spacing.md,
+    padding: spacing.gutter,
+    borderTopLeftRadius: radii.glass,
+    borderTopRightRadius: radii.glass,
+  },
+  details: { gap: spacing.md },
+  destination: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,97 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { OsmCredit } from '../../components/OsmCredit';
+import { StackScreen } from '../../components/StackScreen';
+import { CrawlLoader } from '../../containers/CrawlLoader';
+import { CrawlMenuButton } from '../../containers/CrawlMenuButton';
+import { RouteMap } from '../../containers/RouteMap';
+import { StopRow } from '../../containers/StopRow';
+import {
+  listStopStatuses,
+  type Crawl,
+  type CrawlWithPubs,
+} from '../../domain/crawls/crawl';
+import {
+  formatStopOutcome,
+  formatWalkedPeriod,
+} from '../../domain/crawls/crawlText';
+import { useItinerary } from '../../hooks/useItinerary';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme/metrics';
+import { FinalPubBanner } from './components/FinalPubBanner';
+import { SummaryFigures } from './components/SummaryFigures';
+
+interface CrawlSummaryProps {
+  crawl: CrawlWithPubs;
+}
+
+function CrawlSummary({ crawl }: CrawlSummaryProps) {
+  const navigation =
+    useNavigation<RootScreenProps<'CrawlSummary'>['navigation']>();
+  const isFocused = useIsFocused();
+  const { pubs, legs } = useItinerary(crawl);
+
+  // Undoing the last Arrived or Skip makes the crawl active again.
+  useEffect(() => {
+    if (isFocused && crawl.state === 'active') {
+      navigation.replace('CrawlMode', { crawlId: crawl.id });
+    }
+  }, [crawl.id, crawl.state, isFocused, navigation]);
+
+  return (
+    <StackScreen
+      title={crawl.name}
+      headerAction={
+        <CrawlMenuButton crawl={crawl} onRemoved={navigation.goBack} />
+      }
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
+      <ScrollView>
+        <RouteMap pubs={pubs} legs={legs} statuses={listStopStatuses(crawl)} />
+        <View style={styles.overview}>
+          <View>
+            <AppText role="heading" variant="pageTitle">
+              Crawl finished
+            </AppText>
+            <AppText color="textMuted">{formatWalkedPeriod(crawl)}</AppText>
+          </View>
+          <SummaryFigures crawl={crawl} />
+          <FinalPubBanner crawl={crawl} />
+        </View>
+        <View style={styles.stops}>
+          {crawl.stops.map(stop => (
+            <StopRow
+              key={stop.id}
+              pub={stop.pub}
+              stopNumber={stop.position + 1}
+              status={stop.status}
+              outcomeText={formatStopOutcome(stop) ?? 'Not reached'}
+              onPress={() =>
+                navigation.navigate('PubDetail', { pubId: stop.pubId })
+              }
+            />
+          ))}
+        </View>
+        <OsmCredit />
+      </ScrollView>
+    </StackScreen>
+  );
+}
+
+export function CrawlSummaryScreen({ route }: RootScreenProps<'CrawlSummary'>) {
+  return (
+    <CrawlLoader
+      crawlId={route.params.crawlId}
+      renderCrawl={crawl => <CrawlSummary crawl={crawl} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.gutter, padding: spacing.gutter },
+  stops: { gap: spacing.md, paddingTop: spacing.sm },
+});
