@@ -38,6 +38,9 @@ export const lightColors = {
   backdrop: 'rgba(0, 0, 0, 0.5)',
   shadow: 'rgba(0, 0, 0, 0.1)',
   transparent: 'rgba(0, 0, 0, 0)',
+  /** Dark on light in both themes, since some scanners reject an inverted code. */
+  qrForeground: '#000000',
+  qrBackground: '#FFFFFF',
   signGold: '#F2CE7E',
   signKeyline: 'rgba(242, 206, 126, 0.45)',
 

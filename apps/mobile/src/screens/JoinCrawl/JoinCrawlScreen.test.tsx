@@ -1,0 +1,120 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { SAMPLE_PUBS } from '../../../dev/fakeApi/sampleData';
+import { buildCrawl } from '../../../testing/crawlFactory';
+import { createPhone, type Phone } from '../../../testing/phone';
+import { saveAndShareCrawl } from '../../../testing/phoneActions';
+import { renderScreen } from '../../../testing/render';
+import { RootStack } from '../../navigation/RootStack';
+import { JoinCrawlScreen } from './JoinCrawlScreen';
+
+async function createInvitation(guestEmail?: string) {
+  const owner = await createPhone({
+    email: 'owner@example.com',
+    cachedPubs: SAMPLE_PUBS,
+  });
+  const crawl = await saveAndShareCrawl(owner, buildCrawl());
+  const guest = await createPhone({
+    fakeApi: owner.fakeApi,
+    email: guestEmail,
+  });
+  return { owner, guest, crawl, code: crawl.shareCode! };
+}
+
+function renderJoinCrawl(phone: Phone, code = '') {
+  return renderScreen(phone, {
+    routes: <RootStack.Screen name="JoinCrawl" component={JoinCrawlScreen} />,
+    route: { name: 'JoinCrawl', params: { code } },
+  });
+}
+
+it('previews a typed code without an account', async () => {
+  const { guest, code } = await createInvitation();
+  await renderJoinCrawl(guest);
+
+  fireEvent.changeText(screen.getByLabelText('Crawl code'), code.toLowerCase());
+
+  expect(await screen.findByText('Birthday crawl')).toBeOnTheScreen();
+});
+
+it('previews a pasted link', async () => {
+  const { guest, crawl } = await createInvitation();
+  guest.services.clipboard.setText(crawl.shareUrl!);
+  await renderJoinCrawl(guest);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Paste code or link' }));
+
+  expect(await screen.findByText('Birthday crawl')).toBeOnTheScreen();
+});
+
+it('explains a clipboard that holds no code', async () => {
+  await renderJoinCrawl(await createPhone());
+
+  fireEvent.press(screen.getByRole('button', { name: 'Paste code or link' }));
+
+  expect(
+    await screen.findByText('Copy the code or the link first'),
+  ).toBeOnTheScreen();
+});
+
+it('reports an unknown code', async () => {
+  await renderJoinCrawl(await createPhone(), 'ZZZZZZ');
+
+  expect(await screen.findByText('Code not found')).toBeOnTheScreen();
+});
+
+it.each(['droppedRequest', 'timeout', 'captivePortal'] as const)(
+  'asks for a connection after %s',
+  async failure => {
+    const phone = await createPhone();
+    phone.services.http.setFailure(failure);
+
+    await renderJoinCrawl(phone, 'H4WQ9D');
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  },
+);
+
+it('retries with the same code', async () => {
+  const { guest, code } = await createInvitation();
+  guest.services.http.setFailure('timeout');
+  await renderJoinCrawl(guest, code);
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  guest.services.http.clearFailure();
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Birthday crawl')).toBeOnTheScreen();
+});
+
+it('asks a signed-out guest to sign in before joining', async () => {
+  const { guest, code } = await createInvitation();
+  const { unhandledRoutes } = await renderJoinCrawl(guest, code);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Join' }));
+
+  expect(unhandledRoutes).toMatchObject([{ name: 'SignIn' }]);
+});
+
+it('opens the crawl after joining', async () => {
+  const { guest, crawl, code } = await createInvitation('guest@example.com');
+  const { unhandledRoutes } = await renderJoinCrawl(guest, code);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Join' }));
+
+  await waitFor(() =>
+    expect(unhandledRoutes).toMatchObject([
+      { name: 'CrawlEditor', params: { crawlId: crawl.id } },
+    ]),
+  );
+});
+
+it('offers to open a crawl that the user already has', async () => {
+  const { owner, code } = await createInvitation();
+
+  await renderJoinCrawl(owner, code);
+
+  expect(
+    await screen.findByRole('button', { name: 'Open crawl' }),
+  ).toBeOnTheScreen();
+});
