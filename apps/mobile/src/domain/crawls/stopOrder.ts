@@ -64,7 +64,10 @@ function completeByNearestNeighbour(
 /** Runs the local search from `order` and from each possible second stop, to escape local minima. */
 function findShortOrder(order: Order, distancesM: DistanceMatrix): Order {
   const symmetricDistancesM = distancesM.map((row, from) =>
-    row.map((distanceM, to) => (distanceM + distancesM[to][from]) / 2),
+    row.map(
+      (distanceM, to) =>
+        (distanceM + getLinkDistanceM(distancesM, to, from)) / 2,
+    ),
   );
   const initialOrders = order
     .slice(1)

@@ -6,10 +6,6 @@ import {
   type CrawlAction,
 } from '../../domain/crawls/crawlAction';
 import {
-  findDrinkContext,
-  type DrinkContext,
-} from '../../domain/crawls/drinkContext';
-import {
   createCrawl,
   markCrawlDeleted,
   type CrawlDraft,
@@ -105,12 +101,6 @@ export const crawlsApi = baseApi.injectEndpoints({
       ),
       providesTags: ['Crawl'],
     }),
-    getDrinkContext: build.query<DrinkContext | null, string>({
-      queryFn: createQueryFn(async (loggedAt, { database }) =>
-        findDrinkContext(await listCrawls(database), new Date(loggedAt)),
-      ),
-      providesTags: ['Crawl'],
-    }),
     createCrawl: build.mutation<Crawl, CrawlDraft>({
       queryFn: createQueryFn(async (draft, { database, services }) => {
         const crawl = createCrawl(draft, createUuid, services.clock.getNow());
@@ -145,7 +135,7 @@ export const {
   useListCrawlsQuery,
   useGetCrawlQuery,
   useGetActiveCrawlQuery,
-  useGetDrinkContextQuery,
+
   useCreateCrawlMutation,
   useChangeCrawlMutation,
   useRemoveCrawlMutation,

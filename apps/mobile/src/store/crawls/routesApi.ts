@@ -96,6 +96,7 @@ const routesApi = baseApi.injectEndpoints({
 export const {
   useListSavedLegsQuery,
   useDownloadLegsQuery,
+  useDownloadSurroundingsQuery,
   useGetLiveLegQuery,
   useLazyGetWalkingMatrixQuery,
 } = routesApi;
