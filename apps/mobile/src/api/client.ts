@@ -6,9 +6,9 @@ import { classifyError, MalformedResponseError } from './errors';
 import type {
   ApiPath,
   HttpMethod,
+  MatchesResponse,
   QueryParameters,
   RequestBody,
-  ResponseBody,
 } from './routeTypes';
 
 /** Short, because a weak signal looks online. */
@@ -26,8 +26,7 @@ interface RequestOptions<
   Path extends ApiPath,
   Body,
 > {
-  /** Validates the response. Its output must match the route's generated type. */
-  schema: z.ZodType<Body>;
+  schema: z.ZodType<Body> & MatchesResponse<Method, Path, Body>;
   /** Replaces the placeholder in the path. */
   pathParameter?: string;
   params?: QueryParameters<Path>;
@@ -54,12 +53,14 @@ export function createClient({
     baseURL: http.apiUrl,
     adapter: http.adapter,
     timeout: REQUEST_TIMEOUT_MS,
+    // Sends a list as `filters=a&filters=b`, without brackets.
+    paramsSerializer: { indexes: null },
   });
 
   return async function sendRequest<
     Method extends HttpMethod,
     Path extends ApiPath,
-    Body extends ResponseBody<Method, Path>,
+    Body,
   >(
     method: Method,
     path: Path,

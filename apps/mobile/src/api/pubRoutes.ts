@@ -1,5 +1,4 @@
 import type { Coordinate } from '../domain/geo';
-import type { FeatureFilter } from '../domain/pubs/filters';
 import { pubSchema } from '../domain/pubs/pub';
 import type { SendRequest } from './client';
 import type { QueryParameters, RequestBody } from './routeTypes';
@@ -11,10 +10,6 @@ import {
   searchResultsSchema,
 } from './schemas';
 
-type PubListQuery = Omit<QueryParameters<'/pubs'>, 'filters'> & {
-  filters?: readonly FeatureFilter[];
-};
-
 function encodeWaypoints(waypoints: readonly Coordinate[]) {
   return {
     waypoints: waypoints
@@ -25,14 +20,14 @@ function encodeWaypoints(waypoints: readonly Coordinate[]) {
 
 export function createPubRoutes(sendRequest: SendRequest) {
   return {
-    listPubs: ({ filters, ...query }: PubListQuery, signal?: AbortSignal) =>
+    listPubs: (params: QueryParameters<'/pubs'>, signal?: AbortSignal) =>
       sendRequest('get', '/pubs', {
-        params: { ...query, filters: filters?.join(',') || undefined },
+        params,
         signal,
         schema: pubListSchema,
       }),
     getPub: (pubId: string, signal?: AbortSignal) =>
-      sendRequest('get', '/pubs/{id}', {
+      sendRequest('get', '/pubs/{pub_id}', {
         pathParameter: pubId,
         signal,
         schema: pubSchema,
@@ -70,18 +65,18 @@ export function createPubRoutes(sendRequest: SendRequest) {
       }),
     reportQuiz: (
       pubId: string,
-      data: RequestBody<'post', '/pubs/{id}/quiz-report'>,
+      data: RequestBody<'post', '/pubs/{pub_id}/quiz-report'>,
     ) =>
-      sendRequest('post', '/pubs/{id}/quiz-report', {
+      sendRequest('post', '/pubs/{pub_id}/quiz-report', {
         pathParameter: pubId,
         data,
         schema: pubSchema,
       }),
     reportFeature: (
       pubId: string,
-      data: RequestBody<'put', '/pubs/{id}/feature-report'>,
+      data: RequestBody<'put', '/pubs/{pub_id}/feature-report'>,
     ) =>
-      sendRequest('put', '/pubs/{id}/feature-report', {
+      sendRequest('put', '/pubs/{pub_id}/feature-report', {
         pathParameter: pubId,
         data,
         schema: pubSchema,

@@ -1,4 +1,4 @@
-import type { paths } from './generated';
+import type { paths } from './generated/openapi';
 
 export type ApiPath = keyof paths;
 export type HttpMethod = 'get' | 'post' | 'put' | 'delete';
@@ -27,3 +27,12 @@ export type ResponseBody<
 > = paths[Path][Method] extends { responses: { 200: JsonContent<infer Body> } }
   ? Body
   : void;
+
+/** `never`, and so a compile error, unless the route's response is assignable to `Body`. */
+export type MatchesResponse<
+  Method extends HttpMethod,
+  Path extends ApiPath,
+  Body,
+> = [Extract<ResponseBody<Method, Path>, Body>] extends [never]
+  ? never
+  : unknown;

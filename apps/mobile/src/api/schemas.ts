@@ -7,7 +7,7 @@ import { placeSchema, pubSchema } from '../domain/pubs/pub';
 const pubsSchema = z.array(pubSchema);
 
 /** A 204 has an empty body, unlike the 200 page of a captive portal. */
-export const emptyBodySchema = z.literal('').transform(() => undefined);
+export const emptyBodySchema = z.literal('').transform(() => {});
 
 export const pubListSchema = z.object({
   pubs: pubsSchema,
@@ -97,7 +97,7 @@ const syncPageSchema = z.object({
   /** Every pub that `changes` refers to. */
   pubs: pubsSchema,
   /** `index` refers to the request's `changes`. */
-  rejected: z.array(z.object({ index: z.int(), errorCode: z.string() })),
+  rejected: z.array(z.object({ index: z.int() })),
   cursor: z.string(),
   hasMore: z.boolean(),
 });

@@ -17,7 +17,10 @@ export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 /** The statements of each migration. Index 0 leads to schema version 1. */
 type Migrations = readonly (readonly string[])[];
 
-const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+function createDrizzleClient(executeQuery: RemoteCallback) {
+  // The two-argument overload ignores `casing`.
+  return drizzle(executeQuery, undefined, { casing: 'snake_case' });
+}
 
 /**
  * The file is opened by the first query.
@@ -32,13 +35,13 @@ export function createDatabase(sqlite: SqliteService): Database {
   const executeQuery: RemoteCallback = async (statement, params, method) => {
     connection ??= await sqlite.openDatabase();
     const rows = await connection.execute(statement, params);
-    return { rows: method === 'get' ? rows[0] : rows };
+    // For `get`, Drizzle expects undefined when no row matches, although its type omits that.
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   };
 
-  const unlockedDatabase = drizzle(executeQuery, DRIZZLE_CONFIG);
-  const database = drizzle(
-    (...query) => mutex.runExclusive(() => executeQuery(...query)),
-    DRIZZLE_CONFIG,
+  const unlockedDatabase = createDrizzleClient(executeQuery);
+  const database = createDrizzleClient((...query) =>
+    mutex.runExclusive(() => executeQuery(...query)),
   );
   database.transaction = (callback, config) =>
     mutex.runExclusive(() => unlockedDatabase.transaction(callback, config));

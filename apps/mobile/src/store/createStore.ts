@@ -69,6 +69,9 @@ export function createStore(services: Services) {
       })
         .prepend(createOutboxMiddleware(dependencies.syncEngine))
         .concat(baseApi.middleware),
+    // The default waits for an animation frame, which adds a frame to every local read.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   return store;
 }

@@ -7,6 +7,8 @@ import {
 import type { Settings } from '../domain/settings';
 import { baseApi } from './baseApi';
 import { deviceSlice } from './deviceSlice';
+import { discoverSlice } from './pubs/discoverSlice';
+import { positionSlice } from './pubs/positionSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
 import { startupSlice } from './startupSlice';
@@ -15,6 +17,8 @@ import { syncSlice } from './sync/syncSlice';
 const combinedReducer = combineSlices(
   baseApi,
   deviceSlice,
+  discoverSlice,
+  positionSlice,
   sessionSlice,
   settingsSlice,
   startupSlice,

@@ -11,7 +11,11 @@ import {
   type DrinkBatch,
 } from '../storage/sync/drinkOutbox';
 import { addRejectedItem } from '../storage/sync/rejectedItems';
-import { UPLOAD_BATCH_SIZE, type SyncStep } from './syncContext';
+import {
+  selectRejectedChanges,
+  UPLOAD_BATCH_SIZE,
+  type SyncStep,
+} from './syncContext';
 
 function encodeEntry(entry: DrinkEntry): DrinkChange {
   return {
@@ -78,8 +82,8 @@ export const syncDrinks: SyncStep = async (context, mode) => {
   });
 
   await database.transaction(async transaction => {
-    for (const { index } of page.rejected) {
-      await addRejectedItem(transaction, describeRejection(changes[index]));
+    for (const change of selectRejectedChanges(changes, page)) {
+      await addRejectedItem(transaction, describeRejection(change));
     }
     await markDrinksSynced(transaction, changes);
     await savePubs(transaction, page.pubs, createTimestamp());

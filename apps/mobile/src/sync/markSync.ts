@@ -6,7 +6,11 @@ import {
   listUnsyncedSaves,
 } from '../storage/sync/markOutbox';
 import { addRejectedItem } from '../storage/sync/rejectedItems';
-import { UPLOAD_BATCH_SIZE, type SyncStep } from './syncContext';
+import {
+  selectRejectedChanges,
+  UPLOAD_BATCH_SIZE,
+  type SyncStep,
+} from './syncContext';
 
 export const syncMarks: SyncStep = async (context, mode) => {
   const { api, database, documents, createTimestamp, onDataChanged } = context;
@@ -28,8 +32,8 @@ export const syncMarks: SyncStep = async (context, mode) => {
 
   // No transaction spans both stores. In this order, an interruption only repeats the page.
   await savePubs(database, page.pubs, createTimestamp());
-  for (const { index } of page.rejected) {
-    const pub = await getPub(database, changes[index].pubId);
+  for (const { pubId } of selectRejectedChanges(changes, page)) {
+    const pub = await getPub(database, pubId);
     await addRejectedItem(
       database,
       `${pub?.name ?? 'A saved pub'} couldn't be synced. It's still on this phone.`,

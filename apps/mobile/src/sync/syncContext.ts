@@ -24,3 +24,10 @@ export type SyncStep = (
 
 /** The most changes that the server accepts in one request. */
 export const UPLOAD_BATCH_SIZE = 200;
+
+export function selectRejectedChanges<Change>(
+  changes: Change[],
+  page: { rejected: { index: number }[] },
+): Change[] {
+  return page.rejected.flatMap(({ index }) => changes[index] ?? []);
+}

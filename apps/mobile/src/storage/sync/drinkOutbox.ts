@@ -39,10 +39,10 @@ export async function listUnsyncedDrinks(
 }
 
 export async function countUnsyncedDrinks(database: Database): Promise<number> {
-  const [entryCount, deletionCount] = await Promise.all(
+  const counts = await Promise.all(
     DRINK_TABLES.map(table => database.$count(table, eq(table.synced, false))),
   );
-  return entryCount + deletionCount;
+  return counts.reduce((sum, count) => sum + count);
 }
 
 /** A row whose `updatedAt` has changed since `uploadedVersions` was read stays queued. */

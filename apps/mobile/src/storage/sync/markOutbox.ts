@@ -48,8 +48,9 @@ export async function applySyncedSaves(
   await documents.update(marksDocument, storedMarks => {
     const marks = { ...storedMarks };
     for (const { pubId, updatedAt } of uploadedSaves) {
-      if (marks[pubId].saveUpdatedAt === updatedAt) {
-        marks[pubId] = { ...marks[pubId], synced: true };
+      const mark = marks[pubId];
+      if (mark?.saveUpdatedAt === updatedAt) {
+        marks[pubId] = { ...mark, synced: true };
       }
     }
     for (const save of pulledSaves) {

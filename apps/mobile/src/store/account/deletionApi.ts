@@ -1,5 +1,5 @@
 import { baseApi, createQueryFn } from '../baseApi';
-import { clearLocalData } from './localData';
+import { clearLocalData, resetQueryCacheOnSuccess } from './localData';
 import { revokeToken } from './signInApi';
 
 export const deletionApi = baseApi.injectEndpoints({
@@ -10,12 +10,14 @@ export const deletionApi = baseApi.injectEndpoints({
         await api.deleteAccount();
         await dispatch(clearLocalData());
       }),
+      onQueryStarted: resetQueryCacheOnSuccess,
     }),
     clearLocalData: build.mutation<void, void>({
       queryFn: createQueryFn(async (_, { api, sessionStore }, { dispatch }) => {
         revokeToken(api, sessionStore.token);
         await dispatch(clearLocalData());
       }),
+      onQueryStarted: resetQueryCacheOnSuccess,
     }),
   }),
 });

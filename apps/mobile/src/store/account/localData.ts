@@ -1,3 +1,5 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+
 import { DEFAULT_SETTINGS } from '../../domain/settings';
 import { clearDatabase } from '../../storage/database';
 import { settingsDocument } from '../../storage/settings';
@@ -14,7 +16,7 @@ const ONBOARDED_SETTINGS = {
 };
 
 /**
- * Empties the keychain, the exported files, SQLite, AsyncStorage and Redux.
+ * Empties the keychain, the exported files, SQLite, AsyncStorage and the Redux slices.
  * The app returns to the age gate unless `skipsOnboarding` is set.
  */
 export function clearLocalData({ skipsOnboarding = false } = {}): AppThunk<
@@ -36,6 +38,19 @@ export function clearLocalData({ skipsOnboarding = false } = {}): AppThunk<
       dispatch(startupStatusChanged('ageGate'));
       dispatch(localDataCleared(DEFAULT_SETTINGS));
     }
-    dispatch(baseApi.util.resetApiState());
   };
+}
+
+/**
+ * The `onQueryStarted` of a mutation that clears local data. `resetApiState` aborts
+ * running mutations, so it waits until this one has succeeded.
+ */
+export async function resetQueryCacheOnSuccess(
+  _argument: void,
+  lifecycle: { dispatch: Dispatch; queryFulfilled: Promise<unknown> },
+): Promise<void> {
+  const [{ status }] = await Promise.allSettled([lifecycle.queryFulfilled]);
+  if (status === 'fulfilled') {
+    lifecycle.dispatch(baseApi.util.resetApiState());
+  }
 }

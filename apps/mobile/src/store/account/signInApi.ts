@@ -3,8 +3,7 @@ import { classifyError } from '../../api/errors';
 import { accountDocument } from '../../storage/session';
 import { baseApi, createQueryFn } from '../baseApi';
 import { endSession, startSession } from '../sessionSlice';
-import { saveSettings } from '../settingsSlice';
-import { clearLocalData } from './localData';
+import { clearLocalData, resetQueryCacheOnSuccess } from './localData';
 
 type SignInResult =
   { status: 'signedIn' } | { status: 'otherAccount'; previousEmail: string };
@@ -53,6 +52,7 @@ export const signInApi = baseApi.injectEndpoints({
         await dispatch(clearLocalData({ skipsOnboarding: true }));
         await dispatch(startSession(credentials));
       }),
+      onQueryStarted: resetQueryCacheOnSuccess,
     }),
     cancelSignIn: build.mutation<void, void>({
       queryFn: createQueryFn((_, { api, sessionStore }) => {

@@ -1,0 +1,58 @@
+import { v4 as createUuid } from 'uuid';
+
+import { removeCrawl } from './crawlRoutes';
+import { createRandomCode, defineRoute, FakeApiError } from './route';
+import type { FakeUser } from './state';
+
+function normaliseEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
+function createUser(email: string): FakeUser {
+  return {
+    id: createUuid(),
+    email,
+    marks: new Map(),
+    drinks: new Map(),
+    quizPubIds: new Set(),
+  };
+}
+
+export const accountRoutes = [
+  defineRoute('post', '/auth/code', ({ state, body }) => {
+    // Without the digit 0, "000000" is always a wrong code.
+    state.signInCodesByEmail.set(
+      normaliseEmail(body.email),
+      createRandomCode('123456789'),
+    );
+  }),
+  defineRoute('post', '/auth/verify', ({ state, body }) => {
+    const email = normaliseEmail(body.email);
+    const code = state.signInCodesByEmail.get(email);
+    if (code !== body.code) {
+      throw new FakeApiError(400, code ? 'invalid_code' : 'code_expired');
+    }
+    state.signInCodesByEmail.delete(email);
+    const user = state.usersByEmail.get(email) ?? createUser(email);
+    const token = createUuid();
+    state.usersByEmail.set(email, user);
+    state.usersByToken.set(token, user);
+    return { token, userId: user.id };
+  }),
+  defineRoute('post', '/auth/sign-out', ({ state, token }) => {
+    state.usersByToken.delete(token);
+  }),
+  defineRoute('delete', '/account', ({ state, getUser }) => {
+    const user = getUser();
+    state.usersByEmail.delete(user.email);
+    state.usersByToken = new Map(
+      [...state.usersByToken].filter(([, tokenUser]) => tokenUser !== user),
+    );
+    for (const crawl of state.crawlsByCode.values()) {
+      crawl.members.delete(user);
+      if (crawl.owner === user) {
+        removeCrawl(state, crawl);
+      }
+    }
+  }),
+];

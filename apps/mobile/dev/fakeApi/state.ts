@@ -1,0 +1,46 @@
+import type { components } from '../../src/api/generated/openapi';
+import type { ResponseBody } from '../../src/api/routeTypes';
+import type { Place, Pub } from '../../src/domain/pubs/pub';
+import type { Clock } from '../../src/services/clock';
+
+export type Schemas = components['schemas'];
+
+export interface StoredChange<Change> {
+  change: Change;
+  /** Increases with each write, and serves as the cursor. */
+  revision: number;
+}
+
+export interface FakeUser {
+  id: string;
+  email: string;
+  marks: Map<string, StoredChange<Schemas['MarkChange']>>;
+  drinks: Map<string, StoredChange<Schemas['DrinkChange']>>;
+  quizPubIds: Set<string>;
+}
+
+export interface FakeCrawl {
+  plan: Schemas['CrawlPublishRequest'];
+  shareCode: string;
+  owner: FakeUser;
+  /** Includes the owner. */
+  members: Set<FakeUser>;
+  ownerStopId: string | null;
+  ownerStopUpdatedAt: string | null;
+  eventListeners: Set<() => void>;
+}
+
+export interface FakeState {
+  clock: Clock;
+  pubs: Pub[];
+  places: Place[];
+  rankings: Record<
+    'trending' | 'gems' | 'popular',
+    ResponseBody<'get', '/trending'>
+  >;
+  signInCodesByEmail: Map<string, string>;
+  usersByEmail: Map<string, FakeUser>;
+  usersByToken: Map<string, FakeUser>;
+  crawlsByCode: Map<string, FakeCrawl>;
+  revision: number;
+}

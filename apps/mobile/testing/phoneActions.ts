@@ -1,0 +1,103 @@
+import type { Crawl } from '../src/domain/crawls/crawl';
+import type { CrawlAction } from '../src/domain/crawls/crawlAction';
+import type { DrinkEntry, DrinkInput } from '../src/domain/drinks/drink';
+import type { MarkChanges } from '../src/domain/pubs/marks';
+import { saveCrawl } from '../src/storage/crawls/crawlRepository';
+import type { SyncCollection } from '../src/storage/sync/cursors';
+import { crawlsApi } from '../src/store/crawls/crawlsApi';
+import { drinksApi } from '../src/store/drinks/drinksApi';
+import { marksApi } from '../src/store/pubs/marksApi';
+import { sharingApi } from '../src/store/sync/sharingApi';
+import { syncApi } from '../src/store/sync/syncApi';
+import { buildDrink } from './drinkFactory';
+import type { Phone } from './phone';
+
+const drinkEndpoints = drinksApi.endpoints;
+
+export function addDrink({ dispatch }: Phone, fields?: Partial<DrinkInput>) {
+  return dispatch(
+    drinkEndpoints.addDrink.initiate(buildDrink(fields)),
+  ).unwrap();
+}
+
+export function updateDrink(
+  { dispatch }: Phone,
+  drink: DrinkEntry,
+  fields: Partial<DrinkInput>,
+) {
+  const input = { ...drink, ...fields };
+  return dispatch(
+    drinkEndpoints.updateDrink.initiate({ drink, input }),
+  ).unwrap();
+}
+
+export function deleteDrink({ dispatch }: Phone, { id }: DrinkEntry) {
+  return dispatch(drinkEndpoints.deleteDrink.initiate(id)).unwrap();
+}
+
+export function restoreDrink({ dispatch }: Phone, drink: DrinkEntry) {
+  return dispatch(drinkEndpoints.restoreDrink.initiate(drink)).unwrap();
+}
+
+export function updateMark(
+  { dispatch }: Phone,
+  changes: MarkChanges,
+  pubId = 'node/1',
+) {
+  return dispatch(
+    marksApi.endpoints.updateMark.initiate({ pubId, changes }),
+  ).unwrap();
+}
+
+export function setSyncEnabled(
+  { dispatch }: Phone,
+  collection: SyncCollection,
+  isEnabled: boolean,
+) {
+  return dispatch(
+    syncApi.endpoints.setSyncEnabled.initiate({ collection, isEnabled }),
+  ).unwrap();
+}
+
+export async function saveAndShareCrawl(phone: Phone, crawl: Crawl) {
+  await saveCrawl(phone.database, crawl);
+  return shareCrawl(phone, crawl);
+}
+
+export function shareCrawl({ dispatch }: Phone, { id }: Crawl) {
+  return dispatch(sharingApi.endpoints.shareCrawl.initiate(id)).unwrap();
+}
+
+export function joinCrawl({ dispatch }: Phone, { shareCode }: Crawl) {
+  return dispatch(
+    sharingApi.endpoints.joinCrawl.initiate(String(shareCode)),
+  ).unwrap();
+}
+
+export function changeCrawl(
+  { dispatch }: Phone,
+  { id }: Crawl,
+  action: CrawlAction,
+) {
+  return dispatch(
+    crawlsApi.endpoints.changeCrawl.initiate({ crawlId: id, action }),
+  ).unwrap();
+}
+
+export function renameCrawl(phone: Phone, crawl: Crawl, name: string) {
+  return changeCrawl(phone, crawl, {
+    type: 'updateDetails',
+    details: { name },
+  });
+}
+
+export function removeCrawl({ dispatch }: Phone, { id }: Crawl) {
+  return dispatch(crawlsApi.endpoints.removeCrawl.initiate(id)).unwrap();
+}
+
+/** The method and path of each request that the phone has sent. */
+export function listRequestedRoutes({
+  services,
+}: Pick<Phone, 'services'>): string[] {
+  return services.http.requests.map(request => request.route);
+}
