@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { AppProviders } from './containers/AppProviders';
+import { CrawlMaintenance } from './containers/CrawlMaintenance';
 import { SyncNotices } from './containers/SyncNotices';
 import { RootNavigator } from './navigation/RootNavigator';
 import { useIncomingShareCode } from './navigation/useIncomingShareCode';
@@ -71,6 +72,7 @@ function AppContent() {
         <ErrorBoundary FallbackComponent={RenderErrorFallback}>
           <RootNavigator incomingShareCode={incomingShareCode} />
           <SyncNotices />
+          <CrawlMaintenance />
         </ErrorBoundary>
       );
   }

@@ -1,3 +1,4 @@
+import { SAMPLE_PUBS } from '../dev/fakeApi/sampleData';
 import type { Crawl } from '../src/domain/crawls/crawl';
 import type { CrawlAction } from '../src/domain/crawls/crawlAction';
 import type { DrinkEntry, DrinkInput } from '../src/domain/drinks/drink';
@@ -9,8 +10,9 @@ import { drinksApi } from '../src/store/drinks/drinksApi';
 import { marksApi } from '../src/store/pubs/marksApi';
 import { sharingApi } from '../src/store/sync/sharingApi';
 import { syncApi } from '../src/store/sync/syncApi';
+import { buildCrawl } from './crawlFactory';
 import { buildDrink } from './drinkFactory';
-import type { Phone } from './phone';
+import { createPhone, type Phone } from './phone';
 
 const drinkEndpoints = drinksApi.endpoints;
 
@@ -100,4 +102,19 @@ export function listRequestedRoutes({
   services,
 }: Pick<Phone, 'services'>): string[] {
   return services.http.requests.map(request => request.route);
+}
+
+/** Two accounts on two phones, and a three-stop crawl that one has shared and the other has joined. */
+export async function createCrawlGroup() {
+  const owner = await createPhone({
+    email: 'owner@example.com',
+    cachedPubs: SAMPLE_PUBS,
+  });
+  const member = await createPhone({
+    email: 'member@example.com',
+    fakeApi: owner.fakeApi,
+  });
+  const crawl = await saveAndShareCrawl(owner, buildCrawl());
+  await joinCrawl(member, crawl);
+  return { owner, member, crawl };
 }

@@ -1,0 +1,127 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { buildCrawl } from '../../../testing/crawlFactory';
+import {
+  createPhonePair,
+  restartPhone,
+  signIn,
+  syncPhones,
+} from '../../../testing/phone';
+import {
+  addDrink,
+  saveAndShareCrawl,
+  updateMark,
+} from '../../../testing/phoneActions';
+import type { Database } from '../../storage/database';
+import { listAllDrinks } from '../../storage/drinks/drinkRepository';
+import { listMarkedPubIds } from '../../storage/pubs/marks';
+import { selectStartupStatus } from '../startupSlice';
+import { deletionApi } from './deletionApi';
+
+const { clearLocalData, deleteAccount } = deletionApi.endpoints;
+
+async function createPhoneWithData() {
+  const { first: phone } = await createPhonePair();
+  await addDrink(phone, { pubId: 'node/1', notes: 'Private note' });
+  await updateMark(phone, { favourite: true });
+  await saveAndShareCrawl(phone, buildCrawl());
+  await phone.services.files.writeExportFile('export.json', '{}');
+  await syncPhones(phone);
+  return phone;
+}
+
+async function listAllRows(database: Database) {
+  const tableNames = await database.values(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+  );
+  const rowsByTable = await Promise.all(
+    tableNames.map(name => database.values(`SELECT * FROM ${name}`)),
+  );
+  return rowsByTable.flat();
+}
+
+describe.each([clearLocalData, deleteAccount])('$name', endpoint => {
+  async function createClearedPhone() {
+    const phone = await createPhoneWithData();
+    await phone.dispatch(endpoint.initiate()).unwrap();
+    return phone;
+  }
+
+  it('empties every SQLite table', async () => {
+    const { database } = await createClearedPhone();
+
+    expect(await listAllRows(database)).toEqual([]);
+  });
+
+  it('empties AsyncStorage', async () => {
+    const { services } = await createClearedPhone();
+
+    expect(services.keyValueStore.entries.size).toBe(0);
+  });
+
+  it('empties the keychain', async () => {
+    const { services } = await createClearedPhone();
+
+    expect(await services.keychain.getToken()).toBeNull();
+  });
+
+  it('deletes exported files', async () => {
+    const { services } = await createClearedPhone();
+
+    expect(services.files.exportedTextByUri.size).toBe(0);
+  });
+
+  it("removes the user's data from Redux", async () => {
+    const { store } = await createClearedPhone();
+
+    await waitFor(() =>
+      expect(JSON.stringify(store.getState())).not.toMatch(/Private note|sam@/),
+    );
+  });
+
+  it('returns to the age gate', async () => {
+    const { store } = await createClearedPhone();
+
+    expect(selectStartupStatus(store.getState())).toBe('ageGate');
+  });
+});
+
+it('stores nothing from a pull that is in flight while local data is cleared', async () => {
+  const { first, second } = await createPhonePair();
+  await addDrink(first);
+  let clearing: Promise<unknown> | undefined;
+  second.services.http.delayNextResponse(/drinks/, async () => {
+    clearing = second.dispatch(clearLocalData.initiate());
+    await waitFor(async () =>
+      expect(await second.services.keychain.getToken()).toBeNull(),
+    );
+  });
+
+  await syncPhones(first, second);
+  await clearing;
+
+  expect(await listAllRows(second.database)).toEqual([]);
+});
+
+it.each(['timeout', 'captivePortal', 'serverError'] as const)(
+  'keeps local data when deleting the account meets a %s',
+  async failure => {
+    const phone = await createPhoneWithData();
+    phone.services.http.setFailure(failure);
+
+    await phone.dispatch(deleteAccount.initiate());
+
+    expect(await listAllDrinks(phone.database)).toHaveLength(1);
+  },
+);
+
+it('gives an empty app when the deleted address signs in again', async () => {
+  const phone = await createPhoneWithData();
+  await phone.dispatch(deleteAccount.initiate());
+  const restartedPhone = await restartPhone(phone);
+
+  await signIn(restartedPhone, 'sam@example.com');
+  await syncPhones(restartedPhone);
+
+  expect(await listMarkedPubIds(restartedPhone.documents)).toEqual([]);
+});

@@ -1,0 +1,136 @@
+import { FakeApiError } from '../../dev/fakeApi/route';
+import { createPhone, type Phone } from '../../testing/phone';
+import {
+  addDrink,
+  listRequestedRoutes,
+  updateMark,
+} from '../../testing/phoneActions';
+import { countUnsyncedDrinks } from '../storage/sync/drinkOutbox';
+import { watchDeviceState } from '../store/deviceSlice';
+
+/** A signed-in phone that syncs in the background, with its request log emptied. */
+async function createSyncingPhone(): Promise<Phone> {
+  const phone = await createPhone({
+    email: 'sam@example.com',
+    settings: { syncDrinks: true },
+  });
+  jest.useFakeTimers();
+  phone.dispatch(watchDeviceState());
+  await advanceSeconds(0);
+  phone.services.http.requests.length = 0;
+  return phone;
+}
+
+function advanceSeconds(seconds: number) {
+  return jest.advanceTimersByTimeAsync(seconds * 1000);
+}
+
+afterEach(() => jest.useRealTimers());
+
+it('uploads only the changed collection after a write', async () => {
+  const phone = await createSyncingPhone();
+
+  await addDrink(phone);
+  await advanceSeconds(0);
+
+  expect(listRequestedRoutes(phone)).toEqual(['POST /drinks/sync']);
+});
+
+it('sends nothing after a write that does not sync', async () => {
+  const phone = await createSyncingPhone();
+
+  await updateMark(phone, { visited: true });
+  await advanceSeconds(600);
+
+  expect(listRequestedRoutes(phone)).toEqual([]);
+});
+
+it('sends nothing while offline', async () => {
+  const phone = await createSyncingPhone();
+  phone.services.connectivity.setIsOnline(false);
+
+  await addDrink(phone);
+  await advanceSeconds(600);
+
+  expect(listRequestedRoutes(phone)).toEqual([]);
+});
+
+it('uploads on reconnection', async () => {
+  const phone = await createSyncingPhone();
+  phone.services.connectivity.setIsOnline(false);
+  await addDrink(phone);
+
+  phone.services.connectivity.setIsOnline(true);
+  await advanceSeconds(0);
+
+  expect(await countUnsyncedDrinks(phone.database)).toBe(0);
+});
+
+it('pulls every collection on return to the foreground', async () => {
+  const phone = await createSyncingPhone();
+
+  phone.services.appLifecycle.setIsInForeground(true);
+  await advanceSeconds(0);
+
+  expect(listRequestedRoutes(phone)).toEqual([
+    'GET /crawls',
+    'POST /marks/sync',
+    'POST /drinks/sync',
+  ]);
+});
+
+it('uploads a write that is made during a run', async () => {
+  const phone = await createSyncingPhone();
+  phone.services.http.delayNextResponse(/drinks/, () => addDrink(phone));
+
+  await addDrink(phone);
+  await advanceSeconds(0);
+
+  expect(await countUnsyncedDrinks(phone.database)).toBe(0);
+});
+
+it('uploads drinks although another route fails', async () => {
+  const phone = await createSyncingPhone();
+  phone.services.http.setFailure('serverError', /marks/);
+
+  await updateMark(phone, { favourite: true });
+  await addDrink(phone);
+  await advanceSeconds(0);
+
+  expect(await countUnsyncedDrinks(phone.database)).toBe(0);
+});
+
+it('retries by itself after a failure', async () => {
+  const phone = await createSyncingPhone();
+  phone.services.http.setFailure('timeout');
+  await addDrink(phone);
+  await advanceSeconds(0);
+
+  phone.services.http.clearFailure();
+  await advanceSeconds(2);
+
+  expect(await countUnsyncedDrinks(phone.database)).toBe(0);
+});
+
+it('doubles the delay between retries', async () => {
+  const phone = await createSyncingPhone();
+  phone.services.http.setFailure('timeout');
+
+  await addDrink(phone);
+  // The first five retries take 31 to 62 seconds, and the sixth at least 32 more.
+  await advanceSeconds(62);
+
+  expect(listRequestedRoutes(phone)).toHaveLength(6);
+});
+
+it('sends nothing, even after a new write, until Retry-After has passed', async () => {
+  const phone = await createSyncingPhone();
+  phone.services.http.setFailure(new FakeApiError(429, 'rate_limited'));
+  await addDrink(phone);
+  await advanceSeconds(0);
+
+  await addDrink(phone);
+  await advanceSeconds(119);
+
+  expect(listRequestedRoutes(phone)).toHaveLength(1);
+});
