@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import getPort from 'get-port';
-import { API_DIRECTORY, PYTHON_PATH } from './scripts/paths.ts';
+import { API_DIRECTORY, PYTHON_PATH } from './scripts/paths.mts';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { execa } from 'execa';
-import { API_DIRECTORY, PYTHON_PATH } from './paths';
+import { API_DIRECTORY, PYTHON_PATH } from './paths.mts';
 
 const POLL_INTERVAL_MS = 250;
 

@@ -1,3 +1,3 @@
-import { generateMarkerImages } from './images/markers';
+import { generateMarkerImages } from './images/markers.mts';
 
 await generateMarkerImages();

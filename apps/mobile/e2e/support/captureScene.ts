@@ -2,11 +2,10 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { BUILD_DIRECTORY } from '../../scripts/paths';
 import type { Device } from './Device';
 import { PHONE_SIZES } from './phoneSizes';
 
-const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 const OVERVIEW_WIDTH = 1640;
 
 /** Resolves when the DOM has not changed for 150 ms, or after 2 s of continuous change. */

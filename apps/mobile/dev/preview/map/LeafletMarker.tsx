@@ -52,7 +52,7 @@ function MarkerAnchor({
 function PinImage({ marker }: { marker: PubMarker }) {
   const name = getPinName(marker);
   const url = new URL(
-    `../../../assets/markers/${name}@3x.png`,
+    `../../../src/assets/markers/${name}@3x.png`,
     import.meta.url,
   );
 

@@ -1,6 +1,6 @@
 import type { FeatureCollection, Geometry } from 'geojson';
 import {
-  canvas,
+  svg,
   geoJSON,
   type Map as LeafletMap,
   type PathOptions,
@@ -62,7 +62,7 @@ export function StreetLayer({ map }: { map: LeafletMap }) {
   }, []);
 
   useEffect(() => {
-    const renderer = canvas({ pane: 'tilePane', padding: 0.5 });
+    const renderer = svg({ pane: 'tilePane', padding: 0.5 });
     const layer = geoJSON<FeatureProperties>(streets, {
       interactive: false,
       style: feature => ({

@@ -1,7 +1,7 @@
 import type { MapMarker, MapPolyline, PubMarker } from '../../services/map';
 import type { ColorName } from '../../theme/colors';
 
-/** Sizes in points of the images in assets/markers. */
+/** Sizes in points of the images in src/assets/markers. */
 export const PIN_SIZES = {
   pub: { width: 32, height: 42 },
   pubSelected: { width: 42, height: 55 },

@@ -3,7 +3,7 @@ import { faBeerMugEmpty } from '@fortawesome/free-solid-svg-icons/faBeerMugEmpty
 import { faHeart } from '@fortawesome/free-solid-svg-icons/faHeart';
 import { PIN_SIZES, type PinName } from '../../src/components/map/appearance';
 import { lightColors } from '../../src/theme/colors';
-import { renderSvg, writePng } from './svg';
+import { renderSvg, writePng } from './svg.mts';
 
 const PINS: [name: PinName, color: string, emblem: IconDefinition][] = [
   ['pub', lightColors.primary, faBeerMugEmpty],
@@ -31,7 +31,7 @@ export async function generateMarkerImages() {
       const suffix = scale === 1 ? '' : `@${scale}x`;
       await writePng(
         renderSvg(drawPin(name, color, emblem), scale),
-        `assets/markers/${name}${suffix}.png`,
+        `src/assets/markers/${name}${suffix}.png`,
       );
     }
   }

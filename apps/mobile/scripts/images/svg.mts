@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
-import { APP_DIRECTORY } from '../paths';
+import { APP_DIRECTORY } from '../paths.mts';
 
 const SVG_DEFAULT_DPI = 72;
 
