@@ -11,8 +11,7 @@ import { useNearbyPubs } from '../../hooks/useNearbyPubs';
 import { usePositionRefresh } from '../../hooks/usePosition';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { centerReset, selectDiscover } from '../../store/pubs/discoverSlice';
-import { radii } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeContext';
+import { ListSheetBackground } from './components/ListSheetBackground';
 import { ListSheetHandle } from './components/ListSheetHandle';
 import { MapControls } from './components/MapControls';
 import { NearbyList } from './components/NearbyList';
@@ -24,7 +23,6 @@ import { useDiscoverArea } from './hooks/useDiscoverArea';
 import { SHEET_INDEX, useListSheet } from './hooks/useListSheet';
 
 export function DiscoverScreen() {
-  const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const { filters, centerRevision } = useAppSelector(selectDiscover);
@@ -87,11 +85,7 @@ export function DiscoverScreen() {
         accessibilityLabel={null}
         animateOnMount={false}
         animatedPosition={sheet.top}
-        backgroundStyle={[
-          styles.sheet,
-          shadows.floating,
-          { backgroundColor: colors.elevated },
-        ]}
+        backgroundComponent={ListSheetBackground}
         enableDynamicSizing={false}
         handleComponent={ListSheetHandle}
         index={SHEET_INDEX.half}
@@ -115,5 +109,4 @@ export function DiscoverScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   areaSearch: { alignSelf: 'center' },
-  sheet: { borderRadius: radii.glass },
 });

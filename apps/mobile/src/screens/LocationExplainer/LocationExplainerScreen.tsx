@@ -46,7 +46,7 @@ export function LocationExplainerScreen() {
         </AppText>
       </View>
       <Button
-        label="Use my location"
+        label="Allow location"
         icon={faLocationArrow}
         onPress={handleAllow}
       />

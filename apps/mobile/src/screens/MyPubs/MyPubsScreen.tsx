@@ -1,6 +1,7 @@
 import { faList } from '@fortawesome/free-solid-svg-icons/faList';
 import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -15,7 +16,6 @@ import { TabScreen } from '../../components/TabScreen';
 import { MARK_KINDS, type MarkKind } from '../../domain/pubs/marks';
 import { useDistanceOrigin } from '../../hooks/useDistanceOrigin';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { MainTabScreenProps } from '../../navigation/types';
 import { MarkedPubList } from './components/MarkedPubList';
 import { MarkedPubMap } from './components/MarkedPubMap';
 import { useMarkedPubs } from './hooks/useMarkedPubs';
@@ -27,7 +27,8 @@ const EMPTY_HINTS: Record<MarkKind, string> = {
   wantToVisit: 'Tap Want to visit on any pub you fancy for another night.',
 };
 
-export function MyPubsScreen({ navigation }: MainTabScreenProps<'MyPubs'>) {
+export function MyPubsScreen() {
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const tabBarHeight = useBottomTabBarHeight();
   const { origin } = useDistanceOrigin();
@@ -60,7 +61,8 @@ export function MyPubsScreen({ navigation }: MainTabScreenProps<'MyPubs'>) {
             hint={EMPTY_HINTS[kind]}
             action={{
               label: 'Find pubs',
-              onPress: () => navigation.navigate('Discover'),
+              onPress: () =>
+                navigation.navigate('Tabs', { screen: 'Discover' }),
             }}
           />
         )}

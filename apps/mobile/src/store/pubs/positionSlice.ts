@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type {
   LocationFailure,
@@ -7,6 +8,8 @@ import type {
   LocationResult,
 } from '../../services/location';
 import type { AppThunk } from '../types';
+
+const MAX_FIX_AGE_MS = 2 * millisecondsInMinute;
 
 export type PositionFailure = LocationFailure | 'blocked';
 type PositionResult = LocationResult | { status: 'blocked' };
@@ -56,6 +59,10 @@ export const positionSlice = createSlice({
 const { locatingStarted } = positionSlice.actions;
 export const { positionReceived } = positionSlice.actions;
 export const { selectPosition, selectFix } = positionSlice.selectors;
+
+export function isFixStale(fix: LocationFix, now: Date): boolean {
+  return now.getTime() - fix.timestampMs > MAX_FIX_AGE_MS;
+}
 
 /** Never prompts. */
 export function refreshPosition(): AppThunk<Promise<PositionResult>> {

@@ -20,7 +20,7 @@ export function LocationNotice() {
   const locateUser = useLocateUser();
   const getSettingsAction = useSettingsAction();
 
-  if (chosenCenter || isLocating) {
+  if (chosenCenter || (isLocating && !fix?.isApproximate)) {
     return null;
   }
   if (isStale) {

@@ -1,0 +1,61 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { Device } from './Device';
+
+export const NEARBY_PUBS_URL = '**/api/pubs?*';
+
+export function getPubRows(page: Page): Locator {
+  return page.getByTestId('pub-row').filter({ visible: true });
+}
+
+export function getPubRow(page: Page, name: string): Locator {
+  return getPubRows(page).filter({ hasText: name }).first();
+}
+
+export async function toggleCheckbox(page: Page, name: string) {
+  await page.getByRole('checkbox', { name, exact: true }).click();
+}
+
+export async function searchFor(device: Device, query: string) {
+  await device.pressButton('Search pubs, towns or areas');
+  await device.page.getByRole('searchbox').fill(query);
+}
+
+/** Opens a pub from Discover by way of Search, because only the nearest rows are in view. */
+export async function openPub(device: Device, name: string) {
+  await searchFor(device, name);
+  await getPubRow(device.page, name).click();
+  await expect(device.page.getByRole('heading', { name })).toBeVisible();
+}
+
+/** Starts and ends on Discover. */
+export async function markPub(device: Device, name: string, mark: string) {
+  await openPub(device, name);
+  await toggleCheckbox(device.page, mark);
+  await expect(device.page.getByRole('checkbox', { name: mark })).toBeChecked();
+  await device.pressButton('Back');
+  await device.pressButton('Back');
+}
+
+export async function dragPointer(
+  page: Page,
+  from: { x: number; y: number },
+  to: { x: number; y: number },
+) {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(to.x, to.y, { steps: 12 });
+  await page.mouse.up();
+}
+
+export async function swipeRowLeft(page: Page, name: string) {
+  const box = await getPubRow(page, name).boundingBox();
+  if (box === null) {
+    throw new Error(`the row of "${name}" has no bounding box`);
+  }
+  const y = box.y + box.height / 2;
+  await dragPointer(page, { x: 300, y }, { x: 150, y });
+}
+
+export async function panMap(page: Page) {
+  await dragPointer(page, { x: 360, y: 190 }, { x: 60, y: 210 });
+}

@@ -1,0 +1,28 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+
+import { UiProviders } from '../../components/UiProviders';
+import { AgeGateScreen } from './AgeGateScreen';
+
+async function answerAgeGate(answer: string) {
+  const onConfirm = jest.fn();
+  render(
+    <UiProviders appearance="light">
+      <AgeGateScreen onConfirm={onConfirm} />
+    </UiProviders>,
+  );
+  await userEvent.press(screen.getByRole('button', { name: answer }));
+  return onConfirm;
+}
+
+describe('AgeGateScreen', () => {
+  it('confirms the age on Yes', async () => {
+    expect(await answerAgeGate('Yes')).toHaveBeenCalledTimes(1);
+  });
+
+  it('blocks instead of confirming on No', async () => {
+    const onConfirm = await answerAgeGate('No');
+
+    expect(screen.getByText('Sorry, Ginnel is for over-18s')).toBeOnTheScreen();
+    expect(onConfirm).not.toHaveBeenCalled();
+  });
+});

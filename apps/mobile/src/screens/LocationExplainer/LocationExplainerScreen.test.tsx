@@ -1,0 +1,28 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createPhone } from '../../../testing/phone';
+import { renderScreen } from '../../../testing/render';
+import { LocationExplainerScreen } from './LocationExplainerScreen';
+
+describe('LocationExplainerScreen', () => {
+  it.each([
+    ['Allow location', 1],
+    ['Not now', 0],
+  ])(
+    '"%s" finishes onboarding after %d system prompts',
+    async (name, expectedPromptCount) => {
+      const phone = await createPhone({
+        settings: { locationExplained: false },
+      });
+      const requestPermission = jest
+        .spyOn(phone.services.location, 'requestPermission')
+        .mockResolvedValue('denied');
+      await renderScreen(phone, { content: <LocationExplainerScreen /> });
+
+      await userEvent.press(screen.getByRole('button', { name }));
+
+      expect(requestPermission).toHaveBeenCalledTimes(expectedPromptCount);
+      expect(phone.store.getState().settings.locationExplained).toBe(true);
+    },
+  );
+});
