@@ -63,7 +63,10 @@ export function EditorStopRow({
     return <StopRow {...rowProps} onPress={openPub} />;
   }
   return (
-    <View style={isDragged && shadows.floating}>
+    <View
+      testID={isDragged ? 'dragged-stop' : undefined}
+      style={isDragged && shadows.floating}
+    >
       <SwipeRow itemName={pub.name} onRemove={removeStop}>
         <StopRow
           {...rowProps}

@@ -77,7 +77,7 @@ export function PlanOptionChips({
         <Chip
           role="checkbox"
           icon={faMartiniGlass}
-          label="Bars too"
+          label="Include bars"
           isSelected={options.includeBars}
           onPress={() => onChange({ includeBars: !options.includeBars })}
         />

@@ -1,0 +1,193 @@
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildCrawl,
+  buildCrawlId,
+  buildSharedCrawl,
+  walkCrawl,
+} from '../../../testing/crawlFactory';
+import {
+  createCrawlPhone,
+  listStopNames,
+  pressButton,
+  renderCrawlScreen,
+} from '../../../testing/crawlScreens';
+import {
+  buildCoordinate,
+  buildDailyPeriods,
+  buildPub,
+  buildPubs,
+} from '../../../testing/pubFactory';
+import type { Crawl } from '../../domain/crawls/crawl';
+import type { Pub } from '../../domain/pubs/pub';
+import {
+  findActiveCrawl,
+  findCrawl,
+} from '../../storage/crawls/crawlRepository';
+
+async function renderEditor(crawl: Crawl, pubs?: Pub[]) {
+  const phone = await createCrawlPhone([crawl], pubs);
+  await renderCrawlScreen(phone, 'CrawlEditor');
+  return phone;
+}
+
+async function runStopAction(pubName: string, actionName: string) {
+  const row = await screen.findByLabelText(
+    new RegExp(`^Stop \\d+, ${pubName}`),
+  );
+  await fireEventAsync(row, 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+describe('stops', () => {
+  it('shows the total walk', async () => {
+    await renderEditor(buildCrawl());
+
+    expect(await screen.findByText('200 m · 3 min walking')).toBeOnTheScreen();
+  });
+
+  it('labels straight lines when no route can be had', async () => {
+    const phone = await createCrawlPhone([buildCrawl()]);
+    phone.services.http.setFailure('timeout');
+
+    await renderCrawlScreen(phone, 'CrawlEditor');
+
+    expect(
+      await screen.findAllByText('100 m · 1 min · straight line'),
+    ).toHaveLength(2);
+  });
+
+  it('moves a stop without a drag', async () => {
+    await renderEditor(buildCrawl());
+
+    await runStopAction('Pub 3', 'Move up');
+
+    await waitFor(() =>
+      expect(listStopNames()).toEqual(['Pub 1', 'Pub 3', 'Pub 2']),
+    );
+  });
+
+  it('puts a removed stop back on Undo', async () => {
+    await renderEditor(buildCrawl());
+    await runStopAction('Pub 2', 'Remove');
+    await screen.findByText('2 stops');
+
+    await pressButton('Undo');
+
+    await waitFor(() =>
+      expect(listStopNames()).toEqual(['Pub 1', 'Pub 2', 'Pub 3']),
+    );
+  });
+
+  it('gives a member no way to edit', async () => {
+    await renderEditor(buildSharedCrawl({ role: 'member' }));
+
+    await screen.findByText('8 going · Only the organiser can edit');
+
+    expect(
+      screen.queryAllByLabelText(/Add stop|Optimise|Drag|Date/),
+    ).toHaveLength(0);
+  });
+});
+
+describe('Optimise order', () => {
+  const pubs = [0, 400, -150, 100].map((offsetM, index) =>
+    buildPub({
+      id: `node/${index + 1}`,
+      name: `At ${offsetM}`,
+      ...buildCoordinate(offsetM),
+    }),
+  );
+
+  it('says how much walking it saved', async () => {
+    await renderEditor(buildCrawl({ stopCount: 4 }), pubs);
+
+    await pressButton('Optimise order');
+
+    expect(await screen.findByText('Saved 300 m of walking')).toBeOnTheScreen();
+  });
+
+  it('applies the shorter order that it offers', async () => {
+    await renderEditor(buildCrawl({ stopCount: 4 }), pubs);
+    await pressButton('Optimise order');
+
+    await pressButton('Use it');
+
+    await waitFor(() =>
+      expect(listStopNames()).toEqual(['At 0', 'At -150', 'At 100', 'At 400']),
+    );
+  });
+
+  it('uses straight lines when the server does not answer', async () => {
+    const { services } = await renderEditor(buildCrawl({ stopCount: 4 }), pubs);
+    services.http.setFailure('timeout');
+
+    await pressButton('Optimise order');
+
+    expect(
+      await screen.findByText('Saved about 300 m of walking'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a pub that shuts during the stay', () => {
+  const crawl = buildCrawl({ stopCount: 2, startTime: '22:00' });
+  const pubs = buildPubs(4).map(pub =>
+    ['Pub 2', 'Pub 3'].includes(pub.name)
+      ? { ...pub, openingPeriods: buildDailyPeriods(12, 23) }
+      : pub,
+  );
+
+  it('gets a warning', async () => {
+    await renderEditor(crawl, pubs);
+
+    expect(await screen.findByText('22:46 · Shuts at 23:00')).toBeOnTheScreen();
+  });
+
+  it('is swapped for the nearest pub that is not shut', async () => {
+    await renderEditor(crawl, pubs);
+    await pressButton('Swap Pub 2');
+
+    await fireEventAsync.press(await screen.findByTestId('pub-row'));
+
+    await waitFor(() => expect(listStopNames()).toEqual(['Pub 1', 'Pub 4']));
+  });
+});
+
+describe('starting', () => {
+  it.each(['Share', 'Start'])('disables %s with one stop', async name => {
+    await renderEditor(buildCrawl({ stopCount: 1 }));
+
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
+  });
+
+  it.each([
+    ['Show my stop', true],
+    ['Keep it private', false],
+  ])('records "%s" for a shared crawl', async (answer, expected) => {
+    const { database } = await renderEditor(buildSharedCrawl());
+
+    await pressButton('Start');
+    await pressButton(answer);
+
+    await screen.findByText('Stop 1 of 3');
+    expect(await findActiveCrawl(database)).toMatchObject({
+      sharesProgress: expected,
+    });
+  });
+
+  it('ends the active crawl after asking', async () => {
+    const activeCrawl = walkCrawl(buildCrawl({ id: buildCrawlId(2) }));
+    const phone = await createCrawlPhone([buildCrawl(), activeCrawl]);
+    await renderCrawlScreen(phone, 'CrawlEditor');
+
+    await pressButton('Start');
+    await pressButton('End it and start this one');
+
+    await screen.findByText('Stop 1 of 3');
+    expect(await findCrawl(phone.database, activeCrawl.id)).toMatchObject({
+      state: 'finished',
+    });
+  });
+});
