@@ -1,11 +1,21 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { getFeatureFilters, PUB_FILTERS } from '../domain/pubs/filters';
+import type { FeatureFilter } from '../domain/pubs/filters';
 import { hasQuiz, type Pub } from '../domain/pubs/pub';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { FILTER_APPEARANCE, type FilterAppearance } from './filterAppearance';
 import { Tag } from './Tag';
+
+const TAG_ORDER: FeatureFilter[] = [
+  'beerGarden',
+  'quiz',
+  'dogFriendly',
+  'realAle',
+  'food',
+  'outdoorSeating',
+  'wheelchair',
+];
 
 interface FeatureTagsProps {
   tags: FilterAppearance[];
@@ -14,15 +24,19 @@ interface FeatureTagsProps {
   style?: StyleProp<ViewStyle>;
 }
 
+function hasTag(pub: Pub, filter: FeatureFilter): boolean {
+  if (filter === 'outdoorSeating') {
+    return pub.outdoorSeating && !pub.beerGarden;
+  }
+  return filter === 'quiz' ? hasQuiz(pub) : pub[filter];
+}
+
 export function listFeatureTags(pub: Pub): FilterAppearance[] {
-  return getFeatureFilters(PUB_FILTERS)
-    .filter(filter => (filter === 'quiz' ? hasQuiz(pub) : pub[filter]))
-    .filter(filter => !(filter === 'outdoorSeating' && pub.beerGarden))
-    .map(filter =>
-      filter === 'quiz' && pub.quizDay
-        ? { ...FILTER_APPEARANCE.quiz, label: `Quiz ${pub.quizDay}` }
-        : FILTER_APPEARANCE[filter],
-    );
+  return TAG_ORDER.filter(filter => hasTag(pub, filter)).map(filter =>
+    filter === 'quiz' && pub.quizDay
+      ? { ...FILTER_APPEARANCE.quiz, label: `Quiz ${pub.quizDay}` }
+      : FILTER_APPEARANCE[filter],
+  );
 }
 
 export function FeatureTags({

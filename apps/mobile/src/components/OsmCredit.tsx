@@ -1,22 +1,29 @@
-import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { spacing } from '../theme/metrics';
+import { radii, spacing } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeContext';
 import { maxFontScale } from '../theme/typography';
 import { AppText } from './AppText';
 
 interface OsmCreditProps {
-  /** Replaces the padding of a list footer. */
-  style?: StyleProp<TextStyle>;
+  /** Makes a small label with its own background instead of a list footer. */
+  isOverMap?: boolean;
 }
 
-export function OsmCredit({ style = styles.footer }: OsmCreditProps) {
+export function OsmCredit({ isOverMap = false }: OsmCreditProps) {
+  const { colors } = useTheme();
+
   return (
     <AppText
       variant="caption"
       color="textMuted"
       align="center"
       maxFontSizeMultiplier={maxFontScale.compact}
-      style={style}
+      style={
+        isOverMap
+          ? [styles.label, { backgroundColor: colors.mapLand }]
+          : styles.footer
+      }
     >
       © OpenStreetMap contributors
     </AppText>
@@ -25,4 +32,10 @@ export function OsmCredit({ style = styles.footer }: OsmCreditProps) {
 
 const styles = StyleSheet.create({
   footer: { padding: spacing.gutter },
+  label: {
+    fontSize: 10,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.tag,
+  },
 });

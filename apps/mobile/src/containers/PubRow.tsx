@@ -23,7 +23,7 @@ import { spacing } from '../theme/metrics';
 import { OpeningStatus } from './OpeningStatus';
 
 const MAX_WALK_DISTANCE_M = 5000;
-const MAX_TAG_COUNT = 3;
+const MAX_TAG_COUNT = 2;
 const KIND_LABELS = { pub: 'Pub', bar: 'Bar' };
 
 interface PubRowProps {
@@ -53,6 +53,9 @@ export const PubRow = memo(
     const distanceM = origin && calculateDistanceM(origin, pub);
     const distanceText =
       distanceM !== null && formatDistance(distanceM, distanceUnit);
+    const isWalkable = distanceM !== null && distanceM <= MAX_WALK_DISTANCE_M;
+    // Close by, the hours matter more. Farther away, only the address tells namesakes apart.
+    const address = openingText && isWalkable ? null : pub.address;
     const labelParts = [
       pub.name,
       isFavourite && 'favourite',
@@ -83,10 +86,14 @@ export const PubRow = memo(
                     <Icon icon={faHeart} size={12} color="danger" />
                   )}
                 </View>
-                <AppText variant="metadata" color="textMuted" numberOfLines={1}>
+                <AppText
+                  variant="metadata"
+                  color="textMuted"
+                  numberOfLines={isWalkable ? 1 : 2}
+                >
                   <OpeningStatus pub={pub} />
-                  {openingText && pub.address && ' · '}
-                  {pub.address ?? (!openingText && KIND_LABELS[pub.kind])}
+                  {openingText && address && ' · '}
+                  {address ?? (!openingText && KIND_LABELS[pub.kind])}
                 </AppText>
               </View>
               {distanceM !== null && (
@@ -94,7 +101,7 @@ export const PubRow = memo(
                   <AppText weight="semiBold" isTabular>
                     {distanceText}
                   </AppText>
-                  {distanceM <= MAX_WALK_DISTANCE_M && (
+                  {isWalkable && (
                     <AppText variant="metadata" color="textMuted" isTabular>
                       {formatDuration(estimateWalkDurationS(distanceM))}
                     </AppText>

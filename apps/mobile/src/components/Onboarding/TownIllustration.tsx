@@ -1,17 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
-import Svg, {
-  Circle,
-  Defs,
-  G,
-  LinearGradient,
-  Path,
-  Rect,
-  Stop,
-} from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { ANIMATION_DURATION_MS } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
+import { GradientFade } from '../GradientFade';
 import { PubSign } from '../PubSign/PubSign';
 import {
   buildPath,
@@ -31,15 +24,15 @@ const CENTER = CANVAS_SIZE / 2;
 
 /** The id selects a sign's colour and the name its emblem. */
 const SIGNS: { id: string; name: string; junction: Junction }[] = [
-  { id: 'a', name: 'Oak', junction: [-4, 0] },
-  { id: 'b', name: 'Anchor', junction: [-1, -2] },
-  { id: 'h', name: 'Crown', junction: [0, 1] },
-  { id: 'c', name: 'Horse', junction: [3, -2] },
-  { id: 'd', name: 'Bell', junction: [3, 2] },
+  { id: 'a', name: 'Oak', junction: [-3, 1] },
+  { id: 'b', name: 'Anchor', junction: [-2, -2] },
+  { id: 'h', name: 'Crown', junction: [0, 2] },
+  { id: 'c', name: 'Horse', junction: [2, -2] },
+  { id: 'd', name: 'Bell', junction: [3, 1] },
 ];
 
 const ROUTE_PATH = buildPath([
-  [-4, 0],
+  [-3, 1],
   [-3, 0],
   [-2, 0],
   [-2, -1],
@@ -49,9 +42,11 @@ const ROUTE_PATH = buildPath([
   [0, -1],
   [0, 0],
   [0, 1],
+  [0, 2],
+  [1, 2],
   [1, 1],
-  [2, 1],
-  [2, 0],
+  [1, 0],
+  [1, -1],
   [2, -1],
   [2, -2],
   [3, -2],
@@ -60,7 +55,6 @@ const ROUTE_PATH = buildPath([
   [4, 0],
   [3, 0],
   [3, 1],
-  [3, 2],
 ]);
 
 interface TownIllustrationProps {
@@ -132,15 +126,7 @@ export function TownIllustration({ overlay }: TownIllustrationProps) {
             );
           })}
       </View>
-      <Svg width="100%" height="25%" style={styles.fade}>
-        <Defs>
-          <LinearGradient id="fade" x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.background} stopOpacity={0} />
-            <Stop offset={1} stopColor={colors.background} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#fade)" />
-      </Svg>
+      <GradientFade edge="bottom" color="background" height="18%" />
     </View>
   );
 }
@@ -159,5 +145,4 @@ const styles = StyleSheet.create({
     margin: -SIGN_SIZE / 2,
     borderRadius: SIGN_SIZE / 4,
   },
-  fade: { position: 'absolute', bottom: 0 },
 });

@@ -4,7 +4,7 @@ import type { Bounds, Coordinate } from '../geo';
 import type { Pub } from './pub';
 
 const TILE_SIZE_POINTS = 256;
-const CLUSTER_RADIUS_POINTS = 36;
+const CLUSTER_RADIUS_POINTS = 44;
 
 /** Above this zoom level every pub has its own marker. */
 const MAX_CLUSTER_ZOOM = 18;

@@ -22,7 +22,7 @@ describe('AgeGateScreen', () => {
   it('blocks instead of confirming on No', async () => {
     const onConfirm = await answerAgeGate('No');
 
-    expect(screen.getByText('Sorry, Ginnel is for over-18s')).toBeOnTheScreen();
+    expect(screen.getByText(/You must be 18 or over/)).toBeOnTheScreen();
     expect(onConfirm).not.toHaveBeenCalled();
   });
 });

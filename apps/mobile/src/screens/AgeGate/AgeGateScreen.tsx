@@ -19,11 +19,11 @@ export function AgeGateScreen({ onConfirm }: AgeGateScreenProps) {
     return (
       <OnboardingScreen illustration={<TownIllustration overlay="none" />}>
         <AppText role="heading" aria-live="polite" variant="pageTitle">
-          Sorry, Ginnel is for over-18s
+          Sorry, it's adults only
         </AppText>
         <AppText variant="input" color="textMuted">
-          You must be 18 or over to use this app. We haven't saved anything
-          about you.
+          You must be 18 or over to use Ginnel. We haven't saved anything about
+          you.
         </AppText>
         <Button
           label="Go back"

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chip } from '../../components/Chip';
+import { GradientFade } from '../../components/GradientFade';
 import { PubMap } from '../../containers/PubMap';
 import { useLocateUser } from '../../hooks/useLocateUser';
 import { useNearbyPubs } from '../../hooks/useNearbyPubs';
@@ -61,6 +62,7 @@ export function DiscoverScreen() {
         onSelectPub={handleSelectPub}
         onPan={handlePan}
       />
+      <GradientFade edge="top" color="mapLand" height={sheet.mapPadding.top} />
       <SearchHeader />
       {searchPannedArea && (
         <View style={styles.areaSearch}>

@@ -8,7 +8,7 @@ import type { MapCamera } from '../../services/map';
 import type { DiscoverArea } from './hooks/useDiscoverArea';
 
 const UK_BOUNDS: Bounds = { south: 50, west: -7.5, north: 58.6, east: 1.7 };
-const FRAMED_PUB_COUNT = 6;
+const FRAMED_PUB_COUNT = 3;
 const MIN_FRAMED_RADIUS_FRACTION = 0.15;
 
 function fitBounds({ south, west, north, east }: Bounds): MapCamera {

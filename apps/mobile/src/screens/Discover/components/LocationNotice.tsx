@@ -27,7 +27,7 @@ export function LocationNotice() {
     return (
       <Banner
         icon={faClockRotateLeft}
-        tone="neutral"
+
         message="Your location may be out of date."
         action={{ label: 'Refresh', onPress: locateUser }}
         style={styles.banner}
@@ -38,7 +38,7 @@ export function LocationNotice() {
     return (
       <Banner
         icon={faLocationCrosshairs}
-        tone="neutral"
+
         message="Your location is approximate, so distances are rough."
         action={getSettingsAction('blocked')}
         style={styles.banner}

@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { OsmCredit } from '../../../components/OsmCredit';
 import { spacing } from '../../../theme/metrics';
 
-const CONTROLS_HEIGHT = 70;
+const CONTROLS_HEIGHT = 72;
 
 interface MapControlsProps {
   sheetTop: SharedValue<number>;
@@ -37,7 +37,7 @@ export function MapControls({
         accessibilityLabel="Show pubs near me"
         onPress={onLocate}
       />
-      <OsmCredit style={styles.credit} />
+      <OsmCredit isOverMap />
     </Animated.View>
   );
 }
@@ -52,5 +52,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  credit: { fontSize: 10, marginBottom: 2 },
 });

@@ -1,7 +1,7 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { OfflineLabel } from '../../../components/OfflineLabel';
@@ -25,12 +25,26 @@ import { Rankings } from './Rankings';
 const MIN_HEIGHT_FOR_LEADING_RANKINGS = 760;
 const LEADING_PUB_COUNT = 3;
 
-type ListItem = Pub | 'rankings';
+type ListItem = Pub | { id: 'rankings' } | { id: 'footer' };
 
 interface NearbyListProps {
   discoverArea: DiscoverArea;
   nearby: NearbyPubs;
   selectedPubId: string | null;
+}
+
+function buildListItems(pubs: Pub[], windowHeight: number): ListItem[] {
+  if (pubs.length === 0) {
+    return [{ id: 'footer' }, { id: 'rankings' }];
+  }
+  const index =
+    windowHeight < MIN_HEIGHT_FOR_LEADING_RANKINGS ? LEADING_PUB_COUNT : 0;
+  return [
+    ...pubs.slice(0, index),
+    { id: 'rankings' },
+    ...pubs.slice(index),
+    { id: 'footer' },
+  ];
 }
 
 export function NearbyList({
@@ -39,26 +53,35 @@ export function NearbyList({
   selectedPubId,
 }: NearbyListProps) {
   const { area, origin } = discoverArea;
-  const searchCriteria = useAppSelector(selectDiscover);
+  const { filters } = useAppSelector(selectDiscover);
   const isOnline = useIsOnline();
   const openPub = useOpenPub();
   const refreshDiscover = useRefresh(nearby.hasRefreshFailed);
   const tabBarHeight = useBottomTabBarHeight();
   const { height } = useWindowDimensions();
   const SheetScrollView = useBottomSheetScrollableCreator();
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+
   const selectedPub = nearby.pubs.find(pub => pub.id === selectedPubId);
 
-  const items = useMemo<ListItem[]>(() => {
-    const pubs = sortByDistance(nearby.pubs, origin);
-    const index =
-      height < MIN_HEIGHT_FOR_LEADING_RANKINGS ? LEADING_PUB_COUNT : 0;
-    return [...pubs.slice(0, index), 'rankings', ...pubs.slice(index)];
-  }, [nearby.pubs, origin, height]);
+  const items = useMemo(
+    () => buildListItems(sortByDistance(nearby.pubs, origin), height),
+    [nearby.pubs, origin, height],
+  );
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchCriteria]);
+  function renderItem({ item }: { item: ListItem }) {
+    if ('name' in item) {
+      return <PubRow pub={item} origin={origin} onPress={openPub} />;
+    }
+    return item.id === 'rankings' ? (
+      <Rankings area={area} />
+    ) : (
+      <ListFooter
+        nearby={nearby}
+        radiusM={area.radiusM}
+        onRefresh={refreshDiscover}
+      />
+    );
+  }
 
   return (
     <>
@@ -76,27 +99,15 @@ export function NearbyList({
       )}
       {!isOnline && <OfflineLabel />}
       <FlashList
-        ref={listRef}
+        // A new query starts at the top, and FlashList can throw when its data shrinks (flash-list#2291).
+        key={JSON.stringify([area, filters])}
         data={items}
-        keyExtractor={item => (item === 'rankings' ? item : item.id)}
-        getItemType={item => (item === 'rankings' ? item : 'pub')}
-        renderItem={({ item }) =>
-          item === 'rankings' ? (
-            <Rankings area={area} />
-          ) : (
-            <PubRow pub={item} origin={origin} onPress={openPub} />
-          )
-        }
+        keyExtractor={item => item.id}
+        getItemType={item => ('name' in item ? 'pub' : item.id)}
+        renderItem={renderItem}
         renderScrollComponent={SheetScrollView}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={LocationNotice}
-        ListFooterComponent={
-          <ListFooter
-            nearby={nearby}
-            radiusM={area.radiusM}
-            onRefresh={refreshDiscover}
-          />
-        }
         contentContainerStyle={{ paddingBottom: tabBarHeight }}
       />
     </>

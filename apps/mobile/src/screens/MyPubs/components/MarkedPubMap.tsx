@@ -38,12 +38,14 @@ export function MarkedPubMap({ pubs }: MarkedPubMapProps) {
           origin={origin}
         />
       )}
-      <OsmCredit style={styles.credit} />
+      <View style={styles.credit}>
+        <OsmCredit isOverMap />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'flex-end' },
-  credit: { alignSelf: 'flex-end', margin: spacing.sm },
+  credit: { alignSelf: 'flex-end', marginRight: spacing.gutter },
 });
