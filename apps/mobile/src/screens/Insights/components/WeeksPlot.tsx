@@ -80,7 +80,7 @@ export function WeeksPlot({
     return tenths === 0 ? colors.border : colors.primaryMuted;
   }
 
-  function renderBar(week: WeekTotals) {
+  function renderBar(week: WeekTotals, index: number) {
     const tenths = getMetricTenths(week, metric);
     const centerX = (index + 0.5) * columnWidth;
     const y = Math.min(calculateY(tenths), HEIGHT - MIN_BAR_HEIGHT);
