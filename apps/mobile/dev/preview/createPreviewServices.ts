@@ -1,7 +1,8 @@
 import { getAdapter } from 'axios';
-import { version } from '../../package.json';
+import { version } from '../../app.json';
 import { systemClock } from '../../src/services/native/clock';
 import { webSockets } from '../../src/services/native/sockets';
+import { SolidBlurView } from '../../src/services/native/SolidBlurView';
 import type { Services } from '../../src/services/Services';
 import { StandInDateTimePicker } from '../standIns/StandInDateTimePicker';
 import { createStandInKeychain } from '../standIns/storage';
@@ -14,7 +15,6 @@ import { createPreviewKeyValueStore } from './keyValueStore';
 import { createPreviewLinks } from './links';
 import { previewLocation } from './location';
 import { LeafletMapView } from './map/LeafletMapView';
-import { PreviewBlurView } from './PreviewBlurView';
 import { previewSqlite } from './sqlite';
 import { previewClipboard, previewFiles, previewShare } from './transfer';
 
@@ -40,7 +40,7 @@ export function createPreviewServices(): Services {
     share: previewShare,
     sockets: webSockets,
     sqlite: previewSqlite,
-    BlurView: PreviewBlurView,
+    BlurView: SolidBlurView,
     DateTimePicker: StandInDateTimePicker,
     MapView: LeafletMapView,
   };

@@ -1,14 +1,13 @@
 export interface PickedFile {
-  /** Known before the file is read, so that an oversized file can be refused. */
+  /** Known before the file is read. It is 0 when the source app reports no size. */
   sizeBytes: number;
-  /** Decodes the file as UTF-8. The text may start with a byte order mark. */
+  /** Decodes the file as UTF-8, once. The text may start with a byte order mark. */
   readText(): Promise<string>;
 }
 
 export interface FileService {
   /** Writes UTF-8 text to the export directory and returns a URI for `shareFile`. */
   writeExportFile(fileName: string, text: string): Promise<string>;
-  /** Deletes every exported file and every local copy of a picked file. */
   deleteExportFiles(): Promise<void>;
   /** Opens the system document picker. Resolves to null when it is cancelled. */
   pickFile(): Promise<PickedFile | null>;

@@ -3,11 +3,10 @@ import type { LocationFailure, LocationResult } from './location';
 /** Without precise location access, both platforms report an accuracy of a kilometre or worse. */
 const APPROXIMATE_ACCURACY_M = 1000;
 
-/** Codes 1 to 3 are the W3C's; 5 is Android's SETTINGS_NOT_SATISFIED. */
+/** The error codes of the W3C Geolocation API. */
 const FAILURE_BY_ERROR_CODE: Partial<Record<number, LocationFailure>> = {
   1: 'denied',
   3: 'timedOut',
-  5: 'switchedOff',
 };
 
 interface Position {

@@ -3,7 +3,7 @@ import {
   type Map as LeafletMap,
   marker as createMarker,
 } from 'leaflet';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
 import {
   getMarkerZIndex,
@@ -23,6 +23,7 @@ interface MarkerAnchorProps {
   map: LeafletMap;
   coordinate: Coordinate;
   zIndex?: number;
+  onPress?: () => void;
   children: ReactNode;
 }
 
@@ -31,9 +32,11 @@ function MarkerAnchor({
   map,
   coordinate: { lat, lon },
   zIndex = 0,
+  onPress,
   children,
 }: MarkerAnchorProps) {
   const [element] = useState(() => document.createElement('div'));
+  const handleClick = useEffectEvent(() => onPress?.());
 
   useEffect(() => {
     const layer = createMarker([lat, lon], {
@@ -41,6 +44,7 @@ function MarkerAnchor({
       keyboard: false,
       zIndexOffset: zIndex * Z_INDEX_STEP,
     }).addTo(map);
+    layer.on('click', () => handleClick());
     return () => {
       layer.remove();
     };
@@ -71,13 +75,13 @@ export function LeafletMarker({ map, marker, onPress }: LeafletMarkerProps) {
       map={map}
       coordinate={marker.coordinate}
       zIndex={getMarkerZIndex(marker)}
+      onPress={() => onPress?.(marker.id)}
     >
       <div
         className={`map-marker map-marker-${marker.kind}`}
         data-testid={`map-marker-${marker.kind}`}
         role={onPress ? 'button' : 'img'}
         aria-label={marker.accessibilityLabel}
-        onClick={() => onPress?.(marker.id)}
       >
         {marker.kind === 'pub' ? (
           <PinImage marker={marker} />

@@ -39,6 +39,7 @@ export function MarkerBadge({ marker }: MarkerBadgeProps) {
 
   return (
     <View
+      collapsable={false}
       style={[
         styles.badge,
         {

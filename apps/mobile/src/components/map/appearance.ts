@@ -47,11 +47,3 @@ export const POLYLINE_STYLES: Record<MapPolyline['variant'], PolylineStyle> = {
     dashPattern: [2, 8],
   },
 };
-
-/** For `memo`: callers rebuild their markers on each render, so identity would never match. */
-export function areMarkerPropsEqual(
-  previous: { marker: MapMarker },
-  next: { marker: MapMarker },
-): boolean {
-  return JSON.stringify(previous.marker) === JSON.stringify(next.marker);
-}

@@ -12,6 +12,7 @@ export interface CameraPosition {
 }
 
 const TILE_SIZE = 256;
+const EQUATOR_LENGTH_M = 40_075_017;
 /** Keeps the outermost markers of a fitted camera fully visible. */
 const FIT_MARGIN = 28;
 const MAX_FIT_ZOOM = 17;
@@ -93,4 +94,10 @@ export function calculateRegion(
       east: northEast.lon,
     },
   };
+}
+
+export function calculateMetresPerPoint({ center, zoom }: CameraPosition) {
+  const parallelLengthM =
+    EQUATOR_LENGTH_M * Math.cos((center.lat * Math.PI) / 180);
+  return parallelLengthM / (TILE_SIZE * 2 ** zoom);
 }

@@ -1,0 +1,14 @@
+// Provides crypto.getRandomValues, which uuid needs and Hermes lacks.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native/createNativeServices';
+
+const services = createNativeServices();
+
+function NativeApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);
