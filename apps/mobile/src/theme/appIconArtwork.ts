@@ -12,9 +12,9 @@ export const APP_ICON_EMBLEM = `
     <path d="M28 47.5V78M72 47.5V78" stroke-dasharray="9.17 1.5"/>
   </g>
   <g fill="${GOLD}">
-    <path d="M43.4 17.5h13.2L55 28.6H45Z"/>
+    <path d="M40.6 17.5h18.8L55.2 28.8H44.8Z"/>
     <path d="M39.5 48.5h21l-2.7 27.7a2 2 0 0 1-2 1.8H44.2a2 2 0 0 1-2-1.8Z"/>
-    <path d="M39.4 46.7a4.2 4.2 0 0 1 3.9-7.3a5 5 0 0 1 8.4-1.2a4 4 0 0 1 5.6 1.3a4.1 4.1 0 0 1 3.3 7.2Z"/>
+    <path d="M39.3 46.7a3.6 3.6 0 0 1 3.2-6.2a5 5 0 0 1 8.7-1.7a4.2 4.2 0 0 1 6.4 1.7a3.6 3.6 0 0 1 3.1 6.2Z"/>
   </g>`;
 
 /** `cornerRadius` is 0 for the iOS icon, which the system rounds. */
