@@ -12,7 +12,10 @@ import {
   useChangeCrawlMutation,
   useListCrawlsQuery,
 } from '../store/crawls/crawlsApi';
-import { useDownloadLegsQuery } from '../store/crawls/routesApi';
+import {
+  useDownloadLegsQuery,
+  useDownloadSurroundingsQuery,
+} from '../store/crawls/routesApi';
 
 interface UpcomingCrawlMaintenanceProps {
   crawl: CrawlWithPubs;
