@@ -12,6 +12,8 @@ import { baseApi } from '../src/store/baseApi';
 import { createStore } from '../src/store/createStore';
 import { saveSettings } from '../src/store/settingsSlice';
 import { startApp } from '../src/store/startupSlice';
+import { buildCrawl } from './crawlFactory';
+import { joinCrawl, saveAndShareCrawl } from './phoneActions';
 
 interface PhoneOptions {
   /** Pass another phone's `fakeApi` to share its server. */
@@ -90,6 +92,21 @@ export async function createPhonePair() {
   const clocks = [serverClock, first.services.clock, second.services.clock];
   const setNow = (now: string) => clocks.forEach(clock => clock.setNow(now));
   return { first, second, setNow };
+}
+
+/** Two accounts on two phones, and a three-stop crawl that one has shared and the other has joined. */
+export async function createCrawlGroup() {
+  const owner = await createPhone({
+    email: 'owner@example.com',
+    cachedPubs: SAMPLE_PUBS,
+  });
+  const member = await createPhone({
+    email: 'member@example.com',
+    fakeApi: owner.fakeApi,
+  });
+  const crawl = await saveAndShareCrawl(owner, buildCrawl());
+  await joinCrawl(member, crawl);
+  return { owner, member, crawl };
 }
 
 /** Keeps the phone's storage and discards everything in memory. */

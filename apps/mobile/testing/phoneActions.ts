@@ -1,4 +1,3 @@
-import { SAMPLE_PUBS } from '../dev/fakeApi/sampleData';
 import type { Crawl } from '../src/domain/crawls/crawl';
 import type { CrawlAction } from '../src/domain/crawls/crawlAction';
 import type { DrinkEntry, DrinkInput } from '../src/domain/drinks/drink';
@@ -10,20 +9,24 @@ import { drinksApi } from '../src/store/drinks/drinksApi';
 import { marksApi } from '../src/store/pubs/marksApi';
 import { sharingApi } from '../src/store/sync/sharingApi';
 import { syncApi } from '../src/store/sync/syncApi';
-import { buildCrawl } from './crawlFactory';
 import { buildDrink } from './drinkFactory';
-import { createPhone, type Phone } from './phone';
+import type { Phone } from './phone';
+
+type Dispatcher = Pick<Phone, 'dispatch'>;
 
 const drinkEndpoints = drinksApi.endpoints;
 
-export function addDrink({ dispatch }: Phone, fields?: Partial<DrinkInput>) {
+export function addDrink(
+  { dispatch }: Dispatcher,
+  fields?: Partial<DrinkInput>,
+) {
   return dispatch(
     drinkEndpoints.addDrink.initiate(buildDrink(fields)),
   ).unwrap();
 }
 
 export function updateDrink(
-  { dispatch }: Phone,
+  { dispatch }: Dispatcher,
   drink: DrinkEntry,
   fields: Partial<DrinkInput>,
 ) {
@@ -33,16 +36,16 @@ export function updateDrink(
   ).unwrap();
 }
 
-export function deleteDrink({ dispatch }: Phone, { id }: DrinkEntry) {
+export function deleteDrink({ dispatch }: Dispatcher, { id }: DrinkEntry) {
   return dispatch(drinkEndpoints.deleteDrink.initiate(id)).unwrap();
 }
 
-export function restoreDrink({ dispatch }: Phone, drink: DrinkEntry) {
+export function restoreDrink({ dispatch }: Dispatcher, drink: DrinkEntry) {
   return dispatch(drinkEndpoints.restoreDrink.initiate(drink)).unwrap();
 }
 
 export function updateMark(
-  { dispatch }: Phone,
+  { dispatch }: Dispatcher,
   changes: MarkChanges,
   pubId = 'node/1',
 ) {
@@ -52,7 +55,7 @@ export function updateMark(
 }
 
 export function setSyncEnabled(
-  { dispatch }: Phone,
+  { dispatch }: Dispatcher,
   collection: SyncCollection,
   isEnabled: boolean,
 ) {
@@ -66,18 +69,18 @@ export async function saveAndShareCrawl(phone: Phone, crawl: Crawl) {
   return shareCrawl(phone, crawl);
 }
 
-export function shareCrawl({ dispatch }: Phone, { id }: Crawl) {
+export function shareCrawl({ dispatch }: Dispatcher, { id }: Crawl) {
   return dispatch(sharingApi.endpoints.shareCrawl.initiate(id)).unwrap();
 }
 
-export function joinCrawl({ dispatch }: Phone, { shareCode }: Crawl) {
+export function joinCrawl({ dispatch }: Dispatcher, { shareCode }: Crawl) {
   return dispatch(
     sharingApi.endpoints.joinCrawl.initiate(String(shareCode)),
   ).unwrap();
 }
 
 export function changeCrawl(
-  { dispatch }: Phone,
+  { dispatch }: Dispatcher,
   { id }: Crawl,
   action: CrawlAction,
 ) {
@@ -93,7 +96,7 @@ export function renameCrawl(phone: Phone, crawl: Crawl, name: string) {
   });
 }
 
-export function removeCrawl({ dispatch }: Phone, { id }: Crawl) {
+export function removeCrawl({ dispatch }: Dispatcher, { id }: Crawl) {
   return dispatch(crawlsApi.endpoints.removeCrawl.initiate(id)).unwrap();
 }
 
@@ -102,19 +105,4 @@ export function listRequestedRoutes({
   services,
 }: Pick<Phone, 'services'>): string[] {
   return services.http.requests.map(request => request.route);
-}
-
-/** Two accounts on two phones, and a three-stop crawl that one has shared and the other has joined. */
-export async function createCrawlGroup() {
-  const owner = await createPhone({
-    email: 'owner@example.com',
-    cachedPubs: SAMPLE_PUBS,
-  });
-  const member = await createPhone({
-    email: 'member@example.com',
-    fakeApi: owner.fakeApi,
-  });
-  const crawl = await saveAndShareCrawl(owner, buildCrawl());
-  await joinCrawl(member, crawl);
-  return { owner, member, crawl };
 }

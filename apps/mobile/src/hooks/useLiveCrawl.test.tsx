@@ -1,12 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { syncPhones } from '../../testing/phone';
-import {
-  createCrawlGroup,
-  removeCrawl,
-  renameCrawl,
-} from '../../testing/phoneActions';
+import { createCrawlGroup, syncPhones } from '../../testing/phone';
+import { removeCrawl, renameCrawl } from '../../testing/phoneActions';
 import { renderScreen } from '../../testing/render';
 import { useGetCrawlQuery } from '../store/crawls/crawlsApi';
 import { useLiveCrawl } from './useLiveCrawl';

@@ -2,13 +2,12 @@ import { configureStore } from '@reduxjs/toolkit';
 
 import { createApi } from '../api/api';
 import { getNextTimestamp } from '../domain/timestamps';
-import type { Services } from '../services/Services';
 import { createDatabase } from '../storage/database';
 import { createDocumentStore } from '../storage/documents';
 import { SessionStore } from '../storage/session';
 import { SyncEngine } from '../sync/syncEngine';
 import { baseApi } from './baseApi';
-import type { Dependencies } from './dependencies';
+import type { Dependencies, StoreServices } from './dependencies';
 import { rootReducer } from './rootReducer';
 import { expireSession } from './sessionSlice';
 import { createOutboxMiddleware } from './sync/outboxMiddleware';
@@ -16,7 +15,7 @@ import { syncActivityChanged } from './sync/syncSlice';
 import type { AppDispatch } from './types';
 
 function createDependencies(
-  services: Services,
+  services: StoreServices,
   getDispatch: () => AppDispatch,
 ): Dependencies {
   const database = createDatabase(services.sqlite);
@@ -53,7 +52,7 @@ function createDependencies(
 }
 
 /** Touches neither storage nor the network. `startApp` does that. */
-export function createStore(services: Services) {
+export function createStore(services: StoreServices) {
   const dependencies = createDependencies(
     services,
     (): AppDispatch => store.dispatch,

@@ -1,9 +1,13 @@
 import { FakeApiError } from '../../dev/fakeApi/route';
 import { buildStopId } from '../../testing/crawlFactory';
-import { createPhone, syncPhones, type Phone } from '../../testing/phone';
+import {
+  createCrawlGroup,
+  createPhone,
+  syncPhones,
+  type Phone,
+} from '../../testing/phone';
 import {
   changeCrawl,
-  createCrawlGroup,
   listRequestedRoutes,
   removeCrawl,
   renameCrawl,

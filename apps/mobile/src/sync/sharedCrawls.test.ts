@@ -1,8 +1,7 @@
 import { SAMPLE_PUBS } from '../../dev/fakeApi/sampleData';
 import { buildCrawl } from '../../testing/crawlFactory';
-import { createPhone, syncPhones } from '../../testing/phone';
+import { createCrawlGroup, createPhone, syncPhones } from '../../testing/phone';
 import {
-  createCrawlGroup,
   joinCrawl,
   removeCrawl,
   renameCrawl,
