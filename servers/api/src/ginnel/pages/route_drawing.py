@@ -10,7 +10,7 @@ from ginnel.routing.schemas import POLYLINE_PRECISION, Leg
 
 # In SVG user units. The padding leaves room for a stop's marker.
 WIDTH = 358
-HEIGHT = 224
+HEIGHT = 256
 PADDING = 30
 # About 100 m; keeps neighbouring pubs from being drawn as a long walk.
 MIN_SPAN_DEGREES = 0.001

@@ -123,6 +123,11 @@
   color: var(--text-muted);
 }
 
+/* Wraps an address at its commas, never inside the postcode. */
+.address span {
+  display: inline-block;
+}
+
 .directions {
   display: grid;
   place-items: center;

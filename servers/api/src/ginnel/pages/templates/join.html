@@ -45,7 +45,11 @@
           <p class="caption facts">
             {% if arrival_times %}<time>{{ arrival_times[loop.index0] }}</time>{% endif %}
             {% if stop.pub.is_closed %}<span class="warning">Closed down</span>{% endif %}
-            {% if stop.pub.address %}<span>{{ stop.pub.address }}</span>{% endif %}
+            {% if stop.pub.address %}
+              <span class="address">
+                {% for part in stop.pub.address.split(", ") %}<span>{{ part }}{{ "" if loop.last else "," }}</span> {% endfor %}
+              </span>
+            {% endif %}
           </p>
         </div>
         <a class="directions" aria-label="Directions to {{ stop.pub.name }}" title="Directions"
