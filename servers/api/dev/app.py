@@ -1,7 +1,6 @@
 """The production app with a console mailer, plus what the browser preview and its tests need."""
 
 from fastapi import APIRouter, FastAPI
-from fastapi.middleware.cors import CORSMiddleware
 from fastapi.responses import FileResponse
 from sqlalchemy import make_url
 
@@ -20,13 +19,6 @@ def create_dev_app() -> FastAPI:
     mailer = ConsoleMailer()
     app = create_app(settings, mailer)
     app.include_router(_create_dev_router(settings, mailer))
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
-        allow_methods=["*"],
-        allow_headers=["*"],
-        expose_headers=["Retry-After"],
-    )
     return app
 
 

@@ -15,6 +15,7 @@ from shapely.geometry.base import BaseGeometry
 
 from dev.sample.content import FEATURED_CITY
 from ginnel.core.geo import Coordinate, calculate_distance_m
+from ginnel.osm.reader import list_way_coordinates
 
 type Line = list[tuple[float, float]]
 
@@ -65,8 +66,7 @@ def _read_ways(osm_file: Path) -> Iterator[tuple[str, Line]]:
     processor = osmium.FileProcessor(osm_file).with_locations()
     for way in processor.with_filter(KeyFilter("highway", "waterway", "leisure")):
         if isinstance(way, Way) and (style := _get_style(way.tags)):
-            locations = [node.location for node in way.nodes]
-            line = [(location.lon, location.lat) for location in locations if location.valid()]
+            line = [(lon, lat) for lat, lon in list_way_coordinates(way)]
             if len(line) >= (4 if style == "park" else 2):
                 yield style, line
 

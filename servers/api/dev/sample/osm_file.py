@@ -7,8 +7,8 @@ from random import Random
 import shapely
 from shapely import LineString, MultiLineString, Point, STRtree
 
-from dev.osm_document import OsmDocument
 from dev.sample.content import CONTENT, City, SamplePub
+from dev.sample.osm_document import OsmDocument
 from dev.sample.pubs import generate_pubs
 from dev.sample.street_plan import generate_street_plan
 from ginnel.core.geo import EARTH_RADIUS_M, Coordinate

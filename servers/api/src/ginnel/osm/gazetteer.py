@@ -40,7 +40,7 @@ class Gazetteer:
             [
                 (town, distance_m)
                 for town, distance_m in self._towns.list_nearby(area.coordinate)
-                if town.population > area.population and town.name != area.name
+                if town.population >= 2 * area.population and town.name != area.name
             ]
         )
         if town is None or area.kind == "city":

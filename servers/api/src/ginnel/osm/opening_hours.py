@@ -5,15 +5,19 @@ import re
 from datetime import datetime, timedelta
 from typing import NamedTuple
 
-from opening_hours import OpeningHours, State, validate
+from opening_hours import OpeningHours, validate
 
-MINUTES_PER_WEEK = 7 * 24 * 60
+MINUTES_PER_DAY = 24 * 60
+MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
 
-# Any Monday serves. It is naive, so that periods are wall-clock times with no clock change.
+# Any Monday serves.
 _WEEK_START = datetime.fromisoformat("2024-01-01")
 
 _DAY = r"(?:Mo|Tu|We|Th|Fr|Sa|Su|PH)"
+_DAYS = rf"(?:{_DAY}[,-]?)+"
 _TIME = r"\d\d:\d\d"
+_START_TIME = r"(?:[01]\d|2[0-3]):\d\d"
+_ALL_DAY = "00:00-24:00"
 _COMMON_TYPOS = [
     (re.compile(r"\s+"), " "),
     (re.compile(rf"({_DAY}) ?([,-]) ?(?={_DAY})"), r"\1\2"),  # "Mo-Su, PH 12:00-23:00"
@@ -25,8 +29,9 @@ _COMMON_TYPOS = [
 _RULE = re.compile(r"(?P<separator>^|[;,] )(?P<rule>.+?)(?=[;,] |$)")
 _HOLIDAY_RULE = re.compile(r"(?:(?:PH|easter|Dec 2[456]|Dec 31|Jan 0?1)[,-]?)+(?: .+)?")
 _WEEKLY_RULE = re.compile(
-    rf"(?:24/7|(?P<days>(?:{_DAY}[,-]?)+))? ?(?:(?:{_TIME}-{_TIME},?)+)? ?(?:closed)?"
+    rf"(?:24/7|(?P<days>{_DAYS}))? ?(?:(?P<times>(?:{_START_TIME}-{_TIME},?)+)|(?P<closed>closed))?"
 )
+_TIME_SPAN = re.compile(rf"({_TIME})-({_TIME})")
 
 
 class OpeningPeriod(NamedTuple):
@@ -36,53 +41,74 @@ class OpeningPeriod(NamedTuple):
     end_minute: int
 
 
+class _WeeklyRule(NamedTuple):
+    days: str
+    # Minutes from the midnight that starts each of `days`; empty when closed.
+    spans: list[tuple[int, int]]
+    replaces_earlier_rules: bool
+
+
 @functools.cache
 def parse_opening_periods(text: str) -> tuple[OpeningPeriod, ...] | None:
     """Return sorted, merged periods, or None unless `text` gives the same hours for every week."""
     rules = _parse_weekly_rules(text)
-    if not rules:
-        return None
     periods = [period for day_index in range(7) for period in _list_day_periods(rules, day_index)]
     return tuple(_merge_periods(periods)) if periods else None
 
 
-def _parse_weekly_rules(text: str) -> list[tuple[str, str]] | None:
-    """Return (separator, rule) pairs. Holiday rules are dropped, as they leave most weeks alone."""
+def _parse_weekly_rules(text: str) -> list[_WeeklyRule]:
+    """Return no rules if any is in doubt. Holiday rules are dropped, as most weeks have none."""
     for pattern, replacement in _COMMON_TYPOS:
         text = pattern.sub(replacement, text)
     if not validate(text):
-        return None
+        return []
 
-    rules: list[tuple[str, str]] = []
+    rules: list[_WeeklyRule] = []
     for separator, rule in _RULE.findall(str(OpeningHours(text))):
         if _HOLIDAY_RULE.fullmatch(rule):
             continue
         match = _WEEKLY_RULE.fullmatch(rule)
-        # A later rule with no days is a typo that overrides the rest: "Mo 12:00-14:00; 18:00-23:00"
-        if match is None or (rules and match["days"] is None):
-            return None
-        rules.append((separator if rules else "", rule.replace("24/7", "Mo-Su")))
+        if match is None or _is_likely_mistake(rule, text, is_first=not rules):
+            return []
+        spans = [] if match["closed"] else _parse_spans(match["times"] or _ALL_DAY)
+        rules.append(_WeeklyRule(match["days"] or "Mo-Su", spans, separator == "; " or not spans))
     return rules
 
 
-def _list_day_periods(rules: list[tuple[str, str]], day_index: int) -> list[OpeningPeriod]:
+def _is_likely_mistake(rule: str, text: str, *, is_first: bool) -> bool:
+    """Detect valid syntax that, on real pubs, nearly always means something else."""
+    # "Su 12:00-10:30" would stay open until 10:30 on Monday.
+    has_12_hour_clock = any("09:00" <= end <= start for start, end in _TIME_SPAN.findall(rule))
+    # "Th-Su" would be open all day and night.
+    lacks_times = re.fullmatch(_DAYS, rule) is not None and _ALL_DAY not in text
+    # The second rule of "Mo 12:00-14:00; 18:00-23:00" would override the first.
+    lacks_days = not is_first and re.match(_DAYS, rule) is None
+    return has_12_hour_clock or lacks_times or lacks_days
+
+
+def _parse_spans(times: str) -> list[tuple[int, int]]:
+    spans = [(_parse_minute(start), _parse_minute(end)) for start, end in _TIME_SPAN.findall(times)]
+    return [(start, end if end > start else end + MINUTES_PER_DAY) for start, end in spans]
+
+
+def _parse_minute(time: str) -> int:
+    hours, minutes = time.split(":")
+    return int(hours) * 60 + int(minutes)
+
+
+def _list_day_periods(rules: list[_WeeklyRule], day_index: int) -> list[OpeningPeriod]:
     """List the periods that start on one day.
 
-    Every rule is restricted to that date. Otherwise the next day's rule would replace the hours
-    after midnight, as the OSM specification requires and no publican means.
+    Hours after midnight belong to the day on which they start. The library's `intervals` assigns
+    them to the next day instead, which gives wrong results wherever one rule overrides another.
     """
     day = _WEEK_START + timedelta(days=day_index)
-    expression = "".join(f"{separator}Jan {day:%d} {rule}" for separator, rule in rules)
-    intervals = OpeningHours(expression).intervals(day, day + timedelta(days=2))
-    return [
-        OpeningPeriod(_get_minute_of_week(start), _get_minute_of_week(end))
-        for start, end, state, _comment in intervals
-        if state == State.OPEN
-    ]
-
-
-def _get_minute_of_week(instant: datetime) -> int:
-    return (instant - _WEEK_START) // timedelta(minutes=1)
+    spans: list[tuple[int, int]] = []
+    for rule in rules:
+        if OpeningHours(rule.days).is_open(day):
+            spans = rule.spans if rule.replaces_earlier_rules else spans + rule.spans
+    offset = day_index * MINUTES_PER_DAY
+    return [OpeningPeriod(offset + start, offset + end) for start, end in spans]
 
 
 def _merge_periods(periods: list[OpeningPeriod]) -> list[OpeningPeriod]:

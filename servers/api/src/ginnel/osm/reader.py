@@ -7,14 +7,15 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import osmium
-from osmium.filter import IdFilter, KeyFilter, TagFilter
-from osmium.index import LocationTable, create_map
+from osmium.filter import IdFilter, TagFilter
+from osmium.index import create_map
 from osmium.osm import WAY, Location, Node, Relation, Way, osm_entity_bits
 
 from ginnel.core.geo import Coordinate
 from ginnel.osm.errors import OsmImportError
 
 type Tags = Mapping[str, str]
+type TagPairs = Iterable[tuple[str, str]]
 
 # About 10 cm.
 _COORDINATE_DECIMAL_COUNT = 6
@@ -33,48 +34,33 @@ class Element:
         return " ".join(self.tags.get("name", "").split())
 
 
-@dataclass(frozen=True, slots=True)
-class _UnlocatedElement:
-    id: str
-    tags: Tags
-    node_ids: list[int]
-    way_ids: list[int]
-
-
-def read_elements(
-    osm_file: Path, tag_pairs: Iterable[tuple[str, str]], work_directory: Path
-) -> list[Element]:
+def read_elements(osm_file: Path, tag_pairs: TagPairs, work_directory: Path) -> list[Element]:
     """Return each element that has one of `tag_pairs` and at least one node in the file."""
     with _translate_read_errors(osm_file), TemporaryDirectory(dir=work_directory) as directory:
         # The UK's node locations take several gigabytes, so they stay on disk.
-        locations = create_map(f"sparse_file_array,{directory}/node_locations")
-        processor = osmium.FileProcessor(osm_file).with_filter(_create_indexer(locations))
-        matches = [
-            _copy_element(entity)
-            for entity in processor.with_filter(TagFilter(*tag_pairs))
-            if isinstance(entity, Node | Way | Relation)
+        node_locations = create_map(f"sparse_file_array,{directory}/node_locations")
+        locator = osmium.NodeLocationsForWays(node_locations)
+        # A clipped extract omits the nodes outside its boundary.
+        locator.ignore_errors()
+        return [
+            Element(element_id, _calculate_centre(coordinates), tags)
+            for element_id, tags, coordinates in _read_shapes(osm_file, tag_pairs, locator)
+            if coordinates
         ]
-        member_way_ids = [way_id for match in matches for way_id in match.way_ids]
-        node_ids_by_way_id = _read_way_node_ids(osm_file, member_way_ids)
-
-        elements = []
-        for match in matches:
-            for way_id in match.way_ids:
-                match.node_ids.extend(node_ids_by_way_id.get(way_id, []))
-            if centre := _find_centre(match.node_ids, locations):
-                elements.append(Element(match.id, centre, match.tags))
-        return elements
 
 
-def has_tag_key(osm_file: Path, entity_type: osm_entity_bits, key: str) -> bool:
-    return any(
-        True for _ in osmium.FileProcessor(osm_file, entity_type).with_filter(KeyFilter(key))
-    )
+def has_tagged_entity(osm_file: Path, entity_type: osm_entity_bits, tag_pairs: TagPairs) -> bool:
+    entities = osmium.FileProcessor(osm_file, entity_type).with_filter(TagFilter(*tag_pairs))
+    return any(True for _ in entities)
 
 
 def convert_to_pbf(osm_file: Path, pbf_file: Path) -> None:
     with osmium.SimpleWriter(pbf_file) as writer:
         osmium.apply(osm_file, writer)
+
+
+def list_way_coordinates(way: Way) -> list[Coordinate]:
+    return _list_coordinates(node.location for node in way.nodes)
 
 
 @contextmanager
@@ -86,52 +72,47 @@ def _translate_read_errors(osm_file: Path) -> Iterator[None]:
         raise OsmImportError(message) from error
 
 
-def _create_indexer(locations: LocationTable) -> osmium.NodeLocationsForWays:
-    indexer = osmium.NodeLocationsForWays(locations)
-    indexer.ignore_errors()
-    return indexer
+def _read_shapes(
+    osm_file: Path, tag_pairs: TagPairs, locator: osmium.NodeLocationsForWays
+) -> Iterator[tuple[str, Tags, list[Coordinate]]]:
+    """Yield copies of ids, tags and points, as osmium invalidates an entity at the next one."""
+    relations: list[tuple[str, Tags, list[int]]] = []
+    entities = osmium.FileProcessor(osm_file).with_filter(locator)
+    for entity in entities.with_filter(TagFilter(*tag_pairs)):
+        if entity.id < 0:
+            # Drawn in an editor and never uploaded, so it has no lasting id.
+            continue
+        if isinstance(entity, Node):
+            yield f"node/{entity.id}", dict(entity.tags), _list_coordinates([entity.location])
+        elif isinstance(entity, Way):
+            yield f"way/{entity.id}", dict(entity.tags), list_way_coordinates(entity)
+        elif isinstance(entity, Relation):
+            way_ids = [member.ref for member in entity.members if member.type == "w"]
+            relations.append((f"relation/{entity.id}", dict(entity.tags), way_ids))
+    if not relations:
+        return
+
+    # Members need a second pass, because a file lists ways before their relations.
+    member_ids = [way_id for _, _, way_ids in relations for way_id in way_ids]
+    members = osmium.FileProcessor(osm_file, WAY).with_filter(IdFilter(member_ids))
+    outlines = {
+        way.id: list_way_coordinates(way)
+        for way in members.with_filter(locator)
+        if isinstance(way, Way)
+    }
+    for relation_id, tags, way_ids in relations:
+        yield relation_id, tags, [point for way_id in way_ids for point in outlines.get(way_id, [])]
 
 
-def _copy_element(entity: Node | Way | Relation) -> _UnlocatedElement:
-    """Copy `entity`, which osmium invalidates at the next iteration."""
-    tags = dict(entity.tags)
-    if isinstance(entity, Node):
-        return _UnlocatedElement(f"node/{entity.id}", tags, [entity.id], [])
-    if isinstance(entity, Way):
-        return _UnlocatedElement(f"way/{entity.id}", tags, [node.ref for node in entity.nodes], [])
-    return _UnlocatedElement(
-        f"relation/{entity.id}",
-        tags,
-        node_ids=[member.ref for member in entity.members if member.type == "n"],
-        way_ids=[member.ref for member in entity.members if member.type == "w"],
-    )
+def _list_coordinates(locations: Iterable[Location]) -> list[Coordinate]:
+    return [Coordinate(location.lat, location.lon) for location in locations if location.valid()]
 
 
-def _read_way_node_ids(osm_file: Path, way_ids: list[int]) -> dict[int, list[int]]:
-    """Read ways in a second pass, because a file lists them before their relations."""
-    if not way_ids:
-        return {}
-    ways = osmium.FileProcessor(osm_file, WAY).with_filter(IdFilter(way_ids))
-    return {way.id: [node.ref for node in way.nodes] for way in ways if isinstance(way, Way)}
-
-
-def _find_centre(node_ids: list[int], locations: LocationTable) -> Coordinate | None:
-    found = [location for node_id in node_ids if (location := _find_location(node_id, locations))]
-    if not found:
-        return None
+def _calculate_centre(coordinates: list[Coordinate]) -> Coordinate:
     return Coordinate(
-        lat=_calculate_midpoint([location.lat for location in found]),
-        lon=_calculate_midpoint([location.lon for location in found]),
+        lat=_calculate_midpoint([coordinate.lat for coordinate in coordinates]),
+        lon=_calculate_midpoint([coordinate.lon for coordinate in coordinates]),
     )
-
-
-def _find_location(node_id: int, locations: LocationTable) -> Location | None:
-    try:
-        location = locations.get(node_id)
-    except KeyError:
-        # A clipped extract omits the nodes outside its boundary.
-        return None
-    return location if location.valid() else None
 
 
 def _calculate_midpoint(values: list[float]) -> float:

@@ -11,18 +11,22 @@ import valhalla
 from osmium.osm import RELATION, WAY
 
 from ginnel.osm.errors import OsmImportError
-from ginnel.osm.reader import convert_to_pbf, has_tag_key
+from ginnel.osm.reader import convert_to_pbf, has_tagged_entity
 from ginnel.routing.tiles import create_valhalla_config
 
 _PROGRAM_DIRECTORY = valhalla.PYVALHALLA_DIR / "bin"
 # Each thread holds tiles in memory, so this bounds the memory of a whole-UK build.
 _MAX_THREAD_COUNT = 4
 _THREAD_CACHE_BYTES = 500_000_000
+_WALKABLE_TAG_PAIRS = [
+    ("highway", value) for value in ("residential", "unclassified", "tertiary", "footway", "path")
+]
 
 
 def build_tiles(osm_file: Path, tiles_directory: Path) -> bool:
     """Write the tile archive into `tiles_directory`. Return False when no street is walkable."""
-    if not has_tag_key(osm_file, WAY, "highway"):
+    # Valhalla crashes on a file that gives it nothing to route on.
+    if not has_tagged_entity(osm_file, WAY, _WALKABLE_TAG_PAIRS):
         return False
 
     with TemporaryDirectory(dir=tiles_directory) as directory_name:
@@ -34,11 +38,9 @@ def build_tiles(osm_file: Path, tiles_directory: Path) -> bool:
             convert_to_pbf(osm_file, pbf_file)
 
         # Country boundaries switch on UK access rules, such as walking on bridleways.
-        if has_tag_key(pbf_file, RELATION, "admin_level"):
+        if has_tagged_entity(pbf_file, RELATION, [("boundary", "administrative")]):
             _run_program(_PROGRAM_DIRECTORY / "valhalla_build_admins", "-c", config_file, pbf_file)
         _run_program(_PROGRAM_DIRECTORY / "valhalla_build_tiles", "-c", config_file, pbf_file)
-        if not any(work_directory.rglob("*.gph")):
-            return False
         _run_program(sys.executable, "-m", "valhalla.valhalla_build_extract", "-c", config_file)
         return True
 

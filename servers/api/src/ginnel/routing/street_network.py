@@ -48,10 +48,14 @@ class _RouteResponse(BaseModel):
     leg: _TripLeg = Field(validation_alias=AliasPath("trip", "legs", 0))
 
 
+class _MatrixCell(BaseModel):
+    from_index: int
+    to_index: int
+    distance_km: float | None = Field(alias="distance")
+
+
 class _MatrixResponse(BaseModel):
-    distances_km: list[list[float | None]] = Field(
-        validation_alias=AliasPath("sources_to_targets", "distances")
-    )
+    rows: list[list[_MatrixCell]] = Field(alias="sources_to_targets")
 
 
 class StreetNetwork:
@@ -91,17 +95,17 @@ class StreetNetwork:
     ) -> dict[tuple[Coordinate, Coordinate], int]:
         """Return the walking distance of each (origin, destination) pair that has a route."""
         locations = _build_locations(waypoints)
+        # The concise format reports an unreachable pair as a distance of 0.
         response = _send_request(
-            self._actor.matrix, sources=locations, targets=locations, verbose=False
+            self._actor.matrix, sources=locations, targets=locations, verbose=True
         )
         if response is None:
             return {}
-        rows = _MatrixResponse.model_validate_json(response).distances_km
         return {
-            (origin, destination): round(distance_km * 1000)
-            for origin, row in zip(waypoints, rows, strict=True)
-            for destination, distance_km in zip(waypoints, row, strict=True)
-            if distance_km is not None
+            (waypoints[cell.from_index], waypoints[cell.to_index]): round(cell.distance_km * 1000)
+            for row in _MatrixResponse.model_validate_json(response).rows
+            for cell in row
+            if cell.distance_km is not None
         }
 
 
