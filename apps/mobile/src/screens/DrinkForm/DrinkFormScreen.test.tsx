@@ -6,6 +6,7 @@ import { simulateFullDisk } from '../../../testing/fullDisk';
 import type { Phone } from '../../../testing/phone';
 import { buildCoordinate } from '../../../testing/pubFactory';
 import { renderScreen } from '../../../testing/render';
+import { pressButton } from '../../../testing/userActions';
 import type { DrinkEntry } from '../../domain/drinks/drink';
 import type { Pub } from '../../domain/pubs/pub';
 import { drinkRoutes, type DrinkParamList } from '../../navigation/drinkRoutes';
@@ -27,10 +28,6 @@ async function renderEditForm(overrides: Partial<DrinkEntry>) {
   phone.services.clock.setNow('2027-04-10T12:00:00.000Z');
   await renderForm(phone, { drinkId: drink.id });
   return phone;
-}
-
-async function pressButton(name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 async function saveForm() {

@@ -1,13 +1,9 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createPhoneWithDrinks } from '../../../testing/drinkPhone';
 import type { Phone } from '../../../testing/phone';
 import { renderScreen } from '../../../testing/render';
+import { pressButton } from '../../../testing/userActions';
 import { drinkRoutes } from '../../navigation/drinkRoutes';
 import { listAllDrinks } from '../../storage/drinks/drinkRepository';
 import { DrinkLogScreen } from './DrinkLogScreen';
@@ -55,21 +51,17 @@ it('leads with pints when the setting says so', async () => {
 it('repeats a recent drink in one tap', async () => {
   await renderLog(await createPhoneWithDrinks([{}]));
 
-  await user.press(
-    await screen.findByRole('button', { name: 'Log Pale ale, pint' }),
-  );
+  await pressButton('Log Pale ale, pint');
 
   expect(await screen.findByLabelText('2 pints today')).toBeOnTheScreen();
 });
 
 it('undoes a repeat', async () => {
   await renderLog(await createPhoneWithDrinks([{}]));
-  await user.press(
-    await screen.findByRole('button', { name: 'Log Pale ale, pint' }),
-  );
+  await pressButton('Log Pale ale, pint');
   await screen.findByLabelText('2 pints today');
 
-  await user.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(await screen.findByLabelText('1 pint today')).toBeOnTheScreen();
 });
@@ -92,7 +84,7 @@ it('restores a drink that a screen reader deleted', async () => {
   });
   await screen.findByText('No drinks logged yet');
 
-  await user.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   await findPaleAleRow();
   expect(await listAllDrinks(phone.database)).toMatchObject([
@@ -103,16 +95,12 @@ it('restores a drink that a screen reader deleted', async () => {
 describe('when midnight passes while the screen is open', () => {
   beforeEach(async () => {
     const phone = await createPhoneWithDrinks([{}]);
-    phone.services.clock.setNow('2027-01-16T23:59:00.000Z');
-    jest.useFakeTimers();
+    phone.services.clock.setNow('2027-01-16T23:59:59.750Z');
     await renderLog(phone);
     await screen.findByLabelText('2.6 units today');
 
     phone.services.clock.setNow('2027-01-17T00:00:00.000Z');
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
   });
-
-  afterEach(() => jest.useRealTimers());
 
   it('resets today', async () => {
     expect(await screen.findByLabelText('0.0 units today')).toBeOnTheScreen();

@@ -5,6 +5,7 @@ import { createPhoneWithDrinks } from '../../../testing/drinkPhone';
 import type { Phone } from '../../../testing/phone';
 import { updateDrink } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
+import { findButton, pressButton } from '../../../testing/userActions';
 import { drinkRoutes } from '../../navigation/drinkRoutes';
 
 const user = userEvent.setup();
@@ -17,16 +18,12 @@ function renderInsights(phone: Phone) {
   });
 }
 
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
-}
-
 it('offers the support link with an empty log', async () => {
   const phone = await createPhoneWithDrinks([]);
   await renderInsights(phone);
   await screen.findByText('Nothing to chart yet');
 
-  await user.press(await findButton('NHS alcohol support'));
+  await pressButton('NHS alcohol support');
 
   expect(phone.services.links.openedUrls).toEqual([
     expect.stringContaining('https://www.nhs.uk/'),
@@ -77,7 +74,7 @@ it('pages back to an earlier period', async () => {
     await createPhoneWithDrinks([{ loggedAt: '2026-10-20T19:00:00.000Z' }]),
   );
 
-  await user.press(await findButton('Earlier weeks'));
+  await pressButton('Earlier weeks');
 
   expect(
     await findButton('19 to 25 October 2026. 2.6 units'),
@@ -89,7 +86,7 @@ it('opens a week by day', async () => {
     await createPhoneWithDrinks([{ loggedAt: '2027-01-13T20:00:00.000Z' }]),
   );
 
-  await user.press(await findButton(/^11 to 17 January/));
+  await pressButton(/^11 to 17 January/);
 
   const rows = await screen.findAllByLabelText(/day \d+ January/);
   expect(rows.map(row => row.props['aria-label'])).toEqual([
@@ -105,7 +102,7 @@ it('opens a week by day', async () => {
 
 it('counts the weeks over a personal limit', async () => {
   await renderInsights(await createPhoneWithDrinks([{}, {}]));
-  await user.press(await findButton('Your weekly limit, None'));
+  await pressButton('Your weekly limit, None');
 
   await user.press(screen.getByRole('radio', { name: '5 units' }));
 

@@ -1,0 +1,96 @@
+import { captureScene } from '../support/captureScene';
+import { buildHistoryFile, HISTORY_NOW } from '../support/drinkHistory';
+import { importData } from '../support/drinkSteps';
+import { expect, test } from '../support/fixtures';
+
+const AT_THE_CROWN = { lat: 53.79774, lon: -1.54269 };
+
+test.beforeEach(({ device }) =>
+  device.completeOnboarding({ now: HISTORY_NOW, location: AT_THE_CROWN }),
+);
+
+test('empty log', async ({ device, page }) => {
+  await device.openTab('Drinks');
+  await expect(page.getByText('No drinks logged yet')).toBeVisible();
+  await captureScene(device, 'drinks-log-empty');
+
+  await device.pressButton('Insights');
+  await expect(page.getByText('Nothing to chart yet')).toBeVisible();
+  await captureScene(device, 'drinks-insights-empty');
+});
+
+test('form errors', async ({ device, page }) => {
+  await device.openTab('Drinks');
+  await device.pressButton('Log a drink');
+  await page.getByRole('textbox', { name: 'Volume' }).fill('2001');
+  await device.pressButton('Save drink');
+  await expect(page.getByText('Enter the ABV')).toBeVisible();
+  await captureScene(device, 'drinks-form-invalid');
+
+  await device.pressButton('Water');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('disk is full', 'QuotaExceededError');
+    };
+  });
+  await device.pressButton('Save drink');
+  await expect(page.getByText("Couldn't save this drink")).toBeVisible();
+  await captureScene(device, 'drinks-form-disk-full');
+
+  await device.pressButton('Cancel');
+  await captureScene(device, 'drinks-form-discard');
+});
+
+test.describe('with a history', () => {
+  test.beforeEach(async ({ device, page }) => {
+    await importData(device, buildHistoryFile());
+    await device.pressButton('OK');
+    await device.openTab('Drinks');
+    await expect(page.getByLabel('This week, 8.5 units')).toBeVisible();
+  });
+
+  test('log', async ({ device, page }) => {
+    await captureScene(device, 'drinks-log');
+
+    await device.setTime('2027-01-17T00:20:00Z');
+    await page.getByRole('button', { name: /^Stout/ }).click({ delay: 900 });
+    await expect(page.getByLabel('Tonight, 2.6 units')).toBeVisible();
+    await captureScene(device, 'drinks-log-tonight-undo');
+  });
+
+  test('form', async ({ device, page }) => {
+    await device.pressButton(/^Pale ale.*19:52/);
+    await captureScene(device, 'drinks-form-edit');
+
+    await device.pressButton('Cancel');
+    await device.pressButton('Log a drink');
+    await page.getByRole('textbox', { name: 'Name' }).fill('Pa');
+    await expect(page.getByText('Pale ale, 4.5%')).toBeVisible();
+    await captureScene(device, 'drinks-form-add');
+
+    await device.pressButton(/^Pub,/);
+    await captureScene(device, 'drinks-choose-pub');
+  });
+
+  test('insights', async ({ device, page }) => {
+    await device.pressButton('Insights');
+    await captureScene(device, 'drinks-insights');
+
+    await device.pressButton(/^21 to 27 December/);
+    await captureScene(device, 'drinks-week-summary');
+
+    await device.pressButton('Back');
+    await device.pressButton(/^Your weekly limit/);
+    await page.getByRole('radio', { name: '10 units' }).click();
+    await device.pressButton('Earlier weeks');
+    await captureScene(device, 'drinks-insights-earlier-limit');
+
+    await device.pressButton('Later weeks');
+    await page.getByRole('radio', { name: 'Pints' }).click();
+    await captureScene(device, 'drinks-insights-pints');
+
+    await device.pressButton(/^1\. The Crown/);
+    await device.pressButton(/drinks logged here/);
+    await captureScene(device, 'drinks-at-pub');
+  });
+});

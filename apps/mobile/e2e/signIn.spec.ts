@@ -1,0 +1,36 @@
+import { createEmail } from './support/Device';
+import { expect, test } from './support/fixtures';
+
+test.beforeEach(async ({ device }) => {
+  await device.completeOnboarding();
+  await device.openTab('Settings');
+});
+
+test('the right code signs in after a wrong one', async ({ device, page }) => {
+  const email = createEmail();
+  await device.pressButton('Sign in');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email.toUpperCase());
+  await device.pressButton('Email me a code');
+  const codeInput = page.getByRole('textbox', { name: '6-digit code' });
+  await codeInput.waitFor();
+  const code = await device.readSignInCode(email);
+
+  await codeInput.fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByText("That code isn't right")).toBeVisible();
+  await codeInput.fill(code);
+
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+});
+
+test('sign-in returns to the action that needed it', async ({
+  device,
+  page,
+}) => {
+  await page.getByRole('switch', { name: 'Sync drink log' }).click();
+
+  await device.completeSignIn();
+
+  await expect(
+    page.getByRole('dialog', { name: 'Sync your drink log?' }),
+  ).toBeVisible();
+});
