@@ -103,6 +103,12 @@ CREATE TABLE `reports` (
 	FOREIGN KEY (`pub_id`) REFERENCES `pubs`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `drink_tombstones` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` text NOT NULL,
+	`synced` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `rejected_items` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`message` text NOT NULL
@@ -111,12 +117,4 @@ CREATE TABLE `rejected_items` (
 CREATE TABLE `sync_cursors` (
 	`collection` text PRIMARY KEY NOT NULL,
 	`cursor` text
-);
---> statement-breakpoint
-CREATE TABLE `tombstones` (
-	`entity_type` text NOT NULL,
-	`id` text NOT NULL,
-	`updated_at` text NOT NULL,
-	`synced` integer NOT NULL,
-	PRIMARY KEY(`entity_type`, `id`)
 );
