@@ -2,6 +2,7 @@ import type { Client } from 'pg';
 
 import type { Device } from './support/Device';
 import { getPubRow, markPub } from './support/discovery';
+import { logDrink } from './support/drinkSteps';
 import { expect, test } from './support/fixtures';
 import {
   addCrawlsAndReports,
@@ -15,11 +16,7 @@ const PUB_NAME = 'The Crown';
 
 async function logPint(device: Device, name: string) {
   await device.openTab('Drinks');
-  await device.pressButton('Log a drink');
-  await device.page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await device.page.getByRole('textbox', { name: 'ABV' }).fill('4.5');
-  await device.pressButton('Save drink');
-  await expect(getDrinkRow(device, name)).toBeVisible();
+  await logDrink(device, { name, abv: '4.5' });
 }
 
 function getDrinkRow({ page }: Device, name: string) {

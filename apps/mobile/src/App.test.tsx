@@ -1,17 +1,14 @@
-import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 
 import { SAMPLE_PUBS } from '../dev/fakeApi/sampleData';
 import { createPhone, createPhoneServices } from '../testing/phone';
+import { pressButton } from '../testing/userActions';
 import { App } from './App';
 
 // The app's own store has cache timers that a test cannot cancel.
-jest.useFakeTimers({ advanceTimers: true });
+jest.useFakeTimers();
 
 afterEach(() => jest.restoreAllMocks());
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function findDiscoverTab() {
   return screen.findByRole('tab', { name: 'Discover' });

@@ -1,18 +1,22 @@
+import type { FaultyHttp } from '../dev/fakeApi/faultyHttp';
 import type { Crawl } from '../src/domain/crawls/crawl';
 import type { CrawlAction } from '../src/domain/crawls/crawlAction';
 import type { DrinkEntry, DrinkInput } from '../src/domain/drinks/drink';
 import type { MarkChanges } from '../src/domain/pubs/marks';
 import { saveCrawl } from '../src/storage/crawls/crawlRepository';
+import type { Database } from '../src/storage/database';
 import type { SyncCollection } from '../src/storage/sync/cursors';
 import { crawlsApi } from '../src/store/crawls/crawlsApi';
 import { drinksApi } from '../src/store/drinks/drinksApi';
 import { marksApi } from '../src/store/pubs/marksApi';
 import { sharingApi } from '../src/store/sync/sharingApi';
 import { syncApi } from '../src/store/sync/syncApi';
+import type { AppDispatch } from '../src/store/types';
 import { buildDrink } from './drinkFactory';
-import type { Phone } from './phone';
 
-type Dispatcher = Pick<Phone, 'dispatch'>;
+interface Dispatcher {
+  dispatch: AppDispatch;
+}
 
 const drinkEndpoints = drinksApi.endpoints;
 
@@ -64,7 +68,10 @@ export function setSyncEnabled(
   ).unwrap();
 }
 
-export async function saveAndShareCrawl(phone: Phone, crawl: Crawl) {
+export async function saveAndShareCrawl(
+  phone: Dispatcher & { database: Database },
+  crawl: Crawl,
+) {
   await saveCrawl(phone.database, crawl);
   return shareCrawl(phone, crawl);
 }
@@ -89,7 +96,7 @@ export function changeCrawl(
   ).unwrap();
 }
 
-export function renameCrawl(phone: Phone, crawl: Crawl, name: string) {
+export function renameCrawl(phone: Dispatcher, crawl: Crawl, name: string) {
   return changeCrawl(phone, crawl, {
     type: 'updateDetails',
     details: { name },
@@ -103,6 +110,8 @@ export function removeCrawl({ dispatch }: Dispatcher, { id }: Crawl) {
 /** The method and path of each request that the phone has sent. */
 export function listRequestedRoutes({
   services,
-}: Pick<Phone, 'services'>): string[] {
+}: {
+  services: { http: FaultyHttp };
+}): string[] {
   return services.http.requests.map(request => request.route);
 }

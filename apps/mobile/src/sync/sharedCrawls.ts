@@ -1,4 +1,4 @@
-import { catchRefusal, classifyError } from '../api/errors';
+import { classifyError } from '../api/errors';
 import type { SharedCrawl } from '../api/schemas';
 import {
   hasEnoughStops,
@@ -141,10 +141,12 @@ export async function refreshCrawl(
   if (!crawl?.shareCode) {
     return;
   }
-  const result = await catchRefusal(context.api.getCrawl(crawlId));
-  if (result.refusal) {
+  try {
+    await saveSharedCrawl(context, await context.api.getCrawl(crawlId));
+  } catch (error) {
+    if (classifyError(error).errorCode !== 'crawl_not_found') {
+      throw error;
+    }
     await saveDetachedCrawl(context, crawlId);
-  } else {
-    await saveSharedCrawl(context, result.body);
   }
 }

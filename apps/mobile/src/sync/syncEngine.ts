@@ -67,7 +67,9 @@ export class SyncEngine {
     return this.runMutex.runExclusive(async () => {
       const { requestedMode } = this;
       this.requestedMode = null;
-      if (requestedMode !== null && this.context.isSignedIn()) {
+      if (!this.context.isSignedIn()) {
+        this.lastError = null;
+      } else if (requestedMode !== null) {
         clearTimeout(this.retryTimer);
         this.onActivityChanged({ isSyncing: true, error: null });
         this.lastError = await this.processOutbox(requestedMode);

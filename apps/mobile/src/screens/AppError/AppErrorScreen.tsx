@@ -7,7 +7,7 @@ import { useTheme } from '../../theme/ThemeContext';
 const TEXT_BY_CAUSE = {
   storageFailed: {
     title: "Couldn't open your saved data",
-    hint: 'Nothing has been deleted. Check that your phone has some free space, then try again.',
+    hint: 'Nothing has been deleted. Check that your phone has some free space.',
   },
   newerVersion: {
     title: 'Ginnel needs updating',

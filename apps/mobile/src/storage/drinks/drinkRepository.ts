@@ -71,7 +71,7 @@ export async function saveDrinks(
 async function getNextUpdatedAt(database: Database, id: string, now: Date) {
   const storedVersion =
     (await getDrink(database, id)) ??
-    (await findTombstone(database, 'drink', id));
+    (await findTombstone(database, id));
   return getNextTimestamp(now, storedVersion?.updatedAt);
 }
 
@@ -85,7 +85,7 @@ export function saveLocalDrink(
     const updatedAt = await getNextUpdatedAt(transaction, fields.id, now);
     const drink = buildDrinkEntry({ ...fields, updatedAt });
     await saveDrinks(transaction, [drink], { synced: false });
-    await deleteTombstone(transaction, 'drink', drink.id);
+    await deleteTombstone(transaction, drink.id);
     return drink;
   });
 }
@@ -98,7 +98,7 @@ export function deleteLocalDrink(
   return database.transaction(async transaction => {
     const updatedAt = await getNextUpdatedAt(transaction, id, now);
     await transaction.delete(drinks).where(eq(drinks.id, id));
-    await saveTombstone(transaction, { entityType: 'drink', id, updatedAt });
+    await saveTombstone(transaction, { id, updatedAt });
   });
 }
 

@@ -34,7 +34,7 @@ async function importPubs(database: Database, pubs: Pub[], now: Date) {
 }
 
 async function importDrinks(database: Database, importedDrinks: DrinkEntry[]) {
-  const tombstones = await listTombstones(database, 'drink');
+  const tombstones = await listTombstones(database);
   const localVersions = [...tombstones, ...(await listDrinkVersions(database))];
   const drinks = selectNewerRecords(importedDrinks, localVersions);
   await saveDrinks(database, drinks, { synced: false });
@@ -43,7 +43,7 @@ async function importDrinks(database: Database, importedDrinks: DrinkEntry[]) {
   for (const { id } of tombstones.filter(tombstone =>
     savedIds.has(tombstone.id),
   )) {
-    await deleteTombstone(database, 'drink', id);
+    await deleteTombstone(database, id);
   }
   return drinks.length;
 }

@@ -1,10 +1,11 @@
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 
 import type { DrinkEntry } from '../../domain/drinks/drink';
+import { buildUpsertSet } from '../batches';
 import type { Database } from '../database';
 import { drinkEntryColumns, saveDrinks } from '../drinks/drinkRepository';
 import { drinks } from '../drinks/tables';
-import { tombstones } from './tables';
+import { drinkTombstones } from './tables';
 
 type DrinkVersion = Pick<DrinkEntry, 'id' | 'updatedAt'>;
 
@@ -14,7 +15,7 @@ export interface DrinkBatch {
 }
 
 /** A drink's id is in exactly one of these tables. */
-const DRINK_TABLES = [drinks, tombstones];
+const DRINK_TABLES = [drinks, drinkTombstones];
 
 /** Returns at most `limit` rows in total, oldest first. */
 export async function listUnsyncedDrinks(
@@ -23,10 +24,10 @@ export async function listUnsyncedDrinks(
 ): Promise<DrinkBatch> {
   return database.transaction(async transaction => {
     const deletions = await transaction
-      .select({ id: tombstones.id, updatedAt: tombstones.updatedAt })
-      .from(tombstones)
-      .where(eq(tombstones.synced, false))
-      .orderBy(tombstones.updatedAt)
+      .select({ id: drinkTombstones.id, updatedAt: drinkTombstones.updatedAt })
+      .from(drinkTombstones)
+      .where(eq(drinkTombstones.synced, false))
+      .orderBy(drinkTombstones.updatedAt)
       .limit(limit);
     const entries = await transaction
       .select(drinkEntryColumns)
@@ -103,23 +104,17 @@ export async function applyPulledDrinks(
 
   await saveDrinks(database, entries, { synced: true });
   await database
-    .delete(tombstones)
-    .where(inArray(tombstones.id, getIds(entries)));
+    .delete(drinkTombstones)
+    .where(inArray(drinkTombstones.id, getIds(entries)));
 
   if (deletions.length > 0) {
     await database.delete(drinks).where(inArray(drinks.id, getIds(deletions)));
     await database
-      .insert(tombstones)
-      .values(
-        deletions.map(deletion => ({
-          ...deletion,
-          entityType: 'drink' as const,
-          synced: true,
-        })),
-      )
+      .insert(drinkTombstones)
+      .values(deletions.map(deletion => ({ ...deletion, synced: true })))
       .onConflictDoUpdate({
-        target: [tombstones.entityType, tombstones.id],
-        set: { updatedAt: sql`excluded.updated_at` },
+        target: drinkTombstones.id,
+        set: buildUpsertSet(drinkTombstones),
       });
   }
 }

@@ -1,21 +1,11 @@
-import {
-  integer,
-  primaryKey,
-  sqliteTable,
-  text,
-} from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** Records that a row was deleted, with none of its content. */
-export const tombstones = sqliteTable(
-  'tombstones',
-  {
-    entityType: text({ enum: ['drink'] }).notNull(),
-    id: text().notNull(),
-    updatedAt: text().notNull(),
-    synced: integer({ mode: 'boolean' }).notNull(),
-  },
-  table => [primaryKey({ columns: [table.entityType, table.id] })],
-);
+/** Records that a drink was deleted, with none of its content. */
+export const drinkTombstones = sqliteTable('drink_tombstones', {
+  id: text().primaryKey(),
+  updatedAt: text().notNull(),
+  synced: integer({ mode: 'boolean' }).notNull(),
+});
 
 /** The server-issued position up to which each collection has been pulled. */
 export const syncCursors = sqliteTable('sync_cursors', {

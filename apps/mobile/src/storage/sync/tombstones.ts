@@ -1,53 +1,40 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Database } from '../database';
-import { tombstones } from './tables';
+import { drinkTombstones } from './tables';
 
-export type Tombstone = typeof tombstones.$inferSelect;
-type EntityType = Tombstone['entityType'];
+type Tombstone = typeof drinkTombstones.$inferSelect;
 
-/** Queues a local deletion for upload. */
+/** Queues the deletion of a drink for upload. */
 export async function saveTombstone(
   database: Database,
   tombstone: Omit<Tombstone, 'synced'>,
 ): Promise<void> {
+  const row = { ...tombstone, synced: false };
   await database
-    .insert(tombstones)
-    .values({ ...tombstone, synced: false })
-    .onConflictDoUpdate({
-      target: [tombstones.entityType, tombstones.id],
-      set: { updatedAt: tombstone.updatedAt, synced: false },
-    });
+    .insert(drinkTombstones)
+    .values(row)
+    .onConflictDoUpdate({ target: drinkTombstones.id, set: row });
 }
 
 export async function deleteTombstone(
   database: Database,
-  entityType: EntityType,
-  id: string,
+  drinkId: string,
 ): Promise<void> {
-  await database
-    .delete(tombstones)
-    .where(and(eq(tombstones.entityType, entityType), eq(tombstones.id, id)));
-}
-
-export function listTombstones(
-  database: Database,
-  entityType: EntityType,
-): Promise<Tombstone[]> {
-  return database
-    .select()
-    .from(tombstones)
-    .where(eq(tombstones.entityType, entityType));
+  await database.delete(drinkTombstones).where(eq(drinkTombstones.id, drinkId));
 }
 
 export function findTombstone(
   database: Database,
-  entityType: EntityType,
-  id: string,
+  drinkId: string,
 ): Promise<Tombstone | undefined> {
   return database
     .select()
-    .from(tombstones)
-    .where(and(eq(tombstones.entityType, entityType), eq(tombstones.id, id)))
+    .from(drinkTombstones)
+    .where(eq(drinkTombstones.id, drinkId))
     .get();
+}
+
+export function listTombstones(database: Database): Promise<Tombstone[]> {
+  return database.select().from(drinkTombstones);
 }
