@@ -12,7 +12,8 @@ pytestmark = pytest.mark.usefixtures("street_data")
 def test_leg_follows_the_streets(client: TestClient) -> None:
     [leg] = fetch_legs(client, START, END)
 
-    assert (leg.distance_m, leg.is_estimate) == (pytest.approx(700, abs=5), False)
+    assert leg.distance_m == pytest.approx(700, abs=5)
+    assert not leg.is_estimate
 
 
 def test_leg_is_walked_at_4_8_km_per_hour(client: TestClient) -> None:
