@@ -4,7 +4,8 @@ import type { Device } from './Device';
 export const NEARBY_PUBS_URL = '**/api/pubs?*';
 
 export function getPubRows(page: Page): Locator {
-  return page.getByTestId('pub-row').filter({ visible: true });
+  // The role excludes the rows of covered screens.
+  return page.getByRole('button').and(page.getByTestId('pub-row'));
 }
 
 export function getPubRow(page: Page, name: string): Locator {

@@ -55,7 +55,8 @@ export const PubRow = memo(
       distanceM !== null && formatDistance(distanceM, distanceUnit);
     const isWalkable = distanceM !== null && distanceM <= MAX_WALK_DISTANCE_M;
     // Close by, the hours matter more. Farther away, only the address tells namesakes apart.
-    const address = openingText && isWalkable ? null : pub.address;
+    const street = openingText ? null : pub.address?.split(',')[0];
+    const address = isWalkable ? street : pub.address;
     const labelParts = [
       pub.name,
       isFavourite && 'favourite',

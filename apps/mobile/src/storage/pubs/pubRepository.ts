@@ -1,4 +1,13 @@
-import { and, between, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  getTableColumns,
+  inArray,
+  lte,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
 import {
   calculateAreaBounds,
@@ -45,16 +54,22 @@ export async function savePubs(
   records: readonly Pub[],
   cachedAt: string,
 ): Promise<void> {
-  for (const batch of splitIntoBatches(records)) {
-    await database
-      .insert(pubs)
-      .values(batch.map(pub => buildRow(pub, cachedAt)))
-      .onConflictDoUpdate({
-        target: pubs.id,
-        set: buildUpsertSet(pubs),
-        setWhere: lte(pubs.cachedAt, cachedAt),
-      });
-  }
+  // Binding one JSON array is far cheaper without a JIT than binding 4,000 values.
+  const rowsJson = JSON.stringify(records.map(pub => buildRow(pub, cachedAt)));
+  const columnValues = Object.keys(getTableColumns(pubs)).map(
+    key => sql`value ->> ${key}`,
+  );
+  await database
+    .insert(pubs)
+    // SQLite needs a WHERE clause between a SELECT and ON CONFLICT.
+    .select(
+      sql`select ${sql.join(columnValues, sql`, `)} from json_each(${rowsJson}) where true`,
+    )
+    .onConflictDoUpdate({
+      target: pubs.id,
+      set: buildUpsertSet(pubs),
+      setWhere: lte(pubs.cachedAt, cachedAt),
+    });
 }
 
 export async function getPub(
@@ -99,6 +114,13 @@ export async function listPubsInArea(
   return sortByDistance(matches, area);
 }
 
+/** In squared degrees of latitude on a flat projection, which is enough to sort by. */
+function buildSquaredDistance({ lat, lon }: Coordinate): SQL {
+  const north = sql`(${pubs.lat} - ${lat})`;
+  const east = sql`(${pubs.lon} - ${lon}) * ${Math.cos((lat * Math.PI) / 180)}`;
+  return sql`${north} * ${north} + ${east} * ${east}`;
+}
+
 /** Finds pubs in whose name or address every word of `query` starts a word. */
 export async function searchCachedPubs(
   database: Database,
@@ -113,10 +135,11 @@ export async function searchCachedPubs(
   const wordConditions = searchText
     .split(' ')
     .map(word => sql`instr(' ' || ${pubs.searchText}, ${` ${word}`}) > 0`);
-  const matches = await selectPubs(
-    database,
-    and(eq(pubs.isListed, true), ...wordConditions),
-  );
-  const sortedMatches = origin ? sortByDistance(matches, origin) : matches;
-  return sortedMatches.slice(0, MAX_SEARCH_RESULT_COUNT);
+  const rows = await database
+    .select({ record: pubs.record })
+    .from(pubs)
+    .where(and(eq(pubs.isListed, true), ...wordConditions))
+    .orderBy(origin ? buildSquaredDistance(origin) : pubs.searchText)
+    .limit(MAX_SEARCH_RESULT_COUNT);
+  return rows.map(row => row.record);
 }

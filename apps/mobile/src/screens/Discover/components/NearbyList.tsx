@@ -1,9 +1,9 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { AppList } from '../../../components/AppList';
 import { OfflineLabel } from '../../../components/OfflineLabel';
 import { PubRow } from '../../../containers/PubRow';
 import { SelectedPubCard } from '../../../containers/SelectedPubCard';
@@ -98,8 +98,8 @@ export function NearbyList({
         />
       )}
       {!isOnline && <OfflineLabel />}
-      <FlashList
-        // A new query starts at the top, and FlashList can throw when its data shrinks (flash-list#2291).
+      <AppList
+        // A new query starts at the top.
         key={JSON.stringify([area, filters])}
         data={items}
         keyExtractor={item => item.id}

@@ -1,8 +1,8 @@
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
+import { AppList } from '../../../components/AppList';
 import { Button } from '../../../components/Button';
 import { ListHeading } from '../../../components/ListHeading';
 import { OsmCredit } from '../../../components/OsmCredit';
@@ -37,7 +37,7 @@ export function MarkedPubList({ kind, pubs }: MarkedPubListProps) {
   const tradingPubs = pubs.filter(pub => !pub.isClosed);
 
   return (
-    <FlashList
+    <AppList
       data={pubs}
       keyExtractor={pub => pub.id}
       renderItem={({ item: pub }) => (
