@@ -103,6 +103,6 @@ export const SIGN_COLORS = [
   '#4A2A59',
   '#14505A',
   '#6B3E1B',
-  '#2F3440',
+  '#2B2F6B',
   '#5C1F45',
 ] as const;

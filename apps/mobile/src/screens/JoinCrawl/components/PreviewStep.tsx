@@ -48,7 +48,7 @@ export function PreviewStep({ preview }: PreviewStepProps) {
       title="You're invited"
       footer={<JoinButton shareCode={shareCode} />}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <RouteMap pubs={pubs} legs={legs} />
         <View style={styles.overview}>
           <AppText role="heading" variant="pageTitle">
