@@ -37,7 +37,11 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: CHROMIUM_PATH ?? findChromium(),
+      // Headless Chromium emulates a GPU, which is slower than drawing without one.
+      args: ['--disable-gpu'],
+    },
   },
   projects: [
     { name: 'e2e', testIgnore: 'screenshots/**' },

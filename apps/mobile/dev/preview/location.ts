@@ -38,7 +38,12 @@ export const previewLocation: LocationService = {
   watchFixes(listener) {
     const watchId = navigator.geolocation.watchPosition(
       position => listener(convertBrowserPosition(position)),
-      error => listener(convertPositionError(error)),
+      error => {
+        // Chromium reports this error each time that its emulated position changes.
+        if (error.code !== error.POSITION_UNAVAILABLE) {
+          listener(convertPositionError(error));
+        }
+      },
     );
     return () => navigator.geolocation.clearWatch(watchId);
   },

@@ -56,5 +56,3 @@ export function createStandInServices({ http, sockets } = UNREACHABLE_NETWORK) {
     MapView: StandInMapView,
   } satisfies Services;
 }
-
-export type StandInServices = ReturnType<typeof createStandInServices>;

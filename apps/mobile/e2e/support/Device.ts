@@ -26,6 +26,14 @@ function isAvailableOffline({ pathname }: URL): boolean {
   return !pathname.startsWith('/api/') || pathname.endsWith('/streets.geojson');
 }
 
+/** Runs in the page. Chromium's offline emulation resets `navigator.onLine` on a reload. */
+function overrideOnlineState() {
+  Object.defineProperty(navigator, 'onLine', {
+    configurable: true,
+    get: () => sessionStorage.getItem('network') !== 'offline',
+  });
+}
+
 /** One phone: a browser context with its own storage, clock, location and connection. */
 export class Device {
   readonly page: Page;
@@ -38,6 +46,7 @@ export class Device {
 
   /** Opens a fresh install, which shows the age gate. */
   async launchApp({ location = LEEDS_CENTER, now, link }: LaunchOptions = {}) {
+    await this.page.addInitScript(overrideOnlineState);
     await this.setSize(PHONE_SIZES.regular);
     await this.setLocation(location);
     if (now !== undefined) {
@@ -105,11 +114,19 @@ export class Device {
     await this.page.route(isAvailableOffline, async route =>
       route.fulfill({ response: await route.fetch() }),
     );
-    await this.page.context().setOffline(true);
+    await this.setNetworkState('offline');
   }
 
   async goOnline() {
-    await this.page.context().setOffline(false);
+    await this.setNetworkState('online');
+  }
+
+  private async setNetworkState(state: 'online' | 'offline') {
+    await this.page.context().setOffline(state === 'offline');
+    await this.page.evaluate(eventName => {
+      sessionStorage.setItem('network', eventName);
+      window.dispatchEvent(new Event(eventName));
+    }, state);
   }
 
   /** Returns the copied or shared text. */

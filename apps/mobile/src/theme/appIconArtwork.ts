@@ -1,7 +1,6 @@
 import { lightColors, SIGN_COLORS } from './colors';
 
-export const APP_ICON_BACKGROUND = SIGN_COLORS[1];
-
+const BOARD_COLOR = SIGN_COLORS[1];
 const GOLD = lightColors.signGold;
 const CORNER_RADIUS = 22;
 
@@ -20,7 +19,7 @@ export const APP_ICON_EMBLEM = `
 /** `cornerRadius` is 0 for the iOS icon, which the system rounds. */
 export function drawAppIcon(cornerRadius = CORNER_RADIUS): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="100" height="100" viewBox="0 0 100 100">
-    <rect width="100" height="100" rx="${cornerRadius}" fill="${APP_ICON_BACKGROUND}"/>
+    <rect width="100" height="100" rx="${cornerRadius}" fill="${BOARD_COLOR}"/>
     <rect x="6.5" y="6.5" width="87" height="87" rx="16" fill="none" stroke="${GOLD}" stroke-opacity="0.6" stroke-width="1.4"/>
     ${APP_ICON_EMBLEM}
   </svg>`;
