@@ -106,6 +106,19 @@ test('the nearest pub is in view under the rankings', async ({
   await expect(getPubRow(page, 'The Crown')).toBeInViewport({ ratio: 1 });
 });
 
+test('a ranking carousel scrolls sideways inside the sheet', async ({
+  device,
+  page,
+}) => {
+  await device.completeOnboarding();
+  await page.getByRole('tab', { name: 'Hidden gems' }).click();
+
+  await dragPointer(page, { x: 370, y: 540 }, { x: 20, y: 540 });
+
+  await expect(page.getByText('The Fox & Hounds').first()).toBeInViewport();
+  await expect(page.getByRole('tab', { name: 'Hidden gems' })).toBeVisible();
+});
+
 test('dragging the sheet up lets the list scroll to its last pub', async ({
   device,
   page,

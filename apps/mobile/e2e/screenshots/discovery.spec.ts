@@ -78,11 +78,14 @@ test('Discover without data', async ({ device, page }) => {
 });
 
 test('Discover notices', async ({ device, page }) => {
-  await device.completeOnboarding();
+  await device.completeOnboarding({ now });
   await getPubRow(page, 'The Crown').waitFor();
   await device.goOffline();
   await captureScene(device, 'discover-offline');
   await device.goOnline();
+  await page.clock.fastForward('05:00');
+  await page.getByText('Your location may be out of date').waitFor();
+  await captureScene(device, 'discover-stale-position');
   await device.setLocation(LEEDS_CENTER, 3000);
   await device.restartApp();
   await page.getByText('Your location is approximate').waitFor();

@@ -18,7 +18,7 @@ export function GradientFade({ edge, color, height }: GradientFadeProps) {
   const opaqueY = edge === 'top' ? 0 : 1;
 
   return (
-    <View aria-hidden style={[styles.fade, { [edge]: 0, height }]}>
+    <View aria-hidden style={[styles.fade, styles[edge], { height }]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient
@@ -41,4 +41,6 @@ export function GradientFade({ edge, color, height }: GradientFadeProps) {
 
 const styles = StyleSheet.create({
   fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
 });

@@ -14,6 +14,7 @@ import type {
   MapMarker,
   MapPadding,
   MapRegion,
+  MapViewProps,
 } from '../services/map';
 import { useServices } from '../services/ServicesContext';
 import { useAppSelector } from '../store/hooks';
@@ -26,8 +27,7 @@ interface PubMapProps {
   padding: Partial<MapPadding>;
   selectedPubId: string | null;
   onSelectPub: (pubId: string | null) => void;
-  /** Called when a gesture has moved the map. */
-  onPan?: (region: MapRegion) => void;
+  onRegionChange?: MapViewProps['onRegionChange'];
 }
 
 function getMarkerId(item: MapItem): string {
@@ -85,7 +85,7 @@ export function PubMap({
   padding,
   selectedPubId,
   onSelectPub,
-  onPan,
+  onRegionChange,
 }: PubMapProps) {
   const { MapView, haptics } = useServices();
   const fix = useAppSelector(selectFix);
@@ -115,9 +115,7 @@ export function PubMap({
 
   function handleRegionChange(nextRegion: MapRegion, isUserGesture: boolean) {
     setRegion(nextRegion);
-    if (isUserGesture) {
-      onPan?.(nextRegion);
-    }
+    onRegionChange?.(nextRegion, isUserGesture);
   }
 
   return (

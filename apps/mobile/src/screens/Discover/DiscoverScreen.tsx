@@ -12,6 +12,7 @@ import { useNearbyPubs } from '../../hooks/useNearbyPubs';
 import { usePositionRefresh } from '../../hooks/usePosition';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { centerReset, selectDiscover } from '../../store/pubs/discoverSlice';
+import { sizes } from '../../theme/metrics';
 import { ListSheetBackground } from './components/ListSheetBackground';
 import { ListSheetHandle } from './components/ListSheetHandle';
 import { MapControls } from './components/MapControls';
@@ -23,6 +24,9 @@ import { useAreaSearch } from './hooks/useAreaSearch';
 import { useDiscoverArea } from './hooks/useDiscoverArea';
 import { SHEET_INDEX, useListSheet } from './hooks/useListSheet';
 
+/** Leaves horizontal drags to the carousel. */
+const VERTICAL_DRAG_THRESHOLDS: [number, number] = [-8, 8];
+
 export function DiscoverScreen() {
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
@@ -30,7 +34,7 @@ export function DiscoverScreen() {
   const discoverArea = useDiscoverArea();
   const area = discoverArea?.area ?? null;
   const nearby = useNearbyPubs(area, filters);
-  const { handlePan, searchPannedArea } = useAreaSearch(area);
+  const { handleRegionChange, searchPannedArea } = useAreaSearch(area);
   const sheet = useListSheet();
   const locateUser = useLocateUser();
   const [selectedPubId, setSelectedPubId] = useState<string | null>(null);
@@ -60,9 +64,13 @@ export function DiscoverScreen() {
         padding={sheet.mapPadding}
         selectedPubId={selectedPubId}
         onSelectPub={handleSelectPub}
-        onPan={handlePan}
+        onRegionChange={handleRegionChange}
       />
-      <GradientFade edge="top" color="mapLand" height={sheet.mapPadding.top} />
+      <GradientFade
+        edge="top"
+        color="mapLand"
+        height={sheet.mapPadding.top + sizes.touchTarget}
+      />
       <SearchHeader />
       {searchPannedArea && (
         <View style={styles.areaSearch}>
@@ -85,6 +93,7 @@ export function DiscoverScreen() {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        activeOffsetY={VERTICAL_DRAG_THRESHOLDS}
         animateOnMount={false}
         animatedPosition={sheet.top}
         backgroundComponent={ListSheetBackground}

@@ -14,13 +14,15 @@ import {
 } from './pubRepository';
 
 const EARLIER = '2027-01-09T19:00:00.000Z';
-const LATER = '2027-01-09T20:00:00.000Z';
+const LATER = '2027-01-09T19:00:05.000Z';
+const NEXT_YEAR = '2028-01-09T19:00:00.000Z';
 const AREA = { ...LEEDS, radiusM: 250, includeBars: false };
 
 describe('savePubs', () => {
   it.each([
     ['replaces an older copy', EARLIER, LATER, 'Second'],
     ['keeps a newer copy', LATER, EARLIER, 'First'],
+    ['replaces a copy dated by a wrong clock', NEXT_YEAR, EARLIER, 'Second'],
   ])('%s', async (_name, firstCachedAt, secondCachedAt, expectedName) => {
     const { database } = await createPhone();
     await savePubs(database, [buildPub({ name: 'First' })], firstCachedAt);

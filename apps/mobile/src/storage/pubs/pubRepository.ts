@@ -1,10 +1,13 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import {
   and,
   between,
   eq,
   getTableColumns,
+  gt,
   inArray,
   lte,
+  or,
   sql,
   type SQL,
 } from 'drizzle-orm';
@@ -48,7 +51,11 @@ async function selectPubs(
   return rows.map(row => row.record);
 }
 
-/** Inserts or replaces each pub, unless its stored copy is newer than `cachedAt`. */
+/**
+ * Inserts or replaces each pub, unless a later request has already stored it.
+ * A copy dated more than a minute later comes from a clock that has since been
+ * set back, and is replaced.
+ */
 export async function savePubs(
   database: Database,
   records: readonly Pub[],
@@ -68,7 +75,10 @@ export async function savePubs(
     .onConflictDoUpdate({
       target: pubs.id,
       set: buildUpsertSet(pubs),
-      setWhere: lte(pubs.cachedAt, cachedAt),
+      setWhere: or(
+        lte(pubs.cachedAt, cachedAt),
+        gt(pubs.cachedAt, addMinutes(cachedAt, 1).toISOString()),
+      ),
     });
 }
 

@@ -17,13 +17,20 @@ export function useAreaSearch(area: Area | null) {
   const { centerRevision } = useAppSelector(selectDiscover);
   const [pan, setPan] = useState<MapRegion & { centerRevision: number }>();
 
+  const hasPanned = pan?.centerRevision === centerRevision;
   const isPannedAway =
-    pan?.centerRevision === centerRevision &&
+    hasPanned &&
     (area === null ||
       calculateDistanceM(area, pan.center) > area.radiusM * MIN_PAN_FRACTION);
 
+  function handleRegionChange(region: MapRegion, isUserGesture: boolean) {
+    if (isUserGesture || hasPanned) {
+      setPan({ ...region, centerRevision });
+    }
+  }
+
   return {
-    handlePan: (region: MapRegion) => setPan({ ...region, centerRevision }),
+    handleRegionChange,
     searchPannedArea: isPannedAway ? () => dispatch(mapAreaChosen(pan)) : null,
   };
 }
