@@ -25,7 +25,7 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase, registry
 
-POOL_SIZE = 10
+POOL_SIZE = 8
 POOL_TIMEOUT_S = 5
 CONNECT_TIMEOUT_S = 3
 STATEMENT_TIMEOUT_MS = 10_000
@@ -62,10 +62,12 @@ def _parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
-    """Create the connection pool of one API worker."""
+def create_database_engine(database_url: str, *, is_autocommit: bool = False) -> AsyncEngine:
+    """Create a connection pool for an API worker."""
     return create_async_engine(
         _parse_database_url(database_url),
+        isolation_level="AUTOCOMMIT" if is_autocommit else "READ COMMITTED",
+        skip_autocommit_rollback=True,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_S,

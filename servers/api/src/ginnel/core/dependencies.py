@@ -46,6 +46,11 @@ async def _open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSessio
         await session.commit()
 
 
+async def _open_read_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with _get_resources(connection).read_session_factory() as session:
+        yield session
+
+
 async def _get_redis(connection: HTTPConnection) -> Redis:
     return _get_resources(connection).redis
 
@@ -75,6 +80,8 @@ NowDep = Annotated[datetime, Depends(_get_now)]
 SessionFactoryDep = Annotated[SessionFactory, Depends(_get_session_factory)]
 # The "function" scope commits before the response is sent, so a failed commit is never a 200.
 SessionDep = Annotated[AsyncSession, Depends(_open_session, scope="function")]
+# For routes that only read: it saves the round trips of BEGIN and COMMIT.
+ReadSessionDep = Annotated[AsyncSession, Depends(_open_read_session, scope="function")]
 RedisDep = Annotated[Redis, Depends(_get_redis)]
 RateLimiterDep = Annotated[RateLimiter, Depends(_get_rate_limiter)]
 LookupRateLimiterDep = Annotated[RateLimiter, Depends(_get_lookup_rate_limiter)]

@@ -5,7 +5,7 @@ from pydantic import Field
 from redis import RedisError
 from sqlalchemy import select
 
-from ginnel.core.dependencies import RedisDep, SessionDep
+from ginnel.core.dependencies import ReadSessionDep, RedisDep
 from ginnel.core.schemas import ApiModel
 
 
@@ -23,7 +23,7 @@ async def check_liveness() -> HealthResponse:
 
 
 @router.get("/health/ready")
-async def check_readiness(session: SessionDep, redis: RedisDep) -> HealthResponse:
+async def check_readiness(session: ReadSessionDep, redis: RedisDep) -> HealthResponse:
     """Answer 503 without PostgreSQL.
 
     Without Redis the answer stays 200, because browsing still works and a load balancer

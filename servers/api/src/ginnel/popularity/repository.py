@@ -6,13 +6,12 @@ from functools import cache
 from typing import NamedTuple
 
 from sqlalchemy import (
+    CTE,
     ColumnElement,
     Executable,
-    SQLColumnExpression,
     bindparam,
     func,
     select,
-    true,
     union_all,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -48,19 +47,37 @@ _COUNT_WEEK_CRAWL_ADDS = (
 )
 
 _TOTAL_SAVES = _COUNT_SAVES.where(PubMark.pub_id == Pub.id).scalar_subquery()
-_SELECT_POPULARITY = select(
-    Pub.id,
-    _COUNT_WEEK_SAVES.where(PubMark.pub_id == Pub.id).scalar_subquery(),
-    _COUNT_WEEK_CRAWL_ADDS.where(CrawlStop.pub_id == Pub.id).scalar_subquery(),
-    _TOTAL_SAVES,
-).where(Pub.id.in_(bindparam("pub_ids")))
+_WEEK_SAVES = _COUNT_WEEK_SAVES.where(PubMark.pub_id == Pub.id).scalar_subquery()
+_WEEK_CRAWL_ADDS = _COUNT_WEEK_CRAWL_ADDS.where(CrawlStop.pub_id == Pub.id).scalar_subquery()
+_SELECT_POPULARITY = select(Pub.id, _WEEK_SAVES, _WEEK_CRAWL_ADDS, _TOTAL_SAVES).where(
+    Pub.id.in_(bindparam("pub_ids"))
+)
+
+
+def _select_area_pubs(score: ColumnElement[int]) -> CTE:
+    # Without MATERIALIZED, PostgreSQL would count again wherever the score is used.
+    return (
+        select(Pub.id, score.label("score"), DISTANCE_FROM_CENTER_M.label("distance_m"))
+        .where(IS_IN_AREA, ~Pub.is_closed)
+        .cte("area_pubs")
+        .prefix_with("MATERIALIZED")
+    )
 
 
 @cache
-def _build_ranking_statement(kind: RankingKind, has_area: bool) -> Executable:
-    def is_in_scope(pub_id: SQLColumnExpression[str]) -> ColumnElement[bool]:
-        return pub_id.in_(select(Pub.id).where(IS_IN_AREA)) if has_area else true()
+def _build_area_ranking_statement(kind: RankingKind) -> Executable:
+    is_trending = kind is RankingKind.TRENDING
+    area_pubs = _select_area_pubs(_WEEK_SAVES + _WEEK_CRAWL_ADDS if is_trending else _TOTAL_SAVES)
+    return (
+        select(area_pubs.c.id)
+        .where(area_pubs.c.score > 0)
+        .order_by(area_pubs.c.score.desc(), area_pubs.c.distance_m)
+        .limit(RANKING_SIZE)
+    )
 
+
+@cache
+def _build_uk_ranking_statement(kind: RankingKind) -> Executable:
     counts = {
         RankingKind.POPULAR: [(_COUNT_SAVES, PubMark.pub_id)],
         RankingKind.TRENDING: [
@@ -69,10 +86,7 @@ def _build_ranking_statement(kind: RankingKind, has_area: bool) -> Executable:
         ],
     }[kind]
     scores = union_all(
-        *(
-            count.add_columns(pub_id).where(is_in_scope(pub_id)).group_by(pub_id)
-            for count, pub_id in counts
-        )
+        *(count.add_columns(pub_id).group_by(pub_id) for count, pub_id in counts)
     ).subquery()
     score = func.sum(scores.c.score)
     return (
@@ -86,20 +100,15 @@ def _build_ranking_statement(kind: RankingKind, has_area: bool) -> Executable:
 
 @cache
 def _build_hidden_gems_statement() -> Executable:
-    area_pubs = (
-        select(Pub.id, _TOTAL_SAVES.label("saves"), DISTANCE_FROM_CENTER_M.label("distance_m"))
-        .where(IS_IN_AREA, ~Pub.is_closed)
-        .cte("area_pubs")
-    )
+    area_pubs = _select_area_pubs(_TOTAL_SAVES)
+    saves = area_pubs.c.score
     median_saves = (
-        select(func.percentile_cont(0.5).within_group(area_pubs.c.saves))
-        .where(area_pubs.c.saves > 0)
+        select(func.percentile_cont(0.5).within_group(saves))
+        .where(saves > 0)
         .correlate(None)
         .scalar_subquery()
     )
-    gems = (
-        select(area_pubs).where(area_pubs.c.saves > 0, area_pubs.c.saves < median_saves).cte("gems")
-    )
+    gems = select(area_pubs).where(saves > 0, saves < median_saves).cte("gems")
     # Averaging per user first keeps one regular from outweighing everyone else.
     user_ratings = (
         select(func.avg(Drink.rating).label("rating"))
@@ -116,14 +125,15 @@ def _build_hidden_gems_statement() -> Executable:
     )
 
 
-async def rank_pubs(
-    session: AsyncSession, kind: RankingKind, area: Circle | None, week_start: datetime
-) -> Ranking:
-    """Rank the open pubs in `area`, or in the whole UK when it is None."""
-    result = await session.execute(
-        _build_ranking_statement(kind, has_area=area is not None),
-        {"week_start": week_start, **(create_area_parameters(area) if area else {})},
-    )
+async def rank_area_pubs(
+    session: AsyncSession, kind: RankingKind, area: Circle, week_start: datetime
+) -> list[str]:
+    parameters = create_area_parameters(area) | {"week_start": week_start}
+    return list(await session.scalars(_build_area_ranking_statement(kind), parameters))
+
+
+async def rank_uk_pubs(session: AsyncSession, kind: RankingKind, week_start: datetime) -> Ranking:
+    result = await session.execute(_build_uk_ranking_statement(kind), {"week_start": week_start})
     rows = result.all()
     return Ranking([row.pub_id for row in rows], int(rows[0].counted_row_count) if rows else 0)
 

@@ -33,12 +33,10 @@ async def list_ranked_pubs(
 ) -> RankingResponse:
     """Rank the pubs in `area`, or in the whole UK when there is no area or nothing in it."""
     week_start = now - TRENDING_WINDOW
-    if area is not None:
-        nearby_ranking = await repository.rank_pubs(session, kind, area, week_start)
-        if nearby_ranking.pub_ids:
-            return await _create_response(session, nearby_ranking.pub_ids, RankingScope.NEARBY, now)
+    if area and (pub_ids := await repository.rank_area_pubs(session, kind, area, week_start)):
+        return await _create_response(session, pub_ids, RankingScope.NEARBY, now)
     uk_ranking = await uk_ranking_cache.get_ranking(
-        kind, now, lambda: repository.rank_pubs(session, kind, None, week_start)
+        kind, now, lambda: repository.rank_uk_pubs(session, kind, week_start)
     )
     return await _create_response(session, uk_ranking.pub_ids, RankingScope.UK, now)
 

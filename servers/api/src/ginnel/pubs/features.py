@@ -1,10 +1,19 @@
-"""SQL expressions that combine a pub's OpenStreetMap tags with users' reports.
+"""SQL expressions that combine a `pubs` row's OpenStreetMap tags with users' reports.
 
-Each condition is true, false, or NULL for unknown. The quiz expressions need the bound
-parameter `quiz_window_start`.
+A feature is true, false, or NULL for unknown. The quiz expressions need the bound parameter
+`quiz_window_start`.
 """
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, case, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    SQLColumnExpression,
+    bindparam,
+    cast,
+    func,
+    select,
+    true,
+)
 
 from ginnel.pubs.models import Pub
 from ginnel.pubs.reports.models import FeatureReport, QuizReport
@@ -14,44 +23,50 @@ from ginnel.pubs.schemas import PubFilter
 MIN_QUIZ_REPORT_COUNT = 2
 
 
-def _build_vote(is_present: SQLColumnExpression[bool | None]) -> ColumnElement[int]:
-    return case({True: 1, False: -1}, value=is_present, else_=0)
-
-
 def _build_majority(
     feature: ReportableFeature, osm_tag: SQLColumnExpression[bool | None]
-) -> ColumnElement[bool | None]:
+) -> ColumnElement[bool]:
     """The tag is one more vote, and a tie is unknown."""
-    report_balance = (
-        select(func.coalesce(func.sum(_build_vote(FeatureReport.is_present)), 0))
-        .where(FeatureReport.pub_id == Pub.id, FeatureReport.feature == feature)
-        .scalar_subquery()
+    is_about_feature = FeatureReport.feature == feature
+
+    def count_votes(is_present: bool) -> ColumnElement[int]:
+        reports = func.count().filter(is_about_feature, FeatureReport.is_present.is_(is_present))
+        return reports + cast(osm_tag.is_(is_present), Integer)
+
+    return func.nullif(count_votes(True) - count_votes(False), 0) > 0
+
+
+# Always one row.
+VOTED_FEATURES = (
+    select(
+        _build_majority(ReportableFeature.BEER_GARDEN, Pub.beer_garden).label("beer_garden"),
+        _build_majority(ReportableFeature.DOG_FRIENDLY, Pub.dog_friendly).label("dog_friendly"),
     )
-    return case({1: True, -1: False}, value=func.sign(report_balance + _build_vote(osm_tag)))
-
-
-_IS_RECENT_QUIZ_REPORT = and_(
-    QuizReport.pub_id == Pub.id, QuizReport.created_at > bindparam("quiz_window_start")
+    .where(FeatureReport.pub_id == Pub.id)
+    .correlate(Pub)
+    .subquery("voted_features")
 )
 
-QUIZ_REPORT_COUNT = select(func.count()).where(_IS_RECENT_QUIZ_REPORT).scalar_subquery()
-
-QUIZ_DAY = (
-    select(QuizReport.day)
-    .where(_IS_RECENT_QUIZ_REPORT)
+# The most reported day, the latest on a tie, with the count of all days. No row without a report.
+QUIZ_SUMMARY = (
+    select(QuizReport.day, func.sum(func.count()).over().label("report_count"))
+    .where(QuizReport.pub_id == Pub.id, QuizReport.created_at > bindparam("quiz_window_start"))
     .group_by(QuizReport.day)
     .order_by(func.count().desc(), func.max(QuizReport.created_at).desc())
     .limit(1)
-    .scalar_subquery()
+    .correlate(Pub)
+    .subquery("quiz_summary")
 )
 
-FILTER_CONDITIONS: dict[PubFilter, SQLColumnExpression[bool | None]] = {
-    PubFilter.BEER_GARDEN: _build_majority(ReportableFeature.BEER_GARDEN, Pub.beer_garden),
-    PubFilter.DOG_FRIENDLY: _build_majority(ReportableFeature.DOG_FRIENDLY, Pub.dog_friendly),
+FILTER_CONDITIONS: dict[PubFilter, SQLColumnExpression[bool]] = {
+    PubFilter.BEER_GARDEN: select(VOTED_FEATURES.c.beer_garden).scalar_subquery(),
+    PubFilter.DOG_FRIENDLY: select(VOTED_FEATURES.c.dog_friendly).scalar_subquery(),
     # Nobody reports the absence of a quiz, so too few reports means unknown.
-    PubFilter.QUIZ: case((QUIZ_REPORT_COUNT >= MIN_QUIZ_REPORT_COUNT, True)),
-    PubFilter.OUTDOOR_SEATING: Pub.outdoor_seating,
-    PubFilter.REAL_ALE: Pub.real_ale,
-    PubFilter.FOOD: Pub.food,
-    PubFilter.WHEELCHAIR: Pub.wheelchair,
+    PubFilter.QUIZ: (
+        select(true()).where(QUIZ_SUMMARY.c.report_count >= MIN_QUIZ_REPORT_COUNT).scalar_subquery()
+    ),
+    PubFilter.OUTDOOR_SEATING: Pub.outdoor_seating == true(),
+    PubFilter.REAL_ALE: Pub.real_ale == true(),
+    PubFilter.FOOD: Pub.food == true(),
+    PubFilter.WHEELCHAIR: Pub.wheelchair == true(),
 }

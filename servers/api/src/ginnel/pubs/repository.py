@@ -4,13 +4,12 @@ from functools import cache
 
 from sqlalchemy import (
     ARRAY,
-    ColumnElement,
-    Executable,
-    RowMapping,
+    Select,
     Text,
     and_,
     any_,
     bindparam,
+    cast,
     exists,
     func,
     select,
@@ -19,31 +18,19 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from ginnel.pubs.features import FILTER_CONDITIONS, QUIZ_DAY, QUIZ_REPORT_COUNT
+from ginnel.pubs.features import FILTER_CONDITIONS
 from ginnel.pubs.models import Pub, PubAlias, PubKind
-from ginnel.pubs.schemas import NearbyPubsQuery, PubFeature, PubFilter, PubResponse
-from ginnel.pubs.spatial import DISTANCE_FROM_CENTER_M, IS_IN_AREA, create_area_parameters
-
-_FEATURE_NAMES = [feature.value for feature in PubFeature]
-
-_SELECT_PUBS = select(
-    Pub.id,
-    Pub.name,
-    Pub.kind,
-    Pub.lat,
-    Pub.lon,
-    func.coalesce(Pub.address, Pub.locality).label("address"),
-    Pub.opening_hours,
-    Pub.opening_periods,
-    *(FILTER_CONDITIONS[PubFilter(name)].label(name) for name in _FEATURE_NAMES),
-    Pub.phone,
-    Pub.website,
-    QUIZ_REPORT_COUNT.label("quiz_reports"),
-    QUIZ_DAY.label("quiz_day"),
-    Pub.is_closed,
+from ginnel.pubs.schemas import NearbyPubsQuery, PubFilter, PubResponse
+from ginnel.pubs.serialization import PUB_JSON
+from ginnel.pubs.spatial import (
+    DISTANCE_FROM_CENTER_M,
+    IS_IN_BOUNDING_BOX,
+    RADIUS_M,
+    create_area_parameters,
 )
+
 _PUB_IDS = bindparam("pub_ids", type_=ARRAY(Text))
-_SELECT_PUBS_BY_ID = _SELECT_PUBS.where(Pub.id == any_(_PUB_IDS))
+_SELECT_PUBS_BY_ID = select(cast(PUB_JSON, Text)).where(Pub.id == any_(_PUB_IDS))
 _SELECT_CANONICAL_IDS = union_all(
     select(PubAlias.alias_id, PubAlias.pub_id).where(PubAlias.alias_id == any_(_PUB_IDS)),
     select(Pub.id, Pub.id).where(
@@ -52,68 +39,56 @@ _SELECT_CANONICAL_IDS = union_all(
 )
 
 
-def _convert_row(row: RowMapping) -> PubResponse:
-    unknown_features = [name for name in _FEATURE_NAMES if row[name] is None]
-    return PubResponse.model_validate(
-        {**row, **dict.fromkeys(unknown_features, False), "unknown_features": unknown_features}
-    )
-
-
-def _build_candidate_condition(include_bars: bool) -> ColumnElement[bool]:
-    return and_(IS_IN_AREA, ~Pub.is_closed, true() if include_bars else Pub.kind == PubKind.PUB)
-
-
-def _build_filter_condition(filters: frozenset[PubFilter]) -> ColumnElement[bool]:
-    return and_(true(), *(FILTER_CONDITIONS[name] for name in sorted(filters)))
-
-
 @cache
-def _build_nearby_statement(filters: frozenset[PubFilter], include_bars: bool) -> Executable:
-    return (
-        _SELECT_PUBS.add_columns(func.count().over().label("total_count"))
-        .where(_build_candidate_condition(include_bars), _build_filter_condition(filters))
-        .order_by(DISTANCE_FROM_CENTER_M, Pub.id)
+def _build_nearby_statement(filters: frozenset[PubFilter], include_bars: bool) -> Select[str]:
+    # NULL when no filter fails but at least one is unknown.
+    is_match = and_(true(), *(FILTER_CONDITIONS[name] for name in sorted(filters)))
+    candidates = (
+        select(Pub.id, DISTANCE_FROM_CENTER_M.label("distance_m"), is_match.label("is_match"))
+        .where(IS_IN_BOUNDING_BOX, ~Pub.is_closed)
+        .where(true() if include_bars else Pub.kind == PubKind.PUB)
+        .cte("candidates")
+    )
+    is_in_radius = candidates.c.distance_m <= RADIUS_M
+    count_in_radius = select(func.count()).where(is_in_radius)
+    nearest = (
+        select(candidates)
+        .where(is_in_radius, candidates.c.is_match)
+        .order_by(candidates.c.distance_m, candidates.c.id)
         .limit(bindparam("limit"))
+        .subquery("nearest")
     )
-
-
-@cache
-def _build_unknown_count_statement(filters: frozenset[PubFilter], include_bars: bool) -> Executable:
-    return select(func.count(Pub.id)).where(
-        _build_candidate_condition(include_bars), _build_filter_condition(filters).is_(None)
+    pubs = (
+        select(PUB_JSON)
+        .join_from(nearest, Pub, Pub.id == nearest.c.id)
+        .order_by(nearest.c.distance_m, nearest.c.id)
     )
+    response = select(
+        func.array(pubs.scalar_subquery()).label("pubs"),
+        count_in_radius.where(candidates.c.is_match).label("totalCount"),
+        count_in_radius.where(candidates.c.is_match.is_(None)).label("unknownCount"),
+    ).subquery("response")
+    return select(cast(func.row_to_json(response.table_valued()), Text))
 
 
-async def list_nearby_pubs(
+async def get_nearby_pubs_json(
     session: AsyncSession, query: NearbyPubsQuery, quiz_window_start: datetime
-) -> tuple[list[PubResponse], int]:
-    """Return the nearest matching pubs, and how many match before the limit applies."""
+) -> str:
     result = await session.execute(
         _build_nearby_statement(frozenset(query.filters), query.include_bars),
         create_area_parameters(query.area)
         | {"limit": query.limit, "quiz_window_start": quiz_window_start},
     )
-    rows = result.mappings().all()
-    return [_convert_row(row) for row in rows], rows[0]["total_count"] if rows else 0
-
-
-async def count_unknown_pubs(
-    session: AsyncSession, query: NearbyPubsQuery, quiz_window_start: datetime
-) -> int:
-    unknown_count: int = await session.scalar(
-        _build_unknown_count_statement(frozenset(query.filters), query.include_bars),
-        create_area_parameters(query.area) | {"quiz_window_start": quiz_window_start},
-    )
-    return unknown_count
+    return result.scalar_one()
 
 
 async def list_pubs_by_id(
     session: AsyncSession, pub_ids: Collection[str], quiz_window_start: datetime
 ) -> list[PubResponse]:
-    result = await session.execute(
+    documents = await session.scalars(
         _SELECT_PUBS_BY_ID, {"pub_ids": list(pub_ids), "quiz_window_start": quiz_window_start}
     )
-    return [_convert_row(row) for row in result.mappings()]
+    return [PubResponse.model_validate_json(document) for document in documents]
 
 
 async def resolve_pub_ids(session: AsyncSession, pub_ids: Collection[str]) -> dict[str, str]:

@@ -1,8 +1,8 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Path, Query, Response
 
-from ginnel.core.dependencies import NowDep, SessionDep
+from ginnel.core.dependencies import NowDep, ReadSessionDep
 from ginnel.core.errors import describe_errors
 from ginnel.pubs import service
 from ginnel.pubs.schemas import PUB_ID_PATTERN, NearbyPubsQuery, NearbyPubsResponse, PubResponse
@@ -14,15 +14,16 @@ PubIdPath = Annotated[
 router = APIRouter(tags=["pubs"])
 
 
-@router.get("/pubs")
+@router.get("/pubs", response_model=NearbyPubsResponse)
 async def list_nearby_pubs(
-    query: Annotated[NearbyPubsQuery, Query()], session: SessionDep, now: NowDep
-) -> NearbyPubsResponse:
+    query: Annotated[NearbyPubsQuery, Query()], session: ReadSessionDep, now: NowDep
+) -> Response:
     """List the pubs in a radius, nearest first."""
-    return await service.list_nearby_pubs(session, query, now)
+    body = await service.get_nearby_pubs_json(session, query, now)
+    return Response(body, media_type="application/json")
 
 
 @router.get("/pubs/{pub_id:path}", responses=describe_errors(404))
-async def get_pub(pub_id: PubIdPath, session: SessionDep, now: NowDep) -> PubResponse:
+async def get_pub(pub_id: PubIdPath, session: ReadSessionDep, now: NowDep) -> PubResponse:
     """Return one pub, even a closed one. The id of a merged duplicate returns the pub kept."""
     return await service.get_pub(session, pub_id, now)

@@ -5,20 +5,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from ginnel.core.errors import ErrorCode, NotFoundError
 from ginnel.pubs import repository
-from ginnel.pubs.schemas import NearbyPubsQuery, NearbyPubsResponse, PubResponse
+from ginnel.pubs.schemas import NearbyPubsQuery, PubResponse
 
 QUIZ_REPORT_LIFETIME = timedelta(days=60)
 
 
-async def list_nearby_pubs(
-    session: AsyncSession, query: NearbyPubsQuery, now: datetime
-) -> NearbyPubsResponse:
-    quiz_window_start = now - QUIZ_REPORT_LIFETIME
-    pubs, total_count = await repository.list_nearby_pubs(session, query, quiz_window_start)
-    unknown_count = 0
-    if query.filters:
-        unknown_count = await repository.count_unknown_pubs(session, query, quiz_window_start)
-    return NearbyPubsResponse(pubs=pubs, total_count=total_count, unknown_count=unknown_count)
+async def get_nearby_pubs_json(session: AsyncSession, query: NearbyPubsQuery, now: datetime) -> str:
+    """Return a serialised `NearbyPubsResponse`."""
+    return await repository.get_nearby_pubs_json(session, query, now - QUIZ_REPORT_LIFETIME)
 
 
 async def resolve_pub_ids(session: AsyncSession, pub_ids: Collection[str]) -> dict[str, str]:

@@ -25,11 +25,11 @@ _BOUNDING_BOX = func.box(
     func.point(bindparam("east", type_=Double), bindparam("north", type_=Double)),
 )
 
+RADIUS_M = bindparam("radius_m", type_=Double)
+
 # The box is answered by the GiST index; the distance then removes its corners.
-IS_IN_AREA = and_(
-    func.point(Pub.lon, Pub.lat).bool_op("<@")(_BOUNDING_BOX),
-    bindparam("radius_m", type_=Double) >= DISTANCE_FROM_CENTER_M,
-)
+IS_IN_BOUNDING_BOX = func.point(Pub.lon, Pub.lat).bool_op("<@")(_BOUNDING_BOX)
+IS_IN_AREA = and_(IS_IN_BOUNDING_BOX, DISTANCE_FROM_CENTER_M <= RADIUS_M)
 
 
 def create_area_parameters(area: Circle) -> dict[str, object]:

@@ -1,18 +1,18 @@
+"""Matching and scoring. Every `text` is normalised, so it holds no LIKE wildcard."""
+
 from collections.abc import Collection, Sequence
 from typing import NamedTuple
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Double,
+    Select,
     SQLColumnExpression,
-    Text,
     any_,
     case,
     false,
     func,
     literal,
-    or_,
     select,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -20,91 +20,110 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from ginnel.core.geo import Coordinate
 from ginnel.pubs.models import Place, Pub
 from ginnel.pubs.spatial import build_pub_distance_m
-from ginnel.search.terms import MIN_FUZZY_QUERY_LENGTH, list_one_edit_variants
+from ginnel.search.terms import list_one_edit_variants
 
 MAX_PUB_COUNT = 20
 MAX_PLACE_COUNT = 8
 PLACE_RADIUS_M = 15_000
+MIN_TRIGRAM_QUERY_LENGTH = 4
 MIN_PLACE_SIMILARITY = 0.4
 
-PREFIX_SCORE = 0.8
-ONE_EDIT_SCORE = 0.5
-SIMILARITY_WEIGHT = 0.5
+# An exact name scores 1.1 and a name with one typo 0.8, so the exact name ranks first
+# unless it is about 20 times as far away.
+CLOSE_MATCH_SCORE = 0.8
+PREFIX_SIMILARITY_WEIGHT = 0.3
 DISTANCE_WEIGHT = 0.1
 
 
 class PubMatch(NamedTuple):
     pub_id: str
-    is_close_match: bool
+    has_prefix: bool
+    is_one_edit_away: bool
 
 
 def _has_word_prefix(name: SQLColumnExpression[str], text: str) -> ColumnElement[bool]:
-    return or_(name.like(f"{text}%"), name.like(f"% {text}%"))
+    return name.like(f"{text}%") | name.like(f"% {text}%")
 
 
-def _is_one_edit_away(name: SQLColumnExpression[str], text: str) -> ColumnElement[bool]:
-    return name == any_(literal(list_one_edit_variants(text), ARRAY(Text)))
+def _is_any_of(name: SQLColumnExpression[str], texts: list[str]) -> ColumnElement[bool]:
+    # One string, because the driver takes milliseconds to encode a list of a thousand.
+    return name == any_(func.string_to_array(",".join(texts), ","))
 
 
-def _is_similar(name: SQLColumnExpression[str], text: str) -> ColumnElement[bool]:
-    return name.bool_op("%")(text) if len(text) >= MIN_FUZZY_QUERY_LENGTH else false()
-
-
-async def _match_pubs(
-    session: AsyncSession,
-    text: str,
-    distance_m: ColumnElement[float],
-    *conditions: ColumnElement[bool],
-) -> list[PubMatch]:
+def _select_pub_matches(text: str, distance_m: ColumnElement[float]) -> Select[str, bool, bool]:
     has_prefix = _has_word_prefix(Pub.search_name, text)
-    is_one_edit_away = _is_one_edit_away(Pub.search_name, text)
-    score = (
-        case((has_prefix, PREFIX_SCORE), (is_one_edit_away, ONE_EDIT_SCORE), else_=0.0)
-        + SIMILARITY_WEIGHT * func.similarity(Pub.search_name, text, type_=Double)
-        - DISTANCE_WEIGHT * func.ln(1 + distance_m / 1000, type_=Double)
+    is_one_edit_away = _is_any_of(Pub.search_name, list_one_edit_variants(text))
+    # <<% holds when some run of words in the name has a trigram similarity of 0.5 to the text.
+    is_similar = (
+        literal(text).bool_op("<<%")(Pub.search_name)
+        if len(text) >= MIN_TRIGRAM_QUERY_LENGTH
+        else false()
     )
-    is_close_match = or_(has_prefix, is_one_edit_away)
-    result = await session.execute(
-        select(Pub.id, is_close_match)
-        .where(is_close_match | _is_similar(Pub.search_name, text), ~Pub.is_closed, *conditions)
-        .order_by(score.desc(), Pub.id)
+    similarity = func.similarity(Pub.search_name, text, type_=Double)
+    name_score = case(
+        (has_prefix, CLOSE_MATCH_SCORE + PREFIX_SIMILARITY_WEIGHT * similarity),
+        (is_one_edit_away, CLOSE_MATCH_SCORE),
+        else_=CLOSE_MATCH_SCORE * similarity,
+    )
+    distance_penalty = DISTANCE_WEIGHT * func.ln(1 + distance_m / 1000, type_=Double)
+    return (
+        select(Pub.id, has_prefix, is_one_edit_away)
+        .where(has_prefix | is_one_edit_away | is_similar, ~Pub.is_closed)
+        .order_by((name_score - distance_penalty).desc(), Pub.id)
         .limit(MAX_PUB_COUNT)
     )
-    return [PubMatch(*row) for row in result]
 
 
 async def match_pubs(
     session: AsyncSession, text: str, position: Coordinate | None
 ) -> list[PubMatch]:
     distance_m = build_pub_distance_m(*position) if position else literal(0.0)
-    return await _match_pubs(session, text, distance_m)
+    return [PubMatch(*row) for row in await session.execute(_select_pub_matches(text, distance_m))]
 
 
 async def match_pubs_near_place(
     session: AsyncSession, text: str, place_name: str
 ) -> list[PubMatch]:
     distance_m = build_pub_distance_m(Place.lat, Place.lon)
-    return await _match_pubs(
-        session, text, distance_m, Place.search_name == place_name, distance_m <= PLACE_RADIUS_M
+    result = await session.execute(
+        _select_pub_matches(text, distance_m)
+        .join(Place, distance_m <= PLACE_RADIUS_M)
+        .where(Place.search_name == place_name)
     )
+    # A pub may be near two places of the same name.
+    return [PubMatch(*row) for row in result.unique()]
 
 
-async def match_places(session: AsyncSession, text: str) -> Sequence[Place]:
-    has_prefix = _has_word_prefix(Place.search_name, text)
-    is_similar = _is_similar(Place.search_name, text) & (
-        func.similarity(Place.search_name, text) >= MIN_PLACE_SIMILARITY
-    )
+async def match_places_by_prefix(session: AsyncSession, text: str) -> Sequence[Place]:
+    # "newcastle" names Newcastle upon Tyne as much as it names Newcastle.
+    is_named = (Place.search_name + " ").like(f"{text} %")
     result = await session.scalars(
         select(Place)
-        .where(has_prefix | _is_one_edit_away(Place.search_name, text) | is_similar)
-        .order_by(
-            (Place.search_name == text).desc(), has_prefix.desc(), Place.importance.desc(), Place.id
-        )
+        .where(_has_word_prefix(Place.search_name, text))
+        .order_by(is_named.desc(), Place.importance.desc(), Place.id)
         .limit(MAX_PLACE_COUNT)
     )
     return result.all()
 
 
-async def filter_place_names(session: AsyncSession, names: Collection[str]) -> set[str]:
+async def match_similar_places(
+    session: AsyncSession, text: str, extra_names: Collection[str]
+) -> Sequence[Place]:
+    is_named = _is_any_of(Place.search_name, [*list_one_edit_variants(text), *extra_names])
+    # The index answers %, which holds from a trigram similarity of 0.3.
+    is_similar = Place.search_name.bool_op("%")(text) & (
+        func.similarity(Place.search_name, text) >= MIN_PLACE_SIMILARITY
+    )
+    result = await session.scalars(
+        select(Place)
+        .where(is_named | is_similar)
+        .order_by(is_named.desc(), Place.importance.desc(), Place.id)
+        .limit(MAX_PLACE_COUNT)
+    )
+    return result.all()
+
+
+async def filter_place_names(session: AsyncSession, names: list[str]) -> set[str]:
     """Return those of `names` that are the normalised name of a place."""
-    return set(await session.scalars(select(Place.search_name).where(Place.search_name.in_(names))))
+    statement = select(Place.search_name).where(_is_any_of(Place.search_name, names))
+    return set(await session.scalars(statement))

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from ginnel.core.dependencies import NowDep, SessionDep
+from ginnel.core.dependencies import NowDep, ReadSessionDep
 from ginnel.search import service
 from ginnel.search.schemas import SearchQuery, SearchResponse
 
@@ -11,7 +11,7 @@ router = APIRouter(tags=["search"])
 
 @router.get("/search")
 async def search_pubs_and_places(
-    query: Annotated[SearchQuery, Query()], session: SessionDep, now: NowDep
+    query: Annotated[SearchQuery, Query()], session: ReadSessionDep, now: NowDep
 ) -> SearchResponse:
     """Find places, postcode districts, pubs and bars. A position ranks nearer pubs higher."""
     return await service.search_pubs_and_places(session, query.q, query.position, now)

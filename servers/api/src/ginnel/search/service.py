@@ -8,22 +8,21 @@ from ginnel.pubs.service import list_pubs
 from ginnel.search import repository
 from ginnel.search.repository import PubMatch
 from ginnel.search.schemas import Place, SearchResponse
-from ginnel.search.terms import extract_postcode_district, list_query_splits
+from ginnel.search.terms import QuerySplit, extract_postcode_district, list_query_splits
 
 
-async def _match_pubs_by_name_and_place(session: AsyncSession, text: str) -> list[PubMatch]:
-    """Read `text` as in "red lion york"."""
+async def _list_splits_with_place(session: AsyncSession, text: str) -> list[QuerySplit]:
     splits = list_query_splits(text)
-    if not splits:
-        return []
     place_names = await repository.filter_place_names(
         session, [split.place_name for split in splits]
     )
+    return [split for split in splits if split.place_name in place_names]
+
+
+async def _match_first_split(session: AsyncSession, splits: list[QuerySplit]) -> list[PubMatch]:
     for pub_name, place_name in splits:
-        if place_name in place_names:
-            matches = await repository.match_pubs_near_place(session, pub_name, place_name)
-            if matches:
-                return matches
+        if matches := await repository.match_pubs_near_place(session, pub_name, place_name):
+            return matches
     return []
 
 
@@ -34,11 +33,19 @@ async def search_pubs_and_places(
     if not text:
         return SearchResponse(places=[], pubs=[])
 
-    places = await repository.match_places(session, extract_postcode_district(text) or text)
+    places = await repository.match_places_by_prefix(
+        session, extract_postcode_district(text) or text
+    )
     matches = await repository.match_pubs(session, text, position)
-    # "Duke of York" is a name, so a place is looked for only when no name fits the whole text.
-    if not any(match.is_close_match for match in matches):
-        matches = await _match_pubs_by_name_and_place(session, text) or matches
+
+    # Text that begins a name is taken as typed: "duke of york" is not a Duke in York.
+    if not places and not any(match.has_prefix for match in matches):
+        has_typo = any(match.is_one_edit_away for match in matches)
+        splits = [] if has_typo else await _list_splits_with_place(session, text)
+        matches = await _match_first_split(session, splits) or matches
+        places = await repository.match_similar_places(
+            session, text, [split.place_name for split in splits]
+        )
 
     return SearchResponse(
         places=[Place.model_validate(place, from_attributes=True) for place in places],

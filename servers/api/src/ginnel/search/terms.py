@@ -4,8 +4,7 @@ import re
 import string
 from typing import NamedTuple
 
-# Nearly every shorter text is one edit away from some name.
-MIN_FUZZY_QUERY_LENGTH = 4
+MIN_ONE_EDIT_QUERY_LENGTH = 3
 # One typo leaves a longer text with enough trigrams to be found by similarity.
 MAX_ONE_EDIT_QUERY_LENGTH = 16
 MAX_PLACE_WORD_COUNT = 4
@@ -25,7 +24,7 @@ def list_one_edit_variants(text: str) -> list[str]:
 
     Trigrams miss these in short names: "crwon" shares only two of its six with "crown".
     """
-    if not MIN_FUZZY_QUERY_LENGTH <= len(text) <= MAX_ONE_EDIT_QUERY_LENGTH:
+    if not MIN_ONE_EDIT_QUERY_LENGTH <= len(text) <= MAX_ONE_EDIT_QUERY_LENGTH:
         return []
     variants = set()
     for index in range(len(text) + 1):
@@ -35,7 +34,8 @@ def list_one_edit_variants(text: str) -> list[str]:
         for character in EDIT_ALPHABET:
             variants.add(head + character + tail[1:])
             variants.add(head + character + tail)
-    return sorted(variants - {text})
+    # Stored names have no leading "the", which a query keeps when the typo is in that word.
+    return list({variant.removeprefix("the ") for variant in variants} - {text})
 
 
 def extract_postcode_district(text: str) -> str | None:
