@@ -4,6 +4,8 @@ import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
 const require = createRequire(import.meta.url);
+// A development build reports React's warnings, but runs several times slower.
+const isDevelopment = process.env.NODE_ENV === 'development';
 
 // `.web.js` selects the libraries' own browser builds. The app has no such files.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -42,7 +44,7 @@ const workletsPlugin: Plugin = {
 export default defineConfig({
   root: path.join(import.meta.dirname, 'dev/preview'),
   plugins: [workletsPlugin],
-  define: { __DEV__: 'true', global: 'globalThis' },
+  define: { __DEV__: isDevelopment, global: 'globalThis' },
   resolve: {
     alias: {
       'react-native': path.dirname(
@@ -59,7 +61,7 @@ export default defineConfig({
     },
   },
   build: {
-    minify: false,
+    minify: !isDevelopment,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: { moduleTypes, logLevel: 'silent' },

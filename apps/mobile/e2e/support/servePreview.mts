@@ -5,8 +5,6 @@ import { build, preview } from 'vite';
 
 /** Serves a build, which loads faster than the dev server and ignores edits made during the run. */
 export default async function servePreview() {
-  // React reports its warnings only in a development build.
-  process.env.NODE_ENV = 'development';
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'ginnel-preview-'));
   const config = {
     configFile: path.resolve(import.meta.dirname, '../../vite.config.mts'),
