@@ -52,6 +52,12 @@ import { faWater } from '@fortawesome/free-solid-svg-icons/faWater';
 import { faWheatAwn } from '@fortawesome/free-solid-svg-icons/faWheatAwn';
 import { faWineBottle } from '@fortawesome/free-solid-svg-icons/faWineBottle';
 import type { IconDefinition } from '../Icon';
+import {
+  horseshoeEmblem,
+  oakEmblem,
+  stagEmblem,
+  swanEmblem,
+} from './drawnEmblems';
 
 function indexByKeyword(emblems: [IconDefinition, keywords: string][]) {
   return new Map(
@@ -89,7 +95,7 @@ export const SPECIFIC_EMBLEMS = indexByKeyword([
   [faCrown, 'crown king prince george william imperial sovereign regent'],
   [faDharmachakra, 'wheel wheelwright waggon wagon'],
   [faDog, 'dog hound greyhound fox talbot huntsman'],
-  [faDove, 'dove swan bird eagle falcon duck goose angel'],
+  [faDove, 'dove bird eagle falcon angel'],
   [faDragon, 'dragon griffin'],
   [faEarthEurope, 'globe world'],
   [faFan, 'windmill mill miller'],
@@ -101,7 +107,7 @@ export const SPECIFIC_EMBLEMS = indexByKeyword([
     faHammer,
     'hammer carpenter blacksmith joiner miner bricklayer forge smithy anvil',
   ],
-  [faHorse, 'horse horseshoe jockey packhorse pony'],
+  [faHorse, 'horse jockey packhorse pony'],
   [faKey, 'key'],
   [faLeaf, 'ivy holly laurel leaf hop bush'],
   [faMasksTheater, 'shakespeare theatre'],
@@ -119,10 +125,14 @@ export const SPECIFIC_EMBLEMS = indexByKeyword([
   [faSun, 'sun'],
   [faTractor, 'plough farmer harrow farm'],
   [faTrain, 'railway station junction locomotive engine train'],
-  [faTree, 'oak tree yew elm forester woodman forest willow ash chestnut'],
+  [faTree, 'yew fir pine forester woodman forest'],
   [faWater, 'fountain riverside river waterside'],
   [faWheatAwn, 'wheatsheaf wheat sheaf barley malt maltster harvest'],
   [faWineBottle, 'grape vine wine bottle'],
+  [horseshoeEmblem, 'horseshoe farrier'],
+  [oakEmblem, 'oak tree elm willow ash chestnut'],
+  [stagEmblem, 'hart stag roebuck buck hind reindeer'],
+  [swanEmblem, 'swan goose duck'],
 ]);
 
 /** Used only when no specific keyword matches. */
