@@ -13,6 +13,7 @@ import { useServices } from '../services/ServicesContext';
 import { ANIMATION_DURATION_MS, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { OverlayContext } from './OverlayProvider';
+import { useDismissToast } from './ToastProvider';
 
 interface OverlayProps {
   accessibilityLabel: string;
@@ -32,11 +33,13 @@ export function Overlay({
   const insets = useSafeAreaInsets();
   const { backButton } = useServices();
   const registerOverlay = useContext(OverlayContext);
+  const dismissToast = useDismissToast();
 
   useEffect(() => {
     Keyboard.dismiss();
+    dismissToast();
     return registerOverlay?.();
-  }, [registerOverlay]);
+  }, [dismissToast, registerOverlay]);
 
   useEffect(() => backButton.subscribe(onClose), [backButton, onClose]);
 

@@ -23,6 +23,7 @@ const ACTION_TIMEOUT_MS = 7000;
 
 interface ToastContextValue {
   showToast: (toast: ToastOptions) => void;
+  dismissToast: () => void;
   /** Returns the function that unregisters the offset. */
   registerOffset: (height: number) => () => void;
 }
@@ -45,6 +46,7 @@ export function ToastProvider({ children }: ToastProviderProps) {
   const contextValue = useMemo<ToastContextValue>(
     () => ({
       showToast: setToast,
+      dismissToast: () => setToast(null),
       registerOffset: height => {
         const offset = { height };
         setOffsets(current => [...current, offset]);
@@ -74,7 +76,7 @@ export function ToastProvider({ children }: ToastProviderProps) {
         style={[StyleSheet.absoluteFill, styles.layer]}
       >
         <View style={[styles.slot, { paddingBottom: bottomOffset }]}>
-          {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+          {toast && <Toast {...toast} onDismiss={contextValue.dismissToast} />}
         </View>
       </KeyboardAvoidingView>
     </ToastContext>
@@ -92,6 +94,10 @@ function useToastContext() {
 /** Returns a stable `showToast`. A new toast replaces the visible one. */
 export function useToast() {
   return useToastContext().showToast;
+}
+
+export function useDismissToast() {
+  return useToastContext().dismissToast;
 }
 
 /** Keeps toasts above the bottom `height` points while the calling screen is focused. */

@@ -62,7 +62,7 @@ export function CodeEntryStep({
           <View style={styles.introductionText}>
             <AppText variant="section">Enter your code</AppText>
             <AppText variant="small" color="textMuted">
-              Six letters and numbers from the organiser
+              Ask the organiser for it
             </AppText>
           </View>
         </View>
