@@ -1,8 +1,4 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type {
-  CompositeScreenProps,
-  NavigatorScreenParams,
-} from '@react-navigation/native';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CrawlParamList } from './crawlRoutes';
 import type { DiscoveryParamList } from './discoveryRoutes';
@@ -28,12 +24,6 @@ export type RootStackParamList = {
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
-
-export type MainTabScreenProps<Name extends keyof TabParamList> =
-  CompositeScreenProps<
-    BottomTabScreenProps<TabParamList, Name>,
-    RootScreenProps<'Tabs'>
-  >;
 
 declare global {
   namespace ReactNavigation {

@@ -3,7 +3,7 @@ import { getInitials, selectEmblem, selectSignColor } from './signDesign';
 
 it.each([
   ['The Red Lion', 'shield-cat'],
-  ['The Royal Oak', 'tree'],
+  ['The Royal Oak', 'oak'],
   ['The Hope & Anchor', 'anchor'],
   ['CROSS KEYS', 'key'],
   ['The King’s Arms', 'crown'],
