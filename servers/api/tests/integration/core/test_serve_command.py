@@ -32,7 +32,9 @@ def is_listening(port: int) -> bool:
 
 
 def get_status_code(port: int, path: str) -> int:
-    return httpx2.get(f"http://{LOOPBACK_HOST}:{port}{path}", trust_env=False, timeout=30).status_code
+    return httpx2.get(
+        f"http://{LOOPBACK_HOST}:{port}{path}", trust_env=False, timeout=30
+    ).status_code
 
 
 @pytest.fixture
@@ -66,7 +68,8 @@ def test_uvicorn_adds_no_log_entry_for_a_request_or_a_websocket(
     server: ManagedProcess, port: int
 ) -> None:
     get_status_code(port, "/pubs?lat=53.8&lon=-1.55")
-    connect(f"ws://{LOOPBACK_HOST}:{port}/crawls/{uuid4()}/events", proxy=None).close()
+    with connect(f"ws://{LOOPBACK_HOST}:{port}/crawls/{uuid4()}/events", proxy=None) as websocket:
+        websocket.ping().wait()
 
     server.stop(signal.SIGTERM)
 

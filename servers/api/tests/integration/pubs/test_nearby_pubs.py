@@ -4,6 +4,7 @@ from httpx2 import Response
 from sqlalchemy.orm import Session
 
 from ginnel.pubs.models import PubKind
+from ginnel.pubs.schemas import NearbyPubsResponse
 from tests.support.pubs import (
     LEEDS,
     LEEDS_QUERY,
@@ -151,3 +152,19 @@ def test_extreme_positions_are_answered(
     add_pub(database, lat=0, lon=0)
 
     assert get_nearby_pubs(client, lat=lat, lon=lon).status_code == 200
+
+
+def test_json_written_by_postgresql_matches_the_response_schema(
+    client: TestClient, database: Session
+) -> None:
+    add_pub(
+        database,
+        name='The "Crown" \\ Café 🍺',
+        opening_periods=[{"startMinute": 0, "endMinute": 60}],
+        food=True,
+    )
+
+    response = get_nearby_pubs(client)
+
+    validated = NearbyPubsResponse.model_validate_json(response.content, strict=True)
+    assert response.json() == validated.model_dump(mode="json")
