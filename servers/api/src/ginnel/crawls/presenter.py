@@ -32,6 +32,8 @@ class CrawlPresenter:
 
     async def build_member_views(self, crawls: Sequence[Crawl], login: Login) -> list[SharedCrawl]:
         pubs_by_id = await self._get_pubs_by_id(crawls)
+        # Releases the connection: requests waiting on a hung Redis would exhaust the pool.
+        await self.session.commit()
         progress_by_crawl_id = await self.progress_store.get_progress_by_crawl_id(
             [crawl.id for crawl in crawls], self.now
         )
