@@ -64,11 +64,12 @@ test('acceptance 8: arriving at the first stop draws the route to the second', a
 
 test('a swipe removes a stop', async ({ device, page }) => {
   await createCrawl(device, 'Birthday crawl', THREE_PUBS);
-  const row = getStopRows(device).nth(1);
+  // A mouse, unlike a finger, also presses the button that it swipes, so this swipes the row's leg.
+  const row = page.getByText('400 m · 5 min');
 
   await row.dragTo(row, {
-    sourcePosition: { x: 250, y: 20 },
-    targetPosition: { x: 100, y: 20 },
+    sourcePosition: { x: 200, y: 8 },
+    targetPosition: { x: 50, y: 8 },
     steps: 10,
   });
   await device.pressButton('Remove The Hope & Anchor');
@@ -107,6 +108,15 @@ test('a five-stop crawl is walked offline through a restart', async ({
   await expect(
     page.getByRole('group', { name: '5 of 5 stops reached' }),
   ).toBeVisible();
+});
+
+test('a double tap on Arrived reaches one stop', async ({ device, page }) => {
+  await createCrawl(device, 'Birthday crawl', THREE_PUBS);
+  await device.pressButton('Start');
+
+  await page.getByRole('button', { name: 'Arrived' }).dblclick();
+
+  await expect(page.getByText("You're at The Crown")).toBeVisible();
 });
 
 test('three taps lead from the Crawls tab to Crawl Mode', async ({

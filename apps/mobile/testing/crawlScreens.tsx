@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Crawl } from '../src/domain/crawls/crawl';
 import type { Pub } from '../src/domain/pubs/pub';
@@ -29,12 +29,6 @@ export function renderCrawlScreen(
     routes: crawlRoutes,
     route: { name, params: { crawlId: buildCrawlId(1) } },
   });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(
-    await screen.findByRole('button', { name, disabled: false }),
-  );
 }
 
 /** The pubs of the stop rows on screen, in order. */

@@ -6,6 +6,7 @@ import {
   getStopRows,
 } from '../support/crawlSteps';
 import { expect, test } from '../support/fixtures';
+import { createSharedCrawl, joinCrawlByLink } from '../support/sharingSteps';
 
 const SATURDAY_EVENING = '2027-01-16T19:28:00Z';
 const PUB_NAMES = [
@@ -16,6 +17,7 @@ const PUB_NAMES = [
   'The Blue Bell',
 ];
 const ROYAL_OAK = { lat: 53.79943, lon: -1.54453 };
+const ON_FIRST_LEG = { lat: 53.7987, lon: -1.54458 };
 const HOPE_AND_ANCHOR = { lat: 53.79687, lon: -1.54641 };
 
 test('editing a crawl', async ({ device, page }) => {
@@ -64,11 +66,16 @@ test('planning a crawl', async ({ device, page }) => {
   await device.pressButton('Choose a start');
   await captureScene(device, 'crawl-plan-start');
   await page.getByRole('searchbox').fill('Leeds');
-  const place = page.getByRole('button', { name: /^Leeds/ }).first();
-  await place.waitFor();
+  await page.route('**/api/pubs?*', route => route.abort());
+  await page
+    .getByRole('button', { name: /^Leeds/ })
+    .first()
+    .click();
+  await page.getByText("Couldn't load pubs").waitFor();
+  await captureScene(device, 'crawl-plan-error');
   await device.goOffline();
-  await place.click();
   await captureScene(device, 'crawl-plan-offline');
+  await page.unroute('**/api/pubs?*');
   await device.goOnline();
   await expect(getStopRows(device)).toHaveCount(4);
   await captureScene(device, 'crawl-plan');
@@ -82,6 +89,16 @@ test('walking a crawl', async ({ device, page }) => {
   await device.completeOnboarding({ now: SATURDAY_EVENING });
   await createCrawl(device, 'Quiz circuit', ['The Crown', 'The Red Lion']);
   await device.pressButton('Back');
+  await device.openTab('Discover');
+  await page
+    .getByTestId('pub-row')
+    .filter({ hasText: 'The Crown' })
+    .first()
+    .click();
+  await device.pressButton('Add to crawl');
+  await captureScene(device, 'crawl-add-to-crawl');
+  await page.keyboard.press('Escape');
+  await device.pressButton('Back');
   await createCrawl(device, 'Birthday crawl', PUB_NAMES);
   await device.pressButton('Start');
   await device.setLocation(ROYAL_OAK);
@@ -94,6 +111,7 @@ test('walking a crawl', async ({ device, page }) => {
   await device.setTime('2027-01-16T20:14:00Z');
   await device.pressButton('Next');
   await page.getByText('Off to').waitFor();
+  await device.setLocation(ON_FIRST_LEG);
   await expect(page.getByRole('status')).toBeHidden();
   await captureScene(device, 'crawl-mode');
   await device.pressButton(/^Directions/);
@@ -124,17 +142,10 @@ test('following a shared crawl', async ({
   device: guest,
   secondDevice: owner,
 }) => {
-  await owner.completeOnboarding();
-  await createCrawl(owner, 'Birthday crawl', PUB_NAMES);
-  await owner.pressButton('Share');
-  await owner.completeSignIn();
-  await owner.pressButton('Copy code');
-  const code = await owner.readClipboard();
-  await owner.page.keyboard.press('Escape');
-  await guest.completeOnboarding({ link: `ginnel://join/${code}` });
-  await guest.pressButton('Join');
-  await guest.completeSignIn();
-  await expect(getStopRows(guest)).toHaveCount(5);
+  await joinCrawlByLink(
+    guest,
+    await createSharedCrawl(owner, 'Birthday crawl', PUB_NAMES),
+  );
   await captureScene(guest, 'crawl-editor-member');
   await guest.pressButton('Start');
 
@@ -152,8 +163,8 @@ test('following a shared crawl', async ({
   await captureScene(owner, 'crawls-menu');
   await owner.pressButton('Delete crawl');
   await owner.pressButton('Delete');
-  await guest.page.getByText('The organiser deleted this crawl').waitFor();
   await guest.pressButton('Minimise');
   await guest.openTab('Crawls');
+  await guest.page.getByText('The organiser deleted this crawl').waitFor();
   await captureScene(guest, 'crawls-detached');
 });

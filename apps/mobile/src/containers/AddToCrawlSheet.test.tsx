@@ -5,9 +5,10 @@ import {
   buildCrawlId,
   buildSharedCrawl,
 } from '../../testing/crawlFactory';
-import { createCrawlPhone, pressButton } from '../../testing/crawlScreens';
+import { createCrawlPhone } from '../../testing/crawlScreens';
 import { buildPub } from '../../testing/pubFactory';
 import { renderScreen } from '../../testing/render';
+import { pressButton } from '../../testing/userActions';
 import type { Crawl } from '../domain/crawls/crawl';
 import { listCrawls } from '../storage/crawls/crawlRepository';
 import { AddToCrawlSheet } from './AddToCrawlSheet';

@@ -8,8 +8,8 @@ import type { StopMarker } from '../services/map';
 import { useServices } from '../services/ServicesContext';
 import { createLegPolyline, createStopMarkers } from './routeOverlays';
 
-const HEIGHT_FRACTION = 0.22;
-const MAP_PADDING = { top: 8, right: 16, bottom: 8, left: 16 };
+const HEIGHT_FRACTION = 0.2;
+const MIN_HEIGHT = 150;
 
 interface RouteMapProps {
   pubs: readonly Pub[];
@@ -37,11 +37,12 @@ export function RouteMap({ pubs, legs, statuses = [] }: RouteMapProps) {
           ...polylines.flatMap(polyline => polyline.coordinates),
         ],
       }}
-      padding={MAP_PADDING}
       markers={createStopMarkers(pubs, statuses)}
       polylines={polylines}
       isInteractive={false}
-      style={{ height: Math.round(height * HEIGHT_FRACTION) }}
+      style={{
+        height: Math.max(MIN_HEIGHT, Math.round(height * HEIGHT_FRACTION)),
+      }}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { faForward } from '@fortawesome/free-solid-svg-icons/faForward';
+import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +23,7 @@ import { LegRow } from './LegRow';
 const BADGES = {
   pending: { fillColor: 'primaryFill' },
   arrived: { fillColor: 'successFill', icon: faCheck },
-  skipped: { fillColor: 'mapUpcomingRoute', icon: faForward },
+  skipped: { fillColor: 'mapUpcomingRoute', icon: faMinus },
 } as const;
 
 interface StopRowProps extends Pick<

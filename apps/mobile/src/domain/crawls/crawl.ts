@@ -4,7 +4,7 @@ import type { Pub } from '../pubs/pub';
 
 export const MIN_STOP_COUNT = 2;
 export const MAX_STOP_COUNT = 15;
-export const MAX_CRAWL_NAME_LENGTH = 60;
+const MAX_CRAWL_NAME_LENGTH = 60;
 export const DEFAULT_MINUTES_PER_STOP = 45;
 export const DEFAULT_START_TIME = '19:00';
 

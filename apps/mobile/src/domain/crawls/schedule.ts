@@ -151,7 +151,7 @@ export function describeVisitOpening(opening: VisitOpening): string | null {
     case 'closedDown':
       return 'Closed down';
     case 'shut':
-      return 'Shut by then';
+      return 'Shut on arrival';
     case 'opensLate':
       return `Shut until ${formatClockMinute(opening.minute)}`;
     case 'shutsEarly':

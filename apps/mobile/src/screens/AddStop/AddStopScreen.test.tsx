@@ -3,11 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { buildCrawl } from '../../../testing/crawlFactory';
 import {
   createCrawlPhone,
-  pressButton,
   renderCrawlScreen,
 } from '../../../testing/crawlScreens';
 import { buildMark, buildPubs } from '../../../testing/pubFactory';
-import type { Pub } from '../../domain/pubs/pub';
+import { pressButton } from '../../../testing/userActions';
 import { marksDocument } from '../../storage/pubs/marks';
 
 it('suggests the pub nearest to the last stop first', async () => {

@@ -9,7 +9,6 @@ import {
 import {
   createCrawlPhone,
   listStopNames,
-  pressButton,
   renderCrawlScreen,
 } from '../../../testing/crawlScreens';
 import {
@@ -18,6 +17,7 @@ import {
   buildPub,
   buildPubs,
 } from '../../../testing/pubFactory';
+import { pressButton } from '../../../testing/userActions';
 import type { Crawl } from '../../domain/crawls/crawl';
 import type { Pub } from '../../domain/pubs/pub';
 import {
@@ -143,6 +143,14 @@ describe('a pub that shuts during the stay', () => {
     await renderEditor(crawl, pubs);
 
     expect(await screen.findByText('22:46 · Shuts at 23:00')).toBeOnTheScreen();
+  });
+
+  it('is counted above the list', async () => {
+    await renderEditor(crawl, pubs);
+
+    expect(
+      await screen.findByText("1 pub won't be open for your whole stay"),
+    ).toBeOnTheScreen();
   });
 
   it('is swapped for the nearest pub that is not shut', async () => {

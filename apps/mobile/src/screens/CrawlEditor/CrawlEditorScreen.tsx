@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { OsmCredit } from '../../components/OsmCredit';
 import { StackScreen } from '../../components/StackScreen';
 import { CrawlLoader } from '../../containers/CrawlLoader';
 import { CrawlMenuButton } from '../../containers/CrawlMenuButton';
@@ -54,11 +55,18 @@ function CrawlEditor({ crawl }: CrawlEditorProps) {
             <View style={styles.overview}>
               {crawl.isDetached && <DetachedCrawlNotice crawl={crawl} />}
               {crawl.shareCode !== null && <GroupStatus crawl={crawl} />}
-              {hasStops && <WalkOverview crawl={crawl} legs={legs} />}
+              {hasStops && (
+                <WalkOverview crawl={crawl} legs={legs} visits={visits} />
+              )}
             </View>
           </View>
         }
-        footer={<AddStopPrompt crawl={crawl} />}
+        footer={
+          <>
+            <AddStopPrompt crawl={crawl} />
+            {hasStops && <OsmCredit />}
+          </>
+        }
       />
     </StackScreen>
   );

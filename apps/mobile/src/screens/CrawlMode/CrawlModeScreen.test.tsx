@@ -15,11 +15,11 @@ import {
 } from '../../../testing/crawlFactory';
 import {
   createCrawlPhone,
-  pressButton,
   renderCrawlScreen,
 } from '../../../testing/crawlScreens';
 import type { Phone } from '../../../testing/phone';
 import { buildCoordinate, buildPubs } from '../../../testing/pubFactory';
+import { pressButton } from '../../../testing/userActions';
 import type { Crawl } from '../../domain/crawls/crawl';
 import { advanceCrawl } from '../../domain/crawls/progress';
 

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -11,15 +11,16 @@ import { CrawlMenuButton } from '../../containers/CrawlMenuButton';
 import { RouteMap } from '../../containers/RouteMap';
 import { StopRow } from '../../containers/StopRow';
 import {
-  listStopStatuses,
-  type Crawl,
+  listArrivedStops,
   type CrawlWithPubs,
 } from '../../domain/crawls/crawl';
 import {
   formatStopOutcome,
   formatWalkedPeriod,
 } from '../../domain/crawls/crawlText';
-import { useItinerary } from '../../hooks/useItinerary';
+import { sumWalks } from '../../domain/crawls/leg';
+import { isPending } from '../../domain/crawls/stops';
+import { useLegs } from '../../hooks/useLegs';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/metrics';
 import { FinalPubBanner } from './components/FinalPubBanner';
@@ -33,7 +34,14 @@ function CrawlSummary({ crawl }: CrawlSummaryProps) {
   const navigation =
     useNavigation<RootScreenProps<'CrawlSummary'>['navigation']>();
   const isFocused = useIsFocused();
-  const { pubs, legs } = useItinerary(crawl);
+  const reachedPubs = useMemo(
+    () => listArrivedStops(crawl).map(stop => stop.pub),
+    [crawl],
+  );
+  const walkedLegs = useLegs(reachedPubs);
+  const statuses = crawl.stops.map(stop =>
+    isPending(stop) ? 'skipped' : stop.status,
+  );
 
   // Undoing the last Arrived or Skip makes the crawl active again.
   useEffect(() => {
@@ -51,7 +59,11 @@ function CrawlSummary({ crawl }: CrawlSummaryProps) {
       footer={<Button label="Done" onPress={navigation.goBack} />}
     >
       <ScrollView>
-        <RouteMap pubs={pubs} legs={legs} statuses={listStopStatuses(crawl)} />
+        <RouteMap
+          pubs={crawl.stops.map(stop => stop.pub)}
+          legs={walkedLegs}
+          statuses={statuses}
+        />
         <View style={styles.overview}>
           <View>
             <AppText role="heading" variant="pageTitle">
@@ -59,7 +71,7 @@ function CrawlSummary({ crawl }: CrawlSummaryProps) {
             </AppText>
             <AppText color="textMuted">{formatWalkedPeriod(crawl)}</AppText>
           </View>
-          <SummaryFigures crawl={crawl} />
+          <SummaryFigures crawl={crawl} walk={sumWalks(walkedLegs)} />
           <FinalPubBanner crawl={crawl} />
         </View>
         <View style={styles.stops}>
@@ -68,7 +80,7 @@ function CrawlSummary({ crawl }: CrawlSummaryProps) {
               key={stop.id}
               pub={stop.pub}
               stopNumber={stop.position + 1}
-              status={stop.status}
+              status={statuses[stop.position]}
               outcomeText={formatStopOutcome(stop) ?? 'Not reached'}
               onPress={() =>
                 navigation.navigate('PubDetail', { pubId: stop.pubId })

@@ -5,8 +5,9 @@ import {
   buildSharedCrawl,
   walkCrawl,
 } from '../../../testing/crawlFactory';
-import { createCrawlPhone, pressButton } from '../../../testing/crawlScreens';
+import { createCrawlPhone } from '../../../testing/crawlScreens';
 import { renderScreen } from '../../../testing/render';
+import { pressButton } from '../../../testing/userActions';
 import type { Crawl } from '../../domain/crawls/crawl';
 import { crawlRoutes } from '../../navigation/crawlRoutes';
 import {

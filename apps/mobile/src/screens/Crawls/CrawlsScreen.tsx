@@ -1,8 +1,8 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { ErrorState } from '../../components/ErrorState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/SkeletonList';
@@ -42,7 +42,7 @@ export function CrawlsScreen() {
 
   return (
     <TabScreen title="Crawls">
-      <FlashList
+      <AppList
         data={sortedCrawls}
         keyExtractor={crawl => crawl.id}
         renderItem={({ item, index }) => (

@@ -1,13 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createCrawlPhone,
-  listStopNames,
-  pressButton,
-} from '../../../testing/crawlScreens';
+import { createCrawlPhone, listStopNames } from '../../../testing/crawlScreens';
 import { createPhone, type Phone } from '../../../testing/phone';
 import { buildPubs } from '../../../testing/pubFactory';
 import { renderScreen } from '../../../testing/render';
+import { pressButton } from '../../../testing/userActions';
 import type { Pub } from '../../domain/pubs/pub';
 import { crawlRoutes } from '../../navigation/crawlRoutes';
 import { filtersChanged } from '../../store/pubs/discoverSlice';
@@ -45,6 +42,7 @@ it('shuffles in another pub', async () => {
 
 it('saves an editable draft', async () => {
   await renderPlanner(await createCrawlPhone([]));
+  await screen.findByText('Pub 4');
 
   await pressButton('Save and edit');
 

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
 } from 'react-native-draggable-flatlist';
+import { RefreshControl } from 'react-native-gesture-handler';
 
 import {
   MAX_STOP_COUNT,
@@ -48,8 +49,18 @@ export function StopList({
     stops: StopWithPub[];
   } | null>(null);
 
+  // After a drag that moved nothing, the library reports the next pan as a drag of the same row.
+  const isDraggingRef = useRef(false);
+
+  function handleDragBegin() {
+    isDraggingRef.current = true;
+    haptics.playFeedback('impact');
+  }
+
   async function handleDragEnd({ data, from, to }: DragEndParams<StopWithPub>) {
-    if (from === to) {
+    const hasMoved = isDraggingRef.current && from !== to;
+    isDraggingRef.current = false;
+    if (!hasMoved) {
       return;
     }
     setDrop({
@@ -84,8 +95,7 @@ export function StopList({
       ListFooterComponentStyle={styles.footer}
       initialNumToRender={MAX_STOP_COUNT}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
-      onDragBegin={() => haptics.playFeedback('impact')}
-      onPlaceholderIndexChange={() => haptics.playFeedback('selection')}
+      onDragBegin={handleDragBegin}
       onDragEnd={handleDragEnd}
       refreshControl={
         isSignedIn && crawl.shareCode !== null ? (

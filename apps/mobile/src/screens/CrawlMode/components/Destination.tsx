@@ -39,9 +39,9 @@ export function Destination({
       onPress={() => navigation.navigate('PubDetail', { pubId: pub.id })}
       style={styles.row}
     >
-      <PubSign pub={pub} size={52} />
+      <PubSign pub={pub} size={isUpNext ? 44 : 52} />
       <View style={styles.text}>
-        <AppText variant="title" numberOfLines={2}>
+        <AppText variant={isUpNext ? 'row' : 'title'} numberOfLines={2}>
           {title}
         </AppText>
         <AppText variant="small" color="textMuted">

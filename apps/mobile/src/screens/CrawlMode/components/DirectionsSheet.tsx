@@ -6,11 +6,11 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
+import { OsmCredit } from '../../../components/OsmCredit';
 import { Sheet } from '../../../components/Sheet';
 import { useToast } from '../../../components/ToastProvider';
 import { formatLeg } from '../../../domain/crawls/crawlText';
 import type { Guidance } from '../../../domain/crawls/guidance';
-import type { Walk } from '../../../domain/crawls/leg';
 import { formatDistance } from '../../../domain/formatting';
 import type { Pub } from '../../../domain/pubs/pub';
 import { useLocateUser } from '../../../hooks/useLocateUser';
@@ -85,6 +85,7 @@ export function DirectionsSheet({
           hint="The dashed line on the map points the way."
         />
       )}
+      <OsmCredit />
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import {
 } from '../../../containers/routeOverlays';
 import { getElement } from '../../../domain/arrays';
 import {
+  listArrivedStops,
   listStopStatuses,
   type CrawlWithPubs,
 } from '../../../domain/crawls/crawl';
@@ -31,7 +32,7 @@ interface GuidanceMapProps {
 export function GuidanceMap({
   crawl,
   plannedLegs,
-  guidance: { leg },
+  guidance: { leg, walk, isOnRoute },
   userPosition,
   padding,
 }: GuidanceMapProps) {
@@ -50,6 +51,11 @@ export function GuidanceMap({
     () => (leg ? [createLegPolyline('current', leg)] : []),
     [leg],
   );
+  // A skip can leave no saved route. The planned legs through the skipped pub then show a way.
+  const firstLegIndex =
+    leg?.isEstimate && !plannedLegs[crawl.currentIndex - 1]?.isEstimate
+      ? (listArrivedStops(crawl).at(-1)?.position ?? 0)
+      : crawl.currentIndex;
   const upcomingPolylines = useMemo(
     () =>
       plannedLegs
@@ -57,9 +63,13 @@ export function GuidanceMap({
           ...createLegPolyline(`leg-${index}`, plannedLeg),
           variant: 'upcoming',
         }))
-        .slice(crawl.currentIndex),
-    [plannedLegs, crawl.currentIndex],
+        .slice(firstLegIndex),
+    [plannedLegs, firstLegIndex],
   );
+  const offRoutePositions =
+    userPosition && walk?.isEstimate && !isOnRoute
+      ? [getCoordinate(userPosition)]
+      : [];
   const isHeld = heldCamera?.pubId === destination.id;
   const camera: MapCamera = isHeld
     ? heldCamera.camera
@@ -68,6 +78,7 @@ export function GuidanceMap({
         revision,
         coordinates: [
           getCoordinate(destination),
+          ...offRoutePositions,
           ...currentPolylines.flatMap(polyline => polyline.coordinates),
         ],
       };

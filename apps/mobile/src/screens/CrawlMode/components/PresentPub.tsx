@@ -7,7 +7,6 @@ import { Divider } from '../../../components/Divider';
 import { Icon } from '../../../components/Icon';
 import { FeatureQuestion } from '../../../containers/FeatureQuestion';
 import type { StopWithPub } from '../../../domain/crawls/crawl';
-import { formatStopOutcome } from '../../../domain/crawls/crawlText';
 import { REPORTABLE_FEATURES } from '../../../domain/pubs/reports';
 import { radii, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
@@ -36,7 +35,7 @@ export function PresentPub({ stop }: PresentPubProps) {
             You're at {pub.name}
           </AppText>
           <AppText variant="metadata" color="textMuted">
-            {formatStopOutcome(stop)} · Tap Next when you leave
+            Tap Next when you leave
           </AppText>
         </View>
       </View>

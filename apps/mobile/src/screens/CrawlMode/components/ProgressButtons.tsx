@@ -10,9 +10,12 @@ import type { Crawl, StopWithPub } from '../../../domain/crawls/crawl';
 import type { CrawlAction } from '../../../domain/crawls/crawlAction';
 import { canAdvanceCrawl } from '../../../domain/crawls/progress';
 import { useCrawlActions } from '../../../hooks/useCrawlActions';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface ProgressButtonsProps {
   crawl: Crawl;
@@ -32,6 +35,11 @@ export function ProgressButtons({
   const isInPub = crawl.presentStopId !== null;
   const awayVariant = isInPub ? 'secondary' : 'primary';
 
+  // The buttons are briefly disabled after each change, or a double tap would also act on the following stop.
+  const progressKey = `${stop.id}:${crawl.presentStopId}`;
+  const isDisabled =
+    useDebouncedValue(progressKey, DOUBLE_TAP_INTERVAL_MS) !== progressKey;
+
   function changeProgress(action: CrawlAction, message: string) {
     haptics.playFeedback(action.type === 'arrive' ? 'success' : 'selection');
     changeCrawl(crawl.id, action, {
@@ -45,6 +53,7 @@ export function ProgressButtons({
       <Button
         label="Arrived"
         icon={faCheck}
+        isDisabled={isDisabled}
         variant={isAtStop ? 'success' : awayVariant}
         onPress={() =>
           changeProgress(
@@ -54,13 +63,14 @@ export function ProgressButtons({
         }
         style={[
           styles.arrivedButton,
-          isAtStop && { boxShadow: `0 0 16px ${colors.success}` },
+          isAtStop && { boxShadow: `0 0 0 4px ${colors.successTint}` },
         ]}
       />
       <ButtonRow
         buttons={[
           {
             label: 'Skip',
+            isDisabled,
             variant: 'secondary',
             onPress: () =>
               changeProgress(
@@ -71,7 +81,7 @@ export function ProgressButtons({
           {
             label: 'Next',
             variant: isInPub && !isAtStop ? 'primary' : 'secondary',
-            isDisabled: !canAdvanceCrawl(crawl),
+            isDisabled: isDisabled || !canAdvanceCrawl(crawl),
             onPress: () =>
               changeProgress(
                 { type: 'advance' },

@@ -86,7 +86,7 @@ export function StopPanel({
             <Banner
               icon={faClock}
               tone="warning"
-              message={`You're due at ${formatUkTime(visit.arrival)}. ${describeVisitOpening(opening)}.`}
+              message={`${describeVisitOpening(opening)}. You're due at ${formatUkTime(visit.arrival)}.`}
               action={{
                 label: 'Swap',
                 onPress: () =>

@@ -58,7 +58,7 @@ export function useGuidance(crawl: CrawlWithPubs, stop: StopWithPub) {
     ),
   );
   const { currentData: liveLeg } = useGetLiveLegQuery(
-    isOnline && position && requestOrigin
+    position && requestOrigin
       ? { from: requestOrigin, to: getCoordinate(destination) }
       : skipToken,
   );

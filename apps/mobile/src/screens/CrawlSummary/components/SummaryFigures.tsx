@@ -1,16 +1,11 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import {
-  listArrivedStops,
-  type CrawlWithPubs,
-} from '../../../domain/crawls/crawl';
-import { sumWalks } from '../../../domain/crawls/leg';
+import { listArrivedStops, type Crawl } from '../../../domain/crawls/crawl';
+import type { Walk } from '../../../domain/crawls/leg';
 import { formatUnitTenths } from '../../../domain/drinks/units';
 import { formatDistance } from '../../../domain/formatting';
-import { useLegs } from '../../../hooks/useLegs';
 import { useSettings } from '../../../hooks/useSettings';
 import { useGetCrawlDrinkTotalsQuery } from '../../../store/drinks/drinksApi';
 import { spacing } from '../../../theme/metrics';
@@ -18,21 +13,17 @@ import { useTheme } from '../../../theme/ThemeContext';
 import { maxFontScale } from '../../../theme/typography';
 
 interface SummaryFiguresProps {
-  crawl: CrawlWithPubs;
+  crawl: Crawl;
+  walk: Walk;
 }
 
-export function SummaryFigures({ crawl }: SummaryFiguresProps) {
+export function SummaryFigures({ crawl, walk }: SummaryFiguresProps) {
   const { colors } = useTheme();
   const { distanceUnit } = useSettings().settings;
   const { data: drinkTotals } = useGetCrawlDrinkTotalsQuery(crawl.id);
-  const reachedPubs = useMemo(
-    () => listArrivedStops(crawl).map(stop => stop.pub),
-    [crawl],
-  );
-  const walk = sumWalks(useLegs(reachedPubs));
   const figures = [
     {
-      value: `${reachedPubs.length} of ${crawl.stops.length}`,
+      value: `${listArrivedStops(crawl).length} of ${crawl.stops.length}`,
       label: 'stops reached',
     },
     {

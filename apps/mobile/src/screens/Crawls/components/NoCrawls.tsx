@@ -43,8 +43,7 @@ export function NoCrawls() {
         Your first crawl starts here
       </AppText>
       <AppText color="textMuted" align="center" style={styles.hint}>
-        Pick a few pubs. We'll work out the walk and warn you if one shuts
-        before you get there.
+        Pick a few pubs. We'll map the walk and check their closing times.
       </AppText>
     </View>
   );

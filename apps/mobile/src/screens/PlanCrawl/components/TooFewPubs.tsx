@@ -57,7 +57,7 @@ export function TooFewPubs({ pubCount, options, onChange }: TooFewPubsProps) {
     <Banner
       icon={faCircleInfo}
       tone="warning"
-      message={`Only ${pubCount} pubs match within ${radiusText} at that time.`}
+      message={`Only ${pubCount} pubs match at that time within ${radiusText}.`}
       action={action}
       style={styles.banner}
     />
