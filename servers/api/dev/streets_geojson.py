@@ -83,7 +83,7 @@ def _get_style(tags: TagList) -> str | None:
 
 def _is_in_featured_city(line: Line) -> bool:
     lon, lat = line[0]
-    return calculate_distance_m(FEATURED_CITY.centre, Coordinate(lat, lon)) <= CUT_RADIUS_M
+    return calculate_distance_m(FEATURED_CITY.center, Coordinate(lat, lon)) <= CUT_RADIUS_M
 
 
 def _build_feature(geometry: BaseGeometry, **properties: str) -> dict[str, object]:

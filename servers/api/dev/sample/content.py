@@ -11,7 +11,7 @@ from ginnel.pubs.reports.schemas import Weekday
 
 class City(BaseModel):
     name: str
-    centre: Coordinate
+    center: Coordinate
     population: int
     postcode_district: str
     radius_m: int = 1500

@@ -44,7 +44,7 @@ def _add_city(document: OsmDocument, city: City) -> None:
         document.add_node(_project_point(city, door.x, door.y), tags)
 
     city_tags = {"place": "city", "name": city.name, "population": str(city.population)}
-    document.add_node(city.centre, city_tags)
+    document.add_node(city.center, city_tags)
     for name, coordinate in city.suburbs.items():
         document.add_node(coordinate, {"place": "suburb", "name": name})
 
@@ -83,8 +83,8 @@ def _project_point(city: City, x: float, y: float) -> Coordinate:
     """Map plan metres to a coordinate, through a smooth warp that bends the straight streets."""
     east_m = x + 55 * math.sin(y / 410) + 13 * math.sin((x + 2 * y) / 230)
     north_m = y - 50 * math.sin(x / 370) + 13 * math.sin((2 * x - y) / 250)
-    parallel_radius_m = EARTH_RADIUS_M * math.cos(math.radians(city.centre.lat))
+    parallel_radius_m = EARTH_RADIUS_M * math.cos(math.radians(city.center.lat))
     return Coordinate(
-        lat=round(city.centre.lat + math.degrees(north_m / EARTH_RADIUS_M), 5),
-        lon=round(city.centre.lon + math.degrees(east_m / parallel_radius_m), 5),
+        lat=round(city.center.lat + math.degrees(north_m / EARTH_RADIUS_M), 5),
+        lon=round(city.center.lon + math.degrees(east_m / parallel_radius_m), 5),
     )

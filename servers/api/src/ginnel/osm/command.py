@@ -8,7 +8,7 @@ import typer
 from rich.markup import escape
 from rich.progress import Progress, SpinnerColumn, TextColumn, TimeElapsedColumn
 from rich.table import Column, Table
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from ginnel.core.settings import load_data_settings
 from ginnel.osm.errors import OsmImportError
@@ -32,7 +32,9 @@ def import_osm(
     except OsmImportError as error:
         _exit_with_error(str(error))
     except OperationalError as error:
-        _exit_with_error(f"PostgreSQL at DATABASE_URL failed: {str(error.orig).splitlines()[0]}")
+        _exit_with_error(f"PostgreSQL at DATABASE_URL failed: {_get_first_line(error.orig)}")
+    except ProgrammingError as error:
+        _exit_with_error(f"{_get_first_line(error.orig)}; has `alembic upgrade head` been run?")
     except OSError as error:
         _exit_with_error(f"cannot write to DATA_DIRECTORY: {error}")
     rich.print(_create_summary_table(summary))
@@ -77,6 +79,10 @@ def _create_summary_table(summary: ImportSummary) -> Table:
         table.add_row(label, f"{count:,}")
     table.add_row("Walking tiles", summary.tiles_directory_name or "none: routes are estimates")
     return table
+
+
+def _get_first_line(error: BaseException | None) -> str:
+    return str(error).partition("\n")[0]
 
 
 def _exit_with_error(message: str) -> NoReturn:

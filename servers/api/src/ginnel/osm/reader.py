@@ -4,7 +4,6 @@ from collections.abc import Iterable, Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
-from tempfile import TemporaryDirectory
 
 import osmium
 from osmium.filter import IdFilter, TagFilter
@@ -36,14 +35,14 @@ class Element:
 
 def read_elements(osm_file: Path, tag_pairs: TagPairs, work_directory: Path) -> list[Element]:
     """Return each element that has one of `tag_pairs` and at least one node in the file."""
-    with _translate_read_errors(osm_file), TemporaryDirectory(dir=work_directory) as directory:
+    with _translate_read_errors(osm_file):
         # The UK's node locations take several gigabytes, so they stay on disk.
-        node_locations = create_map(f"sparse_file_array,{directory}/node_locations")
+        node_locations = create_map(f"sparse_file_array,{work_directory}/node_locations")
         locator = osmium.NodeLocationsForWays(node_locations)
         # A clipped extract omits the nodes outside its boundary.
         locator.ignore_errors()
         return [
-            Element(element_id, _calculate_centre(coordinates), tags)
+            Element(element_id, _calculate_center(coordinates), tags)
             for element_id, tags, coordinates in _read_shapes(osm_file, tag_pairs, locator)
             if coordinates
         ]
@@ -108,7 +107,7 @@ def _list_coordinates(locations: Iterable[Location]) -> list[Coordinate]:
     return [Coordinate(location.lat, location.lon) for location in locations if location.valid()]
 
 
-def _calculate_centre(coordinates: list[Coordinate]) -> Coordinate:
+def _calculate_center(coordinates: list[Coordinate]) -> Coordinate:
     return Coordinate(
         lat=_calculate_midpoint([coordinate.lat for coordinate in coordinates]),
         lon=_calculate_midpoint([coordinate.lon for coordinate in coordinates]),

@@ -54,7 +54,8 @@ def import_osm_file(
         _remove_unused_tiles(connection, tiles_root)
 
         on_stage(f"Reading {osm_file.name}")
-        extract = read_extract(osm_file, work_directory=tiles_root)
+        with tile_store.open_work_directory(tiles_root) as work_directory:
+            extract = read_extract(osm_file, work_directory)
         venues = merge_venues(extract.venue_elements, stored_pubs)
         districts = list_postcode_districts(venues)
         missing_pub_ids = list_missing_pub_ids(venues, stored_pubs)

@@ -69,6 +69,12 @@ def test_missing_database_names_the_setting(osm_file: Path, settings: Settings) 
     assert "DATABASE_URL" in get_error_line(result)
 
 
+def test_missing_tables_suggest_the_migration(osm_file: Path, settings: Settings) -> None:
+    result = run_import(osm_file, settings, PGOPTIONS="-c search_path=empty_schema")
+
+    assert "alembic upgrade head" in get_error_line(result)
+
+
 def test_unusable_data_directory_names_the_setting(osm_file: Path, settings: Settings) -> None:
     result = run_import(osm_file, settings, DATA_DIRECTORY=str(osm_file))
 

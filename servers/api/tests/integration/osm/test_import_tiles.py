@@ -20,12 +20,13 @@ def test_only_current_and_previous_tiles_are_kept(settings: Settings) -> None:
     assert list_tiles_directory_names(settings) == set(names[1:])
 
 
-def test_leftovers_of_a_killed_import_are_removed(settings: Settings) -> None:
-    (get_tiles_root(settings.data_directory) / "unfinished").mkdir(parents=True)
+def test_only_leftovers_of_a_killed_import_are_removed(settings: Settings) -> None:
+    for name in ("import-unfinished", "backup"):
+        (get_tiles_root(settings.data_directory) / name).mkdir(parents=True)
 
     import_entities(settings, create_pub_nodes(1))
 
-    assert list_tiles_directory_names(settings) == set()
+    assert list_tiles_directory_names(settings) == {"backup"}
 
 
 @pytest.mark.parametrize("tags", [{"barrier": "fence"}, {"highway": "motorway"}])

@@ -72,9 +72,9 @@ def test_extract_gives_pubs_and_a_street_route(
 
 @pytest.mark.parametrize("city", ["Glasgow", "Cardiff", "Belfast"])
 def test_city_lists_pubs(uk_client: TestClient, city: str) -> None:
-    centre = locate_place(uk_client, city)
+    center = locate_place(uk_client, city)
 
-    assert len(list_pub_ids(uk_client.get("/pubs", params=centre._asdict()))) >= 20
+    assert len(list_pub_ids(uk_client.get("/pubs", params=center._asdict()))) >= 20
 
 
 def test_whitelocks_to_the_adelphi_is_550_to_750_m(uk_client: TestClient) -> None:
