@@ -58,7 +58,7 @@ class Settings(DataSettings):
         return self
 
 
-def _load_or_exit[T: DataSettings](settings_class: type[T]) -> T:
+def load_settings_or_exit[T: DataSettings](settings_class: type[T]) -> T:
     try:
         return settings_class()
     except ValidationError as error:
@@ -72,9 +72,9 @@ def _load_or_exit[T: DataSettings](settings_class: type[T]) -> T:
 
 def load_settings() -> Settings:
     """Read the environment, then `.env`. Exit with one line that names each bad variable."""
-    return _load_or_exit(Settings)
+    return load_settings_or_exit(Settings)
 
 
 def load_data_settings() -> DataSettings:
     """Like `load_settings`, for the commands that need only `DataSettings`."""
-    return _load_or_exit(DataSettings)
+    return load_settings_or_exit(DataSettings)
