@@ -83,6 +83,7 @@ test.describe('with a history', () => {
     await device.pressButton(/^Your weekly limit/);
     await page.getByRole('radio', { name: '10 units' }).click();
     await device.pressButton('Earlier weeks');
+    await page.getByText(/^Weekly average/).scrollIntoViewIfNeeded();
     await captureScene(device, 'drinks-insights-earlier-limit');
 
     await device.pressButton('Later weeks');

@@ -9,13 +9,18 @@ import { AppText } from './AppText';
 interface DrinkFigureProps {
   tenths: number;
   metric: Metric;
+  variant?: 'figure' | 'pageTitle';
 }
 
 /** A large number with its noun, such as "8.5 units". */
-export function DrinkFigure({ tenths, metric }: DrinkFigureProps) {
+export function DrinkFigure({
+  tenths,
+  metric,
+  variant = 'figure',
+}: DrinkFigureProps) {
   return (
     <AppText
-      variant="figure"
+      variant={variant}
       isTabular
       maxFontSizeMultiplier={maxFontScale.compact}
     >

@@ -73,7 +73,7 @@ export function DrinkRow({
               {details}
             </AppText>
             {timeText !== undefined && (
-              <AppText variant="metadata" color="textMuted">
+              <AppText variant="metadata" color="textMuted" style={styles.time}>
                 · {timeText}
               </AppText>
             )}
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   description: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   shrink: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   units: { alignItems: 'flex-end', gap: 1 },
   notes: { padding: spacing.md, borderRadius: radii.card },
 });

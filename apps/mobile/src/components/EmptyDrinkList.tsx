@@ -1,5 +1,6 @@
 import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
 
+import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import type { IconDefinition } from './Icon';
@@ -10,14 +11,14 @@ interface EmptyDrinkListProps {
   icon?: IconDefinition;
   title: string;
   hint: string;
+  action?: ButtonProps;
 }
 
 /** What a screen shows in place of drinks: its loading, error or empty state. */
 export function EmptyDrinkList({
   query,
   icon = faBookOpen,
-  title,
-  hint,
+  ...emptyProps
 }: EmptyDrinkListProps) {
   if (query.isLoading) {
     return <SkeletonList rowCount={4} />;
@@ -27,5 +28,5 @@ export function EmptyDrinkList({
       <ErrorState title="Couldn't load your drinks" onRetry={query.refetch} />
     );
   }
-  return <EmptyState icon={icon} title={title} hint={hint} />;
+  return <EmptyState icon={icon} {...emptyProps} />;
 }

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 
 interface StatisticRowProps {
   statistics: { label: string; value: string }[];
 }
 
-/** Figures side by side, each above its label. */
+/** Figures side by side, each above its label, across the full width of a card. */
 export function StatisticRow({ statistics }: StatisticRowProps) {
   return (
     <View style={styles.row}>
@@ -31,6 +32,6 @@ export function StatisticRow({ statistics }: StatisticRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', marginHorizontal: -spacing.md },
   statistic: { flex: 1, gap: 2 },
 });

@@ -1,3 +1,5 @@
+import { useStore } from 'react-redux';
+
 import { useToast } from '../components/ToastProvider';
 import type { DrinkEntry, DrinkTemplate } from '../domain/drinks/drink';
 import { formatDrinkTitle } from '../domain/drinks/drinkLabels';
@@ -7,8 +9,8 @@ import {
   useRepeatDrinkMutation,
   useRestoreDrinkMutation,
 } from '../store/drinks/drinksApi';
-import { useAppSelector } from '../store/hooks';
 import { selectFix } from '../store/pubs/positionSlice';
+import type { RootState } from '../store/rootReducer';
 
 export const SAVE_DRINK_ERROR =
   "Couldn't save this drink. Your phone may be out of space.";
@@ -17,7 +19,7 @@ export const SAVE_DRINK_ERROR =
 export function useDrinkActions() {
   const { haptics } = useServices();
   const showToast = useToast();
-  const fix = useAppSelector(selectFix);
+  const store = useStore<RootState>();
   const [addRepeat] = useRepeatDrinkMutation();
   const [deleteDrink] = useDeleteDrinkMutation();
   const [restoreDrink] = useRestoreDrinkMutation();
@@ -40,6 +42,8 @@ export function useDrinkActions() {
   }
 
   async function repeatDrink(template: DrinkTemplate) {
+    // Read on demand: a subscription would re-render every row on each position update.
+    const fix = selectFix(store.getState());
     const { data: drink } = await addRepeat({ template, fix });
     if (!drink) {
       showToast({ message: SAVE_DRINK_ERROR, isError: true });

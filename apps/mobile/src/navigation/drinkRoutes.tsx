@@ -1,6 +1,5 @@
 import type { UkDate } from '../domain/ukTime';
 import { ChooseDrinkPubScreen } from '../screens/ChooseDrinkPub/ChooseDrinkPubScreen';
-import { DrinkForm } from '../screens/DrinkForm/components/DrinkForm';
 import { DrinkFormScreen } from '../screens/DrinkForm/DrinkFormScreen';
 import { InsightsScreen } from '../screens/Insights/InsightsScreen';
 import { PubDrinksScreen } from '../screens/PubDrinks/PubDrinksScreen';

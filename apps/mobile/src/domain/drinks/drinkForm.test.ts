@@ -72,6 +72,16 @@ describe('drink form schema', () => {
     expect(parseForm({ name: ' ' }).data?.name).toBe('');
   });
 
+  it('accepts the unchanged time of a drink from a fast clock', () => {
+    const drink = buildDrink({ loggedAt: '2027-04-10T13:00:00.000Z' });
+    const editSchema = createDrinkFormSchema(
+      () => new Date(NOW),
+      drink.loggedAt,
+    );
+
+    expect(editSchema.safeParse(getDrinkFormValues(drink)).success).toBe(true);
+  });
+
   it('keeps a winter time when the notes are edited in summer time', () => {
     const loggedAt = '2027-03-27T21:15:00.000Z';
     const values = getDrinkFormValues(buildDrink({ loggedAt }));

@@ -26,7 +26,11 @@ const abvTextSchema = z
   .transform(text => Number(text.replace(',', '.')))
   .pipe(fields.abv);
 
-export function createDrinkFormSchema(getNow: () => Date) {
+/** `savedLoggedAt` stays valid, although a phone with a fast clock may have logged it. */
+export function createDrinkFormSchema(
+  getNow: () => Date,
+  savedLoggedAt?: string,
+) {
   return z.object({
     type: fields.type,
     name: z.string().trim().pipe(fields.name),
@@ -39,7 +43,7 @@ export function createDrinkFormSchema(getNow: () => Date) {
       .transform(text => (text === '' ? null : text))
       .pipe(fields.notes),
     loggedAt: fields.loggedAt.refine(
-      loggedAt => new Date(loggedAt) <= getNow(),
+      loggedAt => loggedAt === savedLoggedAt || new Date(loggedAt) <= getNow(),
       "Choose a time that isn't in the future",
     ),
   });

@@ -21,6 +21,10 @@ describe('parseExportFile', () => {
       'another key order',
       JSON.stringify(Object.fromEntries(Object.entries(sample).reverse())),
     ],
+    [
+      'a timestamp offset',
+      SAMPLE_TEXT.replace('T19:52:00.000Z', 'T20:52:00+01:00'),
+    ],
     ['an unknown key', buildText({ comment: 'Old phone' })],
   ])('reads a file with %s the same', (_, text) => {
     expect(parseExportFile(text)).toEqual(sample);

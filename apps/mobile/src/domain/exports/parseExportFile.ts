@@ -18,6 +18,8 @@ const headerSchema = z.object({
   version: z.unknown(),
 });
 
+const timestampSchema = z.iso.datetime({ offset: true });
+
 function createDamagedFileError(cause: string): RuleError {
   return new RuleError(`This file is damaged: ${cause}.`);
 }
@@ -30,10 +32,16 @@ export function assertImportableSize(sizeBytes: number): void {
   }
 }
 
+/** Some JSON tools rewrite timestamps with an offset. The app compares them as UTC strings. */
+function normaliseTimestamp(key: string, value: unknown): unknown {
+  const timestamp = key.endsWith('At') && timestampSchema.safeParse(value).data;
+  return timestamp ? new Date(timestamp).toISOString() : value;
+}
+
 function parseJson(text: string): unknown {
   try {
     // trim() also removes a byte order mark.
-    return JSON.parse(text.trim());
+    return JSON.parse(text.trim(), normaliseTimestamp);
   } catch (cause) {
     throw new RuleError(
       "This file is damaged or isn't a Ginnel export: it can't be read as JSON.",

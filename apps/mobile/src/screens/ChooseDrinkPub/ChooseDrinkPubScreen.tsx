@@ -1,7 +1,7 @@
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
+import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListHeading } from '../../components/ListHeading';
@@ -50,7 +50,7 @@ export function ChooseDrinkPubScreen({
       }
     >
       <PubSearch autoFocus={false} onSelectPub={choosePub}>
-        <FlashList
+        <AppList
           data={nearby.pubs}
           keyExtractor={pub => pub.id}
           renderItem={({ item }) => (

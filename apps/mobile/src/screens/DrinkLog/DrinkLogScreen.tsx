@@ -2,10 +2,10 @@ import { faChartSimple } from '@fortawesome/free-solid-svg-icons/faChartSimple';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { EmptyDrinkList } from '../../components/EmptyDrinkList';
@@ -56,7 +56,7 @@ export function DrinkLogScreen() {
         />
       }
     >
-      <FlashList
+      <AppList
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => item.kind}

@@ -107,6 +107,6 @@ it('counts the weeks over a personal limit', async () => {
   await user.press(screen.getByRole('radio', { name: '5 units' }));
 
   expect(
-    await screen.findByText('Over your 5-unit limit: 1 week'),
+    await screen.findByLabelText('Over your 5-unit limit: 1 week'),
   ).toBeOnTheScreen();
 });

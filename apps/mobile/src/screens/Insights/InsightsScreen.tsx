@@ -12,6 +12,7 @@ import { SettingRow } from '../../containers/SettingRow';
 import { GUIDELINE_UNITS } from '../../domain/drinks/units';
 import { formatCount } from '../../domain/formatting';
 import { useToday } from '../../hooks/useToday';
+import type { RootScreenProps } from '../../navigation/types';
 import { useGetLogStatisticsQuery } from '../../store/drinks/insightsApi';
 import { spacing } from '../../theme/metrics';
 import { StatisticsCard } from './components/StatisticsCard';
@@ -26,7 +27,7 @@ const LIMIT_OPTIONS = [
   }),
 ];
 
-export function InsightsScreen() {
+export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>) {
   const today = useToday();
   const statisticsQuery = useGetLogStatisticsQuery(today);
   const statistics = statisticsQuery.data;
@@ -45,7 +46,11 @@ export function InsightsScreen() {
             query={statisticsQuery}
             icon={faChartSimple}
             title="Nothing to chart yet"
-            hint="Once your log has an entry, your weekly units, drink-free days and top pubs show here."
+            hint="Your weekly units, drink-free days and top pubs will show here."
+            action={{
+              label: 'Start your log',
+              onPress: () => navigation.navigate('DrinkForm'),
+            }}
           />
         )}
         <RowGroup>

@@ -1,8 +1,8 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
 import { EmptyDrinkList } from '../../components/EmptyDrinkList';
 import { PubSign } from '../../components/PubSign/PubSign';
@@ -52,7 +52,7 @@ export function PubDrinksScreen({
         />
       }
     >
-      <FlashList
+      <AppList
         data={drinks}
         keyExtractor={drink => drink.id}
         renderItem={({ item: drink }) => (

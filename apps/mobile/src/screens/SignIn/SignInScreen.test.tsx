@@ -1,4 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import { FakeApiError } from '../../../dev/fakeApi/route';
 import {
@@ -43,7 +49,8 @@ async function requestCode() {
 
 async function enterCode(code?: string) {
   const input = await screen.findByLabelText('6-digit code');
-  await user.paste(input, code ?? getSignInCode(phone, EMAIL));
+  // Autofill sends one change and no blur; the right code unmounts the input.
+  await fireEventAsync.changeText(input, code ?? getSignInCode(phone, EMAIL));
 }
 
 describe('on a phone with no account', () => {

@@ -70,8 +70,7 @@ export async function saveDrinks(
 
 async function getNextUpdatedAt(database: Database, id: string, now: Date) {
   const storedVersion =
-    (await getDrink(database, id)) ??
-    (await findTombstone(database, id));
+    (await getDrink(database, id)) ?? (await findTombstone(database, id));
   return getNextTimestamp(now, storedVersion?.updatedAt);
 }
 

@@ -51,8 +51,8 @@ export function DrinkForm({ drink, chosenPubId }: DrinkFormProps) {
   const { removeDrink } = useDrinkActions();
   const { pubId, pubName, pubSource } = useDrinkPub(drink, chosenPubId);
   const schema = useMemo(
-    () => createDrinkFormSchema(() => clock.getNow()),
-    [clock],
+    () => createDrinkFormSchema(() => clock.getNow(), drink?.loggedAt),
+    [clock, drink],
   );
   const form = useForm({
     resolver: zodResolver(schema),

@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { DrinkFigure } from '../../../components/DrinkFigure';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import {
   calculateLiveUnitTenths,
   type DrinkFormValues,
 } from '../../../domain/drinks/drinkForm';
-import { formatUnitTenths } from '../../../domain/drinks/units';
 import { SAVE_DRINK_ERROR } from '../../../hooks/useDrinkActions';
 import { spacing } from '../../../theme/metrics';
-import { maxFontScale } from '../../../theme/typography';
 
 interface SaveBarProps {
   isSaving: boolean;
@@ -31,20 +30,19 @@ export function SaveBar({ isSaving, hasFailed, onSave }: SaveBarProps) {
     <>
       {hasFailed && <ErrorBanner message={SAVE_DRINK_ERROR} />}
       <View style={styles.row}>
-        <AppText
-          role="status"
-          aria-live="polite"
-          variant="pageTitle"
-          color={unitTenths === null ? 'textMuted' : 'text'}
-          isTabular
-          maxFontSizeMultiplier={maxFontScale.compact}
-          style={styles.column}
-        >
-          {unitTenths === null ? '–' : formatUnitTenths(unitTenths)}
-          <AppText variant="input" color="textMuted">
-            {' units'}
-          </AppText>
-        </AppText>
+        <View accessible role="status" aria-live="polite" style={styles.column}>
+          {unitTenths === null ? (
+            <AppText variant="metadata" color="textMuted">
+              Units need a volume and an ABV
+            </AppText>
+          ) : (
+            <DrinkFigure
+              tenths={unitTenths}
+              metric="units"
+              variant="pageTitle"
+            />
+          )}
+        </View>
         <Button
           label="Save drink"
           isBusy={isSaving}

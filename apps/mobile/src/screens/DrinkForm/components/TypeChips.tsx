@@ -1,5 +1,5 @@
+import { faDropletSlash } from '@fortawesome/free-solid-svg-icons/faDropletSlash';
 import { faGlassWater } from '@fortawesome/free-solid-svg-icons/faGlassWater';
-import { faLeaf } from '@fortawesome/free-solid-svg-icons/faLeaf';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,7 +36,7 @@ export function TypeChips() {
       />
       <Chip
         label="Alcohol-free"
-        icon={faLeaf}
+        icon={faDropletSlash}
         onPress={() =>
           prefillFields({ abv: 0, name: getValues('name') || 'Alcohol-free' })
         }

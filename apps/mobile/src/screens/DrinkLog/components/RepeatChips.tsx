@@ -1,5 +1,6 @@
 import { faGlassWater } from '@fortawesome/free-solid-svg-icons/faGlassWater';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
@@ -24,16 +25,21 @@ export function RepeatChips() {
       {templates.map(template => {
         const label = formatTemplateLabel(template);
         return (
-          <Chip
-            key={label}
-            label={label}
-            accessibilityLabel={`Log ${label}`}
-            icon={isWater(template) ? faGlassWater : faRotateRight}
-            isDisabled={isLoading}
-            onPress={() => repeatDrink(template)}
-          />
+          <View key={label} style={styles.chip}>
+            <Chip
+              label={label}
+              accessibilityLabel={`Log ${label}`}
+              icon={isWater(template) ? faGlassWater : faRotateRight}
+              isDisabled={isLoading}
+              onPress={() => repeatDrink(template)}
+            />
+          </View>
         );
       })}
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: 200 },
+});

@@ -23,11 +23,20 @@ interface LegendLineProps {
 }
 
 function LegendLine({ color, label, weekCount }: LegendLineProps) {
+  const countText = formatCount(weekCount, 'week');
   return (
-    <View style={styles.line}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${countText}`}
+      style={styles.line}
+    >
       <Icon icon={faCircle} size={8} color={weekCount > 0 ? color : 'border'} />
       <AppText variant="metadata" color="textMuted" style={styles.label}>
-        {label}: {weekCount > 0 ? formatCount(weekCount, 'week') : 'no weeks'}
+        {label}
+      </AppText>
+      <AppText variant="label" isTabular>
+        {countText}
       </AppText>
     </View>
   );

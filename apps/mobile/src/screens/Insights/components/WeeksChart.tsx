@@ -15,6 +15,8 @@ import {
   getWeekStart,
   type UkDate,
 } from '../../../domain/ukTime';
+import { radii } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeContext';
 import { maxFontScale } from '../../../theme/typography';
 import { LINE_LABEL_WIDTH, WeeksPlot } from './WeeksPlot';
 
@@ -31,6 +33,7 @@ interface WeeksChartProps {
 /** The plot, with a button over each week that also speaks its figures. */
 export function WeeksChart({ onSelectWeek, ...plotProps }: WeeksChartProps) {
   const { weeks, metric, limitUnits, today } = plotProps;
+  const { colors } = useTheme();
   const [plotWidth, setPlotWidth] = useState(0);
   const axisWeeks = weeks.filter((_, index) => AXIS_INDEXES.includes(index));
 
@@ -58,7 +61,15 @@ export function WeeksChart({ onSelectWeek, ...plotProps }: WeeksChartProps) {
             accessibilityHint="Shows each day of this week"
             onPress={() => onSelectWeek(week.weekStart)}
             style={styles.button}
-          />
+          >
+            {({ pressed }) =>
+              pressed && (
+                <View
+                  style={[styles.button, { backgroundColor: colors.divider }]}
+                />
+              )
+            }
+          </Touchable>
         ))}
       </View>
       <View aria-hidden style={styles.axis}>
@@ -88,7 +99,7 @@ const styles = StyleSheet.create({
     right: LINE_LABEL_WIDTH,
     flexDirection: 'row',
   },
-  button: { flex: 1 },
+  button: { flex: 1, borderRadius: radii.control },
   axis: {
     flexDirection: 'row',
     justifyContent: 'space-between',
