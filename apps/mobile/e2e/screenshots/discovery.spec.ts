@@ -161,10 +161,7 @@ test('My Pubs', async ({ device, page }) => {
   await device.openTab('My Pubs');
   await captureScene(device, 'my-pubs');
   await device.pressButton('Map');
-  await page
-    .getByLabel('Map pin: The Royal Oak')
-    .filter({ visible: true })
-    .click();
+  await page.getByRole('button', { name: 'Map pin: The Wheatsheaf' }).click();
   await captureScene(device, 'my-pubs-map');
   await device.pressButton('List');
   await device.goOffline();

@@ -42,5 +42,6 @@ export function GradientFade({ edge, color, height }: GradientFadeProps) {
 const styles = StyleSheet.create({
   fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   top: { top: 0 },
-  bottom: { bottom: 0 },
+  // The overlap hides the seam that a fractional parent height leaves.
+  bottom: { bottom: -1 },
 });

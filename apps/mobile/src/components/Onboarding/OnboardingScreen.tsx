@@ -39,5 +39,9 @@ export function OnboardingScreen({
 
 const styles = StyleSheet.create({
   screen: { flexGrow: 1 },
-  content: { gap: 10, paddingHorizontal: spacing.section },
+  content: {
+    gap: 10,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.section,
+  },
 });

@@ -27,45 +27,34 @@ const SIGNS: { id: string; name: string; junction: Junction }[] = [
   { id: 'a', name: 'Oak', junction: [-3, 1] },
   { id: 'b', name: 'Anchor', junction: [-2, -2] },
   { id: 'h', name: 'Crown', junction: [0, 2] },
+  { id: 'd', name: 'Bell', junction: [3, 2] },
   { id: 'c', name: 'Horse', junction: [2, -2] },
-  { id: 'd', name: 'Bell', junction: [3, 1] },
 ];
 
 const ROUTE_PATH = buildPath([
   [-3, 1],
   [-3, 0],
   [-2, 0],
-  [-2, -1],
   [-2, -2],
-  [-1, -2],
   [0, -2],
-  [0, -1],
   [0, 0],
-  [0, 1],
   [0, 2],
-  [1, 2],
-  [1, 1],
-  [1, 0],
-  [1, -1],
-  [2, -1],
-  [2, -2],
-  [3, -2],
-  [4, -2],
-  [4, -1],
-  [4, 0],
+  [3, 2],
   [3, 0],
-  [3, 1],
+  [2, 0],
+  [2, -2],
 ]);
 
 interface TownIllustrationProps {
   /** What is drawn between the pub signs. `none` also hides the signs. */
   overlay: 'route' | 'position' | 'none';
+  zoom?: number;
 }
 
-export function TownIllustration({ overlay }: TownIllustrationProps) {
+export function TownIllustration({ overlay, zoom = 1 }: TownIllustrationProps) {
   const { colors, shadows } = useTheme();
   const { width, height } = useWindowDimensions();
-  const scale = Math.min(width / DESIGN_WIDTH, height / DESIGN_HEIGHT);
+  const scale = zoom * Math.min(width / DESIGN_WIDTH, height / DESIGN_HEIGHT);
 
   return (
     <View aria-hidden style={styles.frame}>

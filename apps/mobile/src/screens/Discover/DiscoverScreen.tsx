@@ -16,6 +16,7 @@ import { sizes } from '../../theme/metrics';
 import { ListSheetBackground } from './components/ListSheetBackground';
 import { ListSheetHandle } from './components/ListSheetHandle';
 import { MapControls } from './components/MapControls';
+import { MapPlaceholder } from './components/MapPlaceholder';
 import { NearbyList } from './components/NearbyList';
 import { SearchHeader } from './components/SearchHeader';
 import { TownPrompt } from './components/TownPrompt';
@@ -55,17 +56,23 @@ export function DiscoverScreen() {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <PubMap
-        pubs={nearby.pubs}
-        camera={{
-          ...getDiscoverCamera(discoverArea, nearby.pubs),
-          revision: centerRevision,
-        }}
-        padding={sheet.mapPadding}
-        selectedPubId={selectedPubId}
-        onSelectPub={handleSelectPub}
-        onRegionChange={handleRegionChange}
-      />
+      {discoverArea ? (
+        <PubMap
+          pubs={nearby.pubs}
+          camera={{
+            ...getDiscoverCamera(discoverArea, nearby.pubs),
+            revision: centerRevision,
+          }}
+          padding={sheet.mapPadding}
+          selectedPubId={selectedPubId}
+          onSelectPub={handleSelectPub}
+          onRegionChange={handleRegionChange}
+        />
+      ) : (
+        <MapPlaceholder
+          illustrationHeight={sheet.mapPadding.top + sheet.halfTop}
+        />
+      )}
       <GradientFade
         edge="top"
         color="mapLand"
@@ -82,11 +89,13 @@ export function DiscoverScreen() {
           />
         </View>
       )}
-      <MapControls
-        sheetTop={sheet.top}
-        minSheetTop={sheet.halfTop}
-        onLocate={handleLocate}
-      />
+      {discoverArea && (
+        <MapControls
+          sheetTop={sheet.top}
+          minSheetTop={sheet.halfTop}
+          onLocate={handleLocate}
+        />
+      )}
       <BottomSheet
         ref={sheet.ref}
         // By default the sheet is one adjustable element, which hides its rows from screen readers.

@@ -20,8 +20,8 @@ export function useAreaSearch(area: Area | null) {
   const hasPanned = pan?.centerRevision === centerRevision;
   const isPannedAway =
     hasPanned &&
-    (area === null ||
-      calculateDistanceM(area, pan.center) > area.radiusM * MIN_PAN_FRACTION);
+    area !== null &&
+    calculateDistanceM(area, pan.center) > area.radiusM * MIN_PAN_FRACTION;
 
   function handleRegionChange(region: MapRegion, isUserGesture: boolean) {
     if (isUserGesture || hasPanned) {
