@@ -49,3 +49,19 @@ test('a drink logged offline survives a restart', async ({ device, page }) => {
 
   await expect(page.getByLabel('2.6 units today')).toBeVisible();
 });
+
+test('the focused field and Save stay visible above a keyboard', async ({
+  device,
+  page,
+}) => {
+  await device.pressButton('Log a drink');
+  const notes = page.getByRole('textbox', { name: 'Tasting notes' });
+  await notes.click();
+
+  await page.setViewportSize({ width: 320, height: 320 });
+
+  await expect(notes).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Save drink' })).toBeInViewport(
+    { ratio: 1 },
+  );
+});

@@ -8,7 +8,6 @@ import { buildCoordinate } from '../../../testing/pubFactory';
 import { renderScreen } from '../../../testing/render';
 import { pressButton } from '../../../testing/userActions';
 import type { DrinkEntry } from '../../domain/drinks/drink';
-import type { Pub } from '../../domain/pubs/pub';
 import { drinkRoutes, type DrinkParamList } from '../../navigation/drinkRoutes';
 import { listAllDrinks } from '../../storage/drinks/drinkRepository';
 

@@ -48,6 +48,19 @@ it('leads with pints when the setting says so', async () => {
   ).toBeOnTheScreen();
 });
 
+it('loads the history on a retry after a failed read', async () => {
+  const phone = await createPhoneWithDrinks([{}]);
+  await phone.database.run('ALTER TABLE drinks RENAME TO unreadable');
+  await renderLog(phone);
+  await screen.findByText("Couldn't load your drinks");
+  await phone.database.run('ALTER TABLE unreadable RENAME TO drinks');
+
+  await pressButton('Try again');
+
+  expect(await findPaleAleRow()).toBeOnTheScreen();
+  expect(await screen.findByLabelText('2.6 units today')).toBeOnTheScreen();
+});
+
 it('repeats a recent drink in one tap', async () => {
   await renderLog(await createPhoneWithDrinks([{}]));
 

@@ -16,7 +16,9 @@ import {
   type HistoryItem,
 } from '../../domain/drinks/history';
 import { formatUkTime } from '../../domain/ukTime';
+import { baseApi } from '../../store/baseApi';
 import { useListDrinkHistoryInfiniteQuery } from '../../store/drinks/drinksApi';
+import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
 import { DayHeader } from './components/DayHeader';
 import { RepeatChips } from './components/RepeatChips';
@@ -40,10 +42,14 @@ function renderHistoryItem({ item }: { item: HistoryItem }) {
 
 export function DrinkLogScreen() {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const tabBarHeight = useBottomTabBarHeight();
   const history = useListDrinkHistoryInfiniteQuery();
   const pages = history.data?.pages;
   const items = useMemo(() => buildHistoryItems(pages ?? []), [pages]);
+
+  // The totals and chips above the history have queries of their own.
+  const reloadDrinks = () => dispatch(baseApi.util.invalidateTags(['Drink']));
 
   return (
     <TabScreen
@@ -80,7 +86,7 @@ export function DrinkLogScreen() {
         }
         ListEmptyComponent={
           <EmptyDrinkList
-            query={history}
+            query={{ ...history, refetch: reloadDrinks }}
             title="No drinks logged yet"
             hint="Keep count of your units and remember the good ones. Only you can see your log."
           />

@@ -7,7 +7,6 @@ import { listRequestedRoutes } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
 import { pressButton } from '../../../testing/userActions';
 import { settingsRoutes } from '../../navigation/settingsRoutes';
-import { syncDrinks } from '../../sync/drinkSync';
 import { SettingsScreen } from './SettingsScreen';
 
 const EMAIL = 'sam@example.com';

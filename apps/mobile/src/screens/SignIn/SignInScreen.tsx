@@ -11,11 +11,15 @@ import { sizes, spacing } from '../../theme/metrics';
 import { CodeStep } from './components/CodeStep';
 import { EmailStep } from './components/EmailStep';
 
+/** Below this viewport height, as with the keyboard open, the picture would push the field out of view. */
+const MIN_PICTURE_VIEWPORT_HEIGHT = 480;
+
 export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
   const { isSignedIn } = useSession();
   const isOnline = useIsOnline();
   const [email, setEmail] = useState('');
   const [step, setStep] = useState<'email' | 'code'>('email');
+  const [hasPicture, setHasPicture] = useState(true);
 
   useEffect(() => {
     if (isSignedIn) {
@@ -33,21 +37,31 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        onLayout={({ nativeEvent }) =>
+          setHasPicture(
+            nativeEvent.layout.height >= MIN_PICTURE_VIEWPORT_HEIGHT,
+          )
+        }
       >
-        {step === 'email' ? (
-          <EmailStep
-            reason={route.params?.reason}
-            initialEmail={email}
-            onContinue={showCodeStep}
-          />
-        ) : (
-          <CodeStep email={email} onChangeEmail={() => setStep('email')} />
-        )}
         {!isOnline && (
           <Banner
             icon={faCloud}
             tone="neutral"
             message="You're offline. Connect to sign in."
+          />
+        )}
+        {step === 'email' ? (
+          <EmailStep
+            hasPicture={hasPicture}
+            reason={route.params?.reason}
+            initialEmail={email}
+            onContinue={showCodeStep}
+          />
+        ) : (
+          <CodeStep
+            hasPicture={hasPicture}
+            email={email}
+            onChangeEmail={() => setStep('email')}
           />
         )}
       </ScrollView>

@@ -31,7 +31,7 @@ export function ServerCopyDialog({
   return (
     <Dialog
       title="Sync is off"
-      message={`Your account still holds a copy of your ${noun}. Removing it leaves everything on your phones.`}
+      message={`Your account still holds a copy of your ${noun}. Removing it deletes nothing from your phones.`}
       actions={[
         {
           label: 'Remove the copy',

@@ -24,7 +24,7 @@ export function SyncStatusRow() {
       <ListRow
         icon={faCloud}
         label={label}
-        hint="You're offline. Sync carries on when you're back."
+        hint="Sync resumes when you're online."
       />
     );
   }

@@ -1,4 +1,4 @@
-import { faEnvelopeOpenText } from '@fortawesome/free-solid-svg-icons/faEnvelopeOpenText';
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faPaste } from '@fortawesome/free-solid-svg-icons/faPaste';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -24,10 +24,11 @@ import { StepHeader } from './StepHeader';
 
 interface CodeStepProps {
   email: string;
+  hasPicture: boolean;
   onChangeEmail: () => void;
 }
 
-export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
+export function CodeStep({ email, hasPicture, onChangeEmail }: CodeStepProps) {
   const { clipboard, haptics } = useServices();
   const showToast = useToast();
   const [verifyCode, verification] = useVerifyCodeMutation();
@@ -73,7 +74,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
     <>
       <StepHeader
         picture={
-          <IconTile icon={faEnvelopeOpenText} tone="primary" size={72} />
+          hasPicture && <IconTile icon={faEnvelope} tone="primary" size={72} />
         }
         title="Check your email"
       >

@@ -21,12 +21,14 @@ const TITLES: Record<SignInReason, string> = {
 interface EmailStepProps {
   reason: SignInReason | undefined;
   initialEmail: string;
+  hasPicture: boolean;
   onContinue: (email: string) => void;
 }
 
 export function EmailStep({
   reason,
   initialEmail,
+  hasPicture,
   onContinue,
 }: EmailStepProps) {
   const [requestCode, { error, isLoading }] = useRequestCodeMutation();
@@ -45,11 +47,11 @@ export function EmailStep({
   return (
     <>
       <StepHeader
-        picture={<AppIcon size={72} />}
+        picture={hasPicture && <AppIcon size={72} />}
         title={reason ? TITLES[reason] : 'Welcome to Ginnel'}
       >
-        Sign in with a code that we email to you. There's no password, and it
-        works if you're new.
+        New or returning, we'll email you a code. There's no password to
+        remember.
       </StepHeader>
       <Controller
         control={control}
@@ -80,7 +82,7 @@ export function EmailStep({
         onPress={handleSubmit(({ email }) => onContinue(email))}
       />
       <AppText variant="metadata" color="textMuted" align="center">
-        Your drink log stays on this phone unless you choose to sync it.
+        Drinks stay on this phone unless you sync them.
       </AppText>
     </>
   );
