@@ -112,7 +112,6 @@ export const markSyncPageSchema = syncPageSchema.extend({
     }),
   ),
 });
-export type MarkChange = z.infer<typeof markSyncPageSchema>['changes'][number];
 
 export const drinkSyncPageSchema = syncPageSchema.extend({
   changes: z.array(

@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { FakeApiError } from '../../dev/fakeApi/route';
 import { createPhone, type Phone } from '../../testing/phone';
 import {
@@ -110,6 +112,19 @@ it('retries by itself after a failure', async () => {
   await advanceSeconds(2);
 
   expect(await countUnsyncedDrinks(phone.database)).toBe(0);
+});
+
+it('repeats a failed pull although a write was made during it', async () => {
+  const phone = await createSyncingPhone();
+  phone.services.http.delayNextResponse(/GET/, async () => {
+    await updateMark(phone, { visited: true });
+    throw new AxiosError('response dropped');
+  });
+
+  phone.services.appLifecycle.setIsInForeground(true);
+  await advanceSeconds(2);
+
+  expect(listRequestedRoutes(phone)).toContain('POST /drinks/sync');
 });
 
 it('doubles the delay between retries', async () => {

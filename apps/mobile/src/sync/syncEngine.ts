@@ -61,8 +61,7 @@ export class SyncEngine {
   /** Resolves, once a run has ended, to its error or null. Never rejects. */
   runSync(mode: SyncMode): Promise<AppError | null> {
     if (this.requestedMode !== 'pushAndPull') {
-      // A failed run may have left a pull unfinished.
-      this.requestedMode = this.lastError ? 'pushAndPull' : mode;
+      this.requestedMode = mode;
     }
     return this.runMutex.runExclusive(async () => {
       const { requestedMode } = this;
@@ -72,7 +71,10 @@ export class SyncEngine {
       } else if (requestedMode !== null) {
         clearTimeout(this.retryTimer);
         this.onActivityChanged({ isSyncing: true, error: null });
-        this.lastError = await this.processOutbox(requestedMode);
+        // A failed run may have left a pull unfinished.
+        this.lastError = await this.processOutbox(
+          this.lastError ? 'pushAndPull' : requestedMode,
+        );
         this.onActivityChanged({ isSyncing: false, error: this.lastError });
         this.scheduleRetry();
       }

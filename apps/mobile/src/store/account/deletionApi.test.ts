@@ -86,6 +86,17 @@ describe.each([clearLocalData, deleteAccount])('$name', endpoint => {
   });
 });
 
+it('clears local data although the keychain is unavailable', async () => {
+  const phone = await createPhoneWithData();
+  jest
+    .spyOn(phone.services.keychain, 'removeToken')
+    .mockRejectedValue(new Error('keychain locked'));
+
+  await phone.dispatch(clearLocalData.initiate());
+
+  expect(await listAllRows(phone.database)).toEqual([]);
+});
+
 it('stores nothing from a pull that is in flight while local data is cleared', async () => {
   const { first, second } = await createPhonePair();
   await addDrink(first);

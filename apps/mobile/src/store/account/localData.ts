@@ -24,7 +24,8 @@ export function clearLocalData({ skipsOnboarding = false } = {}): AppThunk<
 > {
   return async (dispatch, _getState, dependencies) => {
     const { database, documents, services, syncEngine } = dependencies;
-    await dispatch(endSession());
+    // A keychain failure must not keep the data: `restoreSession` removes a token that has no account.
+    await Promise.allSettled([dispatch(endSession())]);
     await syncEngine.runExclusive(async () => {
       await services.files.deleteExportFiles();
       await clearDatabase(database);
