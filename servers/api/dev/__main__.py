@@ -59,7 +59,7 @@ def serve(
 
 
 def _exit_once(_signal_number: int, _frame: object) -> None:
-    """Ignore further signals: npm forwards the Ctrl-C that the terminal has already sent."""
+    """Ignore further signals, since `npm run dev` follows the terminal's Ctrl-C with SIGTERM."""
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     signal.signal(signal.SIGTERM, signal.SIG_IGN)
     sys.exit()

@@ -4,20 +4,22 @@ import hashlib
 import os
 import re
 from pathlib import Path
+from typing import Annotated
 
 from pydantic import Field, SecretStr
 from sqlalchemy import make_url
 
 from dev.errors import StartupError
 from ginnel.core.database import replace_database_name
-from ginnel.core.settings import Settings
+from ginnel.core.settings import Settings, load_settings_or_exit
 
 PROJECT_DIRECTORY = Path(__file__).parents[1]
 
 
 class DevSettings(Settings):
-    database_url: str = "postgresql:///ginnel_dev"
-    redis_url: str = "redis://127.0.0.1:6379/0"
+    # Redeclaring a field drops its constraints, so they are copied from `Settings`.
+    database_url: Annotated[str, Settings.model_fields["database_url"]] = "postgresql:///ginnel_dev"
+    redis_url: Annotated[str, Settings.model_fields["redis_url"]] = "redis://127.0.0.1:6379/0"
     data_directory: Path = PROJECT_DIRECTORY / "data"
     secret_key: SecretStr = SecretStr("a-secret-key-for-development-only")
     public_url: str = "http://localhost:8000"
@@ -39,7 +41,7 @@ def load_dev_settings(port: int, throwaway_name: str | None) -> DevSettings:
 
     The result is exported to the environment, from which the API and Celery read their settings.
     """
-    base = DevSettings()
+    base = load_settings_or_exit(DevSettings)
     if throwaway_name:
         _check_throwaway_name(throwaway_name, base)
     name = throwaway_name or _derive_database_name(base)

@@ -33,6 +33,14 @@ def test_unreachable_postgresql_names_the_setting_in_one_line(bound_socket: sock
         ensure_database(f"postgresql://127.0.0.1:{bound_socket.getsockname()[1]}/ginnel_dev")
 
 
+@pytest.mark.parametrize("name", ["DATABASE_URL", "REDIS_URL"])
+def test_malformed_url_names_the_setting(name: str) -> None:
+    os.environ[name] = "not a URL"
+
+    with pytest.raises(SystemExit, match=name):
+        load_dev_settings(8000, throwaway_name=None)
+
+
 def test_missing_extract_names_the_setting(tmp_path: Path) -> None:
     with pytest.raises(StartupError, match="DEV_OSM_FILE"):
         get_database_url(tmp_path / "missing.osm.pbf")
