@@ -37,7 +37,7 @@ export function createNativeServices(): Services {
     connectivity: createNativeConnectivity(apiUrl),
     files: nativeFiles,
     haptics: nativeHaptics,
-    http: { apiUrl, adapter: axios.getAdapter('xhr') },
+    http: { apiUrl, adapter: axios.getAdapter(axios.defaults.adapter) },
     keychain: nativeKeychain,
     keyValueStore: createAsyncStorage('ginnel'),
     links: nativeLinks,

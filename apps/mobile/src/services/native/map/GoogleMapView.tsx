@@ -87,6 +87,7 @@ function SizedMap(props: MapViewProps & { size: MapSize }) {
   return (
     <MapView
       ref={mapRef}
+      testID="google-map"
       provider={PROVIDER_GOOGLE}
       initialCamera={initialCamera}
       mapPadding={padding}
