@@ -19,6 +19,7 @@ const apiPort = await readPort('API_PORT', 8000);
 const previewPort = await readPort('PREVIEW_PORT', 5173);
 const metroPort = await readPort('RCT_METRO_PORT', 8081);
 
+// API_HOST=0.0.0.0 lets a phone on the same network reach the API.
 const api = await startApiServer(apiPort, [
   '--host',
   process.env.API_HOST ?? '127.0.0.1',
@@ -28,11 +29,9 @@ const startTool = execa({
   stdio: ['ignore', 'inherit', 'inherit'],
   reject: false,
 });
-const subprocesses = [
-  api.subprocess,
-  startTool`vite --port ${previewPort} --strictPort --logLevel warn`,
-  startTool`react-native start --port ${metroPort} --no-interactive`,
-];
+const vite = startTool`vite --port ${previewPort} --strictPort --logLevel warn`;
+const metro = startTool`react-native start --port ${metroPort} --no-interactive`;
+const subprocesses = [api.subprocess, vite, metro];
 
 function stopSubprocesses() {
   subprocesses.forEach(subprocess => subprocess.kill());
@@ -47,13 +46,16 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
   });
 }
 
-console.log(`
+// Metro starts last, and its banner would push the addresses off the screen.
+if (await waitForServer(`http://localhost:${metroPort}/status`, metro)) {
+  console.log(`
   Preview  http://localhost:${previewPort}
   API      ${api.url}
   Metro    http://localhost:${metroPort} (for npm run android or npm run ios)
 
   Sign-in codes are printed here. Ctrl-C stops everything.
 `);
+}
 
 await Promise.race(subprocesses);
 stopSubprocesses();
