@@ -154,3 +154,17 @@ export function hasEnoughStops(crawl: Crawl): boolean {
 export function isEditable(crawl: Crawl): boolean {
   return crawl.role === 'owner' && crawl.state !== 'finished';
 }
+
+/** The rules between fields that `crawlSchema` leaves out, for a crawl read from a file. */
+export function hasConsistentStops({
+  stops,
+  state,
+  currentIndex,
+}: Pick<Crawl, 'stops' | 'state' | 'currentIndex'>): boolean {
+  return (
+    stops.every((stop, index) => stop.position === index) &&
+    new Set(stops.map(stop => stop.id)).size === stops.length &&
+    new Set(stops.map(stop => stop.pubId)).size === stops.length &&
+    (state !== 'active' || stops[currentIndex]?.status === 'pending')
+  );
+}
