@@ -149,6 +149,21 @@ describe('deleting the account', () => {
     expect(await screen.findByText('Clear local data?')).toBeOnTheScreen();
   });
 
+  it('says when the account is deleted but the phone is not cleared', async () => {
+    const phone = await createPhone({ email: EMAIL });
+    jest
+      .spyOn(phone.services.files, 'deleteExportFiles')
+      .mockRejectedValue(new Error('EIO'));
+    await renderSettings(phone);
+    await pressButton('Delete my account and data');
+
+    await pressButton('Delete everything');
+
+    expect(
+      await screen.findByText(/this phone wasn't cleared/),
+    ).toBeOnTheScreen();
+  });
+
   it('says that nothing was deleted when the session has expired', async () => {
     await attemptDeletion(new FakeApiError(401, 'unauthorized'));
 

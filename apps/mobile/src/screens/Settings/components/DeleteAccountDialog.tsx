@@ -1,9 +1,16 @@
-import { classifyError } from '../../../api/errors';
+import { classifyError, type AppError } from '../../../api/errors';
 import { Dialog } from '../../../components/Dialog';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { useToast } from '../../../components/ToastProvider';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useDeleteAccountMutation } from '../../../store/account/deletionApi';
+
+/** These failures sign the user out and so close the dialog, which would look like success. */
+const SIGNED_OUT_FAILURE_MESSAGES: Partial<Record<AppError['kind'], string>> = {
+  unauthorized: "Your account hasn't been deleted. Sign in again to delete it.",
+  local:
+    "Your account is deleted, but this phone wasn't cleared. Use Clear local data.",
+};
 
 interface DeleteAccountDialogProps {
   onClearInstead: () => void;
@@ -20,13 +27,11 @@ export function DeleteAccountDialog({
 
   async function handleDelete() {
     const result = await deleteAccount();
-    // A 401 signs the user out and closes this dialog, which would look like success.
-    if (result.error && classifyError(result.error).kind === 'unauthorized') {
-      showToast({
-        message:
-          "Your account hasn't been deleted. Sign in again to delete it.",
-        isError: true,
-      });
+    const message =
+      result.error &&
+      SIGNED_OUT_FAILURE_MESSAGES[classifyError(result.error).kind];
+    if (message) {
+      showToast({ message, isError: true });
     }
   }
 
@@ -55,7 +60,9 @@ export function DeleteAccountDialog({
       ]}
       onClose={onClose}
     >
-      {error && <ErrorBanner message="Couldn't finish deleting. Try again." />}
+      {error && (
+        <ErrorBanner message="Couldn't delete your account. Try again." />
+      )}
     </Dialog>
   );
 }
