@@ -7,6 +7,7 @@ import {
   openPub,
   panMap,
   searchFor,
+  swipeLeft,
   swipeRowLeft,
   toggleCheckbox,
 } from './support/discovery';
@@ -113,7 +114,7 @@ test('a ranking carousel scrolls sideways inside the sheet', async ({
   await device.completeOnboarding();
   await page.getByRole('tab', { name: 'Hidden gems' }).click();
 
-  await dragPointer(page, { x: 370, y: 540 }, { x: 20, y: 540 });
+  await swipeLeft(page, 540);
 
   await expect(page.getByText('The Fox & Hounds').first()).toBeInViewport();
   await expect(page.getByRole('tab', { name: 'Hidden gems' })).toBeVisible();

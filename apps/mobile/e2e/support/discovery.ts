@@ -48,13 +48,31 @@ export async function dragPointer(
   await page.mouse.up();
 }
 
+/** Uses touch, because a mouse drag that ends on the control it began on also clicks it. */
+export async function swipeLeft(page: Page, y: number) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: 340, y }],
+  });
+  for (let x = 320; x >= 100; x -= 20) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x, y }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+}
+
 export async function swipeRowLeft(page: Page, name: string) {
   const box = await getPubRow(page, name).boundingBox();
   if (box === null) {
     throw new Error(`the row of "${name}" has no bounding box`);
   }
-  const y = box.y + box.height / 2;
-  await dragPointer(page, { x: 300, y }, { x: 150, y });
+  await swipeLeft(page, box.y + box.height / 2);
 }
 
 export async function panMap(page: Page) {
