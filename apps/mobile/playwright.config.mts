@@ -5,6 +5,8 @@ import getPort from 'get-port';
 import { API_DIRECTORY, PYTHON_PATH } from './scripts/paths.mts';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const MACOS_CHROME_PATH =
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
 // Each worker loads this file again, and inherits the ports of the first load.
 process.env.API_PORT ??= String(await getPort());
@@ -17,6 +19,7 @@ function findChromium(): string | undefined {
     .flatMap(directory =>
       CHROMIUM_NAMES.map(name => path.join(directory, name)),
     )
+    .concat(MACOS_CHROME_PATH)
     .find(existsSync);
 }
 
@@ -56,6 +59,8 @@ export default defineConfig({
     name: 'API',
     command: `"${PYTHON_PATH}" -m dev serve --port ${API_PORT} --throwaway ginnel_e2e_${API_PORT}`,
     cwd: API_DIRECTORY,
+    // The sync simulation sends one account's requests without pausing.
+    env: { ACCOUNT_REQUESTS_PER_MINUTE: '1000000' },
     url: `http://127.0.0.1:${API_PORT}/health/ready`,
     timeout: 300_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
