@@ -54,6 +54,11 @@ describe('parseExportFile', () => {
       buildText({ drinks: [SAMPLE_DRINK, SAMPLE_DRINK] }),
       'appears twice',
     ],
+    [
+      'a current stop out of range',
+      buildText({ crawls: [{ ...sample.crawls[0], currentIndex: 9 }] }),
+      'crawls[0] is missing or not valid',
+    ],
     ['a missing pub', buildText({ pubs: [] }), 'the pub node/1 is missing'],
   ])('names the cause for %s', (_, text, expected) => {
     expect(() => parseExportFile(text)).toThrow(expected);
