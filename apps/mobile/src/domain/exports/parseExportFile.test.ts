@@ -56,7 +56,9 @@ describe('parseExportFile', () => {
     ],
     [
       'a current stop out of range',
-      buildText({ crawls: [{ ...sample.crawls[0], currentIndex: 9 }] }),
+      buildText({
+        crawls: [{ ...sample.crawls[0], state: 'active', currentIndex: 9 }],
+      }),
       'crawls[0] is missing or not valid',
     ],
     ['a missing pub', buildText({ pubs: [] }), 'the pub node/1 is missing'],
