@@ -1,6 +1,7 @@
 import { execa } from 'execa';
 import getPort from 'get-port';
 import { startApiServer } from './apiServer.mts';
+import { waitForServer } from './waitForServer.mts';
 
 async function readPort(settingName: string, defaultPort: number) {
   const value = process.env[settingName] ?? defaultPort;
