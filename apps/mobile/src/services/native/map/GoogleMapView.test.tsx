@@ -6,7 +6,7 @@ import {
   render,
   screen,
 } from '@testing-library/react-native';
-import { PixelRatio, Platform } from 'react-native';
+import { Image, PixelRatio, Platform } from 'react-native';
 import MapView, { MapMarker, MapPolyline } from 'react-native-maps';
 import type { MapCamera, MapViewProps, PubMarker } from '../../map';
 import { GoogleMapView } from './GoogleMapView';
@@ -18,8 +18,15 @@ const renderMarker = jest.spyOn(MapMarker.prototype, 'render');
 const animateCamera = jest
   .spyOn(MapView.prototype, 'animateCamera')
   .mockImplementation();
+const setCamera = jest
+  .spyOn(MapView.prototype, 'setCamera')
+  .mockImplementation();
 
 jest.useFakeTimers();
+
+beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+});
 
 function createMarkers(favouriteIndex?: number): PubMarker[] {
   return Array.from({ length: 500 }, (_, index) => ({
@@ -111,6 +118,54 @@ describe('markers', () => {
     fireEvent.press(getNativeMap(), { nativeEvent: { action } });
 
     expect(onPressMap).toHaveBeenCalledTimes(expectedCount);
+  });
+});
+
+describe('pins', () => {
+  const markers = createMarkers().slice(0, 1);
+  const getPinProps = () => screen.UNSAFE_getByType(MapMarker).props;
+
+  it('uses a marker image on Android', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    renderReadyMap({ markers });
+
+    expect(getPinProps().image).toBeDefined();
+  });
+
+  it('redraws an iOS pin while its image view is loading', () => {
+    renderReadyMap({ markers });
+
+    expect(getPinProps().tracksViewChanges).toBe(true);
+  });
+
+  it('stops redrawing an iOS pin after its image view has loaded', () => {
+    renderReadyMap({ markers });
+
+    fireEvent(screen.UNSAFE_getByType(Image), 'load');
+    act(() => jest.runAllTimers());
+
+    expect(getPinProps().tracksViewChanges).toBe(false);
+  });
+});
+
+describe('a rebuilt map', () => {
+  it('moves to the camera that was requested while it was covered', () => {
+    renderReadyMap();
+    updateMap({ camera: { ...CAMERA, zoom: 12 } });
+
+    fireEvent(getNativeMap(), 'mapReady');
+
+    expect(setCamera.mock.calls).toMatchObject([[{ zoom: 12 }]]);
+  });
+
+  it('stays where the user panned', async () => {
+    renderReadyMap();
+    await panToYork();
+
+    fireEvent(getNativeMap(), 'mapReady');
+
+    expect(setCamera).not.toHaveBeenCalled();
   });
 });
 

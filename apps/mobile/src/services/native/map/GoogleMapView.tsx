@@ -36,6 +36,8 @@ function SizedMap(props: MapViewProps & { size: MapSize }) {
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapView>(null);
+  /** The last requested camera, or null once the user has moved the map. */
+  const targetCameraRef = useRef<Camera | null>(null);
   const [isReady, setIsReady] = useState(false);
   const { padding, position, reportCameraPosition } = useMapCamera(
     props,
@@ -57,6 +59,7 @@ function SizedMap(props: MapViewProps & { size: MapSize }) {
 
   function moveCamera(target: CameraPosition) {
     const camera = convertToCamera(target);
+    targetCameraRef.current = camera;
     // On Android, applying new padding cancels an animation started in the same frame.
     requestAnimationFrame(() => {
       if (isMotionReduced) {
@@ -71,7 +74,18 @@ function SizedMap(props: MapViewProps & { size: MapSize }) {
     reportCameraPosition(target, false);
   }
 
+  /** Android rebuilds a map that another screen covered, and drops any move requested meanwhile. */
+  function handleMapReady() {
+    setIsReady(true);
+    if (targetCameraRef.current) {
+      mapRef.current?.setCamera(targetCameraRef.current);
+    }
+  }
+
   async function handleCameraRest(isUserGesture = false) {
+    if (isUserGesture) {
+      targetCameraRef.current = null;
+    }
     const camera = await mapRef.current?.getCamera();
     if (camera?.zoom !== undefined) {
       const center = {
@@ -100,7 +114,7 @@ function SizedMap(props: MapViewProps & { size: MapSize }) {
       showsBuildings={false}
       showsIndoors={false}
       showsMyLocationButton={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={handleMapReady}
       onRegionChangeComplete={(_region, { isGesture }) =>
         handleCameraRest(isGesture)
       }

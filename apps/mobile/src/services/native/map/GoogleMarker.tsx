@@ -1,9 +1,10 @@
 import { memo, useEffect, useState } from 'react';
-import type { ImageRequireSource } from 'react-native';
+import { Image, type ImageRequireSource, Platform } from 'react-native';
 import { type MapMarkerProps, Marker } from 'react-native-maps';
 import {
   getMarkerZIndex,
   getPinName,
+  PIN_SIZES,
   type PinName,
 } from '../../../components/map/appearance';
 import { MarkerBadge } from '../../../components/map/MarkerBadge';
@@ -19,18 +20,53 @@ const PIN_IMAGES: Record<PinName, ImageRequireSource> = {
   favouriteSelected: require('../../../assets/markers/favouriteSelected.png'),
 };
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const PIN_TIP_ANCHOR = { x: 0.5, y: 1 };
 const VIEW_TRACKING_MS = 1000;
 
+interface ViewMarkerProps extends MapMarkerProps {
+  isLoading?: boolean;
+}
+
 /** The map redraws a tracked view on every frame, so tracking stops once the view has been drawn. */
-function ViewMarker(props: MapMarkerProps) {
+function ViewMarker({ isLoading = false, ...props }: ViewMarkerProps) {
   const [isTracking, setIsTracking] = useState(true);
   useEffect(() => {
+    if (isLoading) {
+      return undefined;
+    }
     const timer = setTimeout(() => setIsTracking(false), VIEW_TRACKING_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [isLoading]);
 
   return (
-    <Marker {...props} anchor={CENTER_ANCHOR} tracksViewChanges={isTracking} />
+    <Marker anchor={CENTER_ANCHOR} {...props} tracksViewChanges={isTracking} />
+  );
+}
+
+interface PinMarkerProps extends MapMarkerProps {
+  pinName: PinName;
+}
+
+function PinMarker({ pinName, ...props }: PinMarkerProps) {
+  const [loadedPinName, setLoadedPinName] = useState<PinName>();
+
+  if (Platform.OS === 'android') {
+    return <Marker {...props} image={PIN_IMAGES[pinName]} />;
+  }
+  // On iOS, `image` loads through [RCTBridge currentBridge], which is nil without the legacy architecture.
+  return (
+    <ViewMarker
+      key={pinName}
+      {...props}
+      anchor={PIN_TIP_ANCHOR}
+      isLoading={loadedPinName !== pinName}
+    >
+      <Image
+        source={PIN_IMAGES[pinName]}
+        onLoad={() => setLoadedPinName(pinName)}
+        style={PIN_SIZES[pinName]}
+      />
+    </ViewMarker>
   );
 }
 
@@ -57,7 +93,7 @@ export const GoogleMarker = memo(({ marker, onPress }: GoogleMarkerProps) => {
   };
 
   return marker.kind === 'pub' ? (
-    <Marker {...markerProps} image={PIN_IMAGES[getPinName(marker)]} />
+    <PinMarker {...markerProps} pinName={getPinName(marker)} />
   ) : (
     // A changed badge is mounted again, which restarts the tracking.
     <ViewMarker key={JSON.stringify(marker)} {...markerProps}>
