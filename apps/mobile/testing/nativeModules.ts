@@ -16,6 +16,7 @@ export const nativeModules = {
     exists: jest.fn(),
     mkdir: jest.fn(),
     readFile: jest.fn(),
+    stat: jest.fn(),
     unlink: jest.fn(),
     writeFile: jest.fn(),
   },
@@ -37,7 +38,7 @@ export const nativeModules = {
     configure() {},
     getCurrentState: jest.fn(),
   },
-  RNDocumentPicker: { pick: jest.fn() },
+  RNDocumentPicker: { keepLocalCopy: jest.fn(), pick: jest.fn() },
   RNFusedLocation: {
     ...eventEmitterMethods,
     getCurrentPosition: jest.fn(),

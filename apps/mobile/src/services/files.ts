@@ -1,5 +1,5 @@
 export interface PickedFile {
-  /** Known before the file is read. It is 0 when the source app reports no size. */
+  /** Known before the file is read. */
   sizeBytes: number;
   /** Decodes the file as UTF-8, once. The text may start with a byte order mark. */
   readText(): Promise<string>;

@@ -34,12 +34,19 @@ describe('exports', () => {
 });
 
 describe('pickFile', () => {
-  function pickFileAt(platform: 'android' | 'ios', uri: string) {
+  const COPY_SIZE_BYTES = 60_000_000;
+
+  function pickFileAt(
+    platform: 'android' | 'ios',
+    uri: string,
+    size: number | null = 22,
+  ) {
     jest.replaceProperty(Platform, 'OS', platform);
     RNDocumentPicker.pick.mockResolvedValue([
-      { uri, name: 'my export.json', size: 22, type: 'application/json' },
+      { uri, name: 'my export.json', size, type: 'application/json' },
     ]);
     ReactNativeFs.readFile.mockResolvedValue(BASE64_TEXT);
+    ReactNativeFs.stat.mockResolvedValue({ size: COPY_SIZE_BYTES });
     return nativeFiles.pickFile();
   }
 
@@ -67,6 +74,26 @@ describe('pickFile', () => {
     expect(ReactNativeFs.unlink).toHaveBeenCalledWith(
       '/app/tmp/my export.json',
     );
+  });
+
+  it('measures a copy when the provider reports no size', async () => {
+    RNDocumentPicker.keepLocalCopy.mockResolvedValue([
+      { status: 'success', localUri: 'file:///app/cache/1/import.json' },
+    ]);
+
+    const file = await pickFileAt('android', 'content://drive/7', null);
+
+    expect(file?.sizeBytes).toBe(COPY_SIZE_BYTES);
+  });
+
+  it('rejects when a file of unknown size cannot be copied', async () => {
+    RNDocumentPicker.keepLocalCopy.mockResolvedValue([
+      { status: 'error', copyError: 'No space left on device' },
+    ]);
+
+    await expect(
+      pickFileAt('android', 'content://drive/7', null),
+    ).rejects.toThrow('No space left on device');
   });
 
   it('resolves to null when the picker is cancelled', async () => {

@@ -3,31 +3,58 @@ import {
   exists,
   mkdir,
   readFile,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
+  keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import type { FileService } from '../files';
+import type { FileService, PickedFile } from '../files';
 
 /** On Android, react-native-share can share only files under the cache directory. */
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
 
-async function readPickedFile(uri: string): Promise<string> {
-  if (Platform.OS === 'android') {
-    return readFile(uri, 'utf8');
-  }
-  // iOS gives the percent-encoded URL of a temporary copy, which belongs to the app.
-  const copyPath = decodeURIComponent(uri);
+async function readAndDeleteFile(filePath: string): Promise<string> {
   try {
-    return await readFile(copyPath, 'utf8');
+    return await readFile(filePath, 'utf8');
   } finally {
-    await unlink(copyPath);
+    await unlink(filePath);
   }
+}
+
+/** `copyUri` is the percent-encoded URL of a temporary copy, which belongs to the app. */
+async function openTemporaryCopy(copyUri: string): Promise<PickedFile> {
+  const copyPath = decodeURIComponent(copyUri);
+  const { size } = await stat(copyPath);
+  return { sizeBytes: size, readText: () => readAndDeleteFile(copyPath) };
+}
+
+async function copyToCache(uri: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'import.json' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  }
+  return copy.localUri;
+}
+
+async function pickDocument(): Promise<PickedFile> {
+  // No type filter: mail and cloud apps often give a JSON file another MIME type.
+  const [{ uri, size }] = await pick({ mode: 'import' });
+  if (Platform.OS === 'ios') {
+    return openTemporaryCopy(uri);
+  }
+  // An Android provider may report no size, and then only a copy can be measured.
+  return size === null
+    ? openTemporaryCopy(await copyToCache(uri))
+    : { sizeBytes: size, readText: () => readFile(uri, 'utf8') };
 }
 
 export const nativeFiles: FileService = {
@@ -44,9 +71,7 @@ export const nativeFiles: FileService = {
   },
   async pickFile() {
     try {
-      // No type filter: mail and cloud apps often give a JSON file another MIME type.
-      const [{ uri, size }] = await pick({ mode: 'import' });
-      return { sizeBytes: size ?? 0, readText: () => readPickedFile(uri) };
+      return await pickDocument();
     } catch (error) {
       if (
         isErrorWithCode(error) &&
