@@ -1,5 +1,11 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useContext, useEffect } from 'react';
+import {
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useId,
+} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -34,6 +40,7 @@ export function Overlay({
   const { backButton } = useServices();
   const registerOverlay = useContext(OverlayContext);
   const dismissToast = useDismissToast();
+  const overlayId = useId();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -41,11 +48,15 @@ export function Overlay({
     return registerOverlay?.();
   }, [dismissToast, registerOverlay]);
 
-  useEffect(() => backButton.subscribe(onClose), [backButton, onClose]);
+  // Subscribing again would take the back button from an overlay that opened later.
+  const handleBackPress = useEffectEvent(onClose);
+  useEffect(() => backButton.subscribe(() => handleBackPress()), [backButton]);
 
   return (
     <Portal>
       <Animated.View
+        // The portal host lists overlays without keys, so one would inherit another's state.
+        key={overlayId}
         role="dialog"
         aria-modal
         aria-label={accessibilityLabel}
