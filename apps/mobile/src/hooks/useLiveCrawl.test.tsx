@@ -2,7 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { createCrawlGroup, syncPhones } from '../../testing/phone';
-import { removeCrawl, renameCrawl } from '../../testing/phoneActions';
+import {
+  listRequestedRoutes,
+  removeCrawl,
+  renameCrawl,
+} from '../../testing/phoneActions';
 import { renderScreen } from '../../testing/render';
 import { useGetCrawlQuery } from '../store/crawls/crawlsApi';
 import { useLiveCrawl } from './useLiveCrawl';
@@ -26,7 +30,7 @@ async function renderMemberScreen() {
   ));
   await renderScreen(member, { content });
   await waitFor(() => expect(countSockets()).toBeGreaterThan(0));
-  return { ...group, countSockets };
+  return { ...group, serverCrawl, countSockets };
 }
 
 it("shows the owner's edit with no refresh", async () => {
@@ -45,6 +49,24 @@ it('detaches the crawl when the owner deletes it', async () => {
   await act(() => syncPhones(owner));
 
   expect(await screen.findAllByText('Detached')).toHaveLength(2);
+});
+
+it('coalesces a burst of events', async () => {
+  const { owner, member, crawl, serverCrawl } = await renderMemberScreen();
+  await renameCrawl(owner, crawl, 'Renamed');
+
+  await act(async () => {
+    for (let index = 0; index < 30; index += 1) {
+      serverCrawl?.eventListeners.forEach(sendEvent => sendEvent());
+    }
+    await syncPhones(owner, member);
+  });
+  await screen.findAllByText('Renamed');
+
+  const refreshRoutes = listRequestedRoutes(member).filter(route =>
+    route.endsWith(crawl.id),
+  );
+  expect(refreshRoutes.length).toBeLessThan(10);
 });
 
 it('shares one socket between subscribers', async () => {

@@ -14,6 +14,7 @@ export const baseApi = createApi({
     'Report',
     'RecentSearch',
     'Crawl',
+    'LiveCrawl',
     'Drink',
     'Sync',
     'Pub',

@@ -33,6 +33,7 @@ export const sharingApi = baseApi.injectEndpoints({
     watchCrawl: build.query<void, string>({
       queryFn: refreshCrawlQueryFn,
       keepUnusedDataFor: 0,
+      providesTags: (_result, _error, id) => [{ type: 'LiveCrawl', id }],
       async onCacheEntryAdded(crawlId, lifecycle) {
         const { services, sessionStore } = getDependencies(lifecycle);
         if (sessionStore.token === null) {
@@ -41,11 +42,10 @@ export const sharingApi = baseApi.injectEndpoints({
         const stopWatching = watchCrawlEvents(services, {
           crawlId,
           token: sessionStore.token,
+          // All the invalidations that arrive during a request cause one further request.
           onStale: () => {
             lifecycle.dispatch(
-              sharingApi.endpoints.refreshCrawl.initiate(crawlId, {
-                track: false,
-              }),
+              baseApi.util.invalidateTags([{ type: 'LiveCrawl', id: crawlId }]),
             );
           },
         });
