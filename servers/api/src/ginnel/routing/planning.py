@@ -24,7 +24,7 @@ def plan_matrix(network: StreetNetwork | None, waypoints: Sequence[Coordinate]) 
 
     def get_distance_m(origin: Coordinate, destination: Coordinate) -> int:
         straight_distance_m = round(calculate_distance_m(origin, destination))
-        return routed_distances_m.get((origin, destination), straight_distance_m)
+        return max(routed_distances_m.get((origin, destination), 0), straight_distance_m)
 
     return DistanceMatrix(
         distances_m=[
@@ -47,9 +47,14 @@ def estimate_leg(origin: Coordinate, destination: Coordinate) -> Leg:
 
 
 def _plan_leg(network: StreetNetwork | None, origin: Coordinate, destination: Coordinate) -> Leg:
-    if network is None or calculate_distance_m(origin, destination) > MAX_LEG_SPAN_M:
-        return estimate_leg(origin, destination)
-    return network.find_leg(origin, destination) or estimate_leg(origin, destination)
+    estimate = estimate_leg(origin, destination)
+    if network is None or estimate.distance_m > MAX_LEG_SPAN_M:
+        return estimate
+    leg = network.find_leg(origin, destination) or estimate
+    # Valhalla measures between the nearest street points, so facing pubs would be 0 m apart.
+    if leg.distance_m < estimate.distance_m:
+        leg.distance_m, leg.duration_s = estimate.distance_m, estimate.duration_s
+    return leg
 
 
 def _select_routable_waypoints(

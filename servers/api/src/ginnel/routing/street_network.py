@@ -10,6 +10,7 @@ from pydantic import AliasPath, BaseModel, Field
 from valhalla import Actor, ValhallaError
 
 from ginnel.core.geo import Coordinate
+from ginnel.routing.instructions import format_instruction
 from ginnel.routing.schemas import Leg, Step
 from ginnel.routing.tiles import create_valhalla_config
 
@@ -28,6 +29,11 @@ _REQUEST_DEFAULTS = {
         }
     },
     "language": "en-GB",
+}
+_LOCATION_DEFAULTS = {
+    "search_cutoff": MAX_STREET_DISTANCE_M,
+    # The line nearest to a waterside pub may be a ferry's, which `use_ferry` does not exclude.
+    "search_filter": {"exclude_ferry": True},
 }
 
 
@@ -81,7 +87,7 @@ class StreetNetwork:
             polyline=leg.shape,
             steps=[
                 Step(
-                    instruction=maneuver.instruction.removesuffix("."),
+                    instruction=format_instruction(maneuver.instruction),
                     distance_m=round(maneuver.length_km * 1000),
                     point_index=maneuver.begin_shape_index,
                 )
@@ -129,11 +135,8 @@ def _create_actor(tiles_directory: Path) -> Actor:
         return Actor(Path(config_file.name))
 
 
-def _build_locations(waypoints: Sequence[Coordinate]) -> list[dict[str, float]]:
-    return [
-        {"lat": waypoint.lat, "lon": waypoint.lon, "search_cutoff": MAX_STREET_DISTANCE_M}
-        for waypoint in waypoints
-    ]
+def _build_locations(waypoints: Sequence[Coordinate]) -> list[dict[str, object]]:
+    return [{**_LOCATION_DEFAULTS, "lat": lat, "lon": lon} for lat, lon in waypoints]
 
 
 def _send_request(action: Callable[[str], str], **parameters: object) -> str | None:

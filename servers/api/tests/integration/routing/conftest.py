@@ -14,7 +14,7 @@ from tests.support.osm import Entity, create_node, create_streets, write_osm_fil
 
 @pytest.fixture(scope="session")
 def tiles_directory(tmp_path_factory: pytest.TempPathFactory) -> Path:
-    """The standard streets, a road 12 km south, and an unconnected street 2 km north."""
+    """The standard streets, a road 12 km south, an unconnected street 2 km north and a ferry."""
     entities: list[Entity] = [
         *create_streets(),
         create_node(1, -12_000),
@@ -22,6 +22,9 @@ def tiles_directory(tmp_path_factory: pytest.TempPathFactory) -> Path:
         create_node(2, 2_000),
         create_node(3, 2_100),
         Way(id=2, nodes=[2, 3], tags={"highway": "residential"}),
+        create_node(4, 400, -50),
+        create_node(5, 0, -50),
+        Way(id=3, nodes=[902, 4, 5, 901], tags={"route": "ferry", "foot": "yes"}),
     ]
     directory = tmp_path_factory.mktemp("tiles")
     build_tiles(write_osm_file(directory / "streets.osm", entities), directory)

@@ -15,6 +15,12 @@ def test_matrix_holds_walking_distances(client: TestClient) -> None:
     assert not matrix.is_estimate
 
 
+def test_distance_across_a_street_is_the_straight_line(client: TestClient) -> None:
+    matrix = fetch_matrix(client, create_coordinate(200, -10), create_coordinate(200, 10))
+
+    assert matrix.distances_m == [[0, 20], [20, 0]]
+
+
 @pytest.mark.parametrize(
     "outlier_distance_m",
     [

@@ -49,6 +49,18 @@ def test_leg_to_the_same_point_has_no_length(client: TestClient) -> None:
     assert leg.distance_m == 0
 
 
+def test_leg_across_a_street_is_as_long_as_the_straight_line(client: TestClient) -> None:
+    [leg] = fetch_legs(client, create_coordinate(200, -10), create_coordinate(200, 10))
+
+    assert (leg.distance_m, leg.duration_s) == (20, 15)
+
+
+def test_waypoint_beside_a_ferry_is_reached_by_street(client: TestClient) -> None:
+    [leg] = fetch_legs(client, create_coordinate(100), create_coordinate(200, -40))
+
+    assert leg.steps[0].instruction == "Walk north on High Street"
+
+
 @pytest.mark.parametrize(
     "destination",
     [
