@@ -27,7 +27,7 @@ def import_osm(
     """Replace the pubs, places and walking tiles with those of an OpenStreetMap extract."""
     settings = load_data_settings()
     try:
-        with show_stages() as start_stage:
+        with _show_stages() as start_stage:
             summary = import_osm_file(file, settings, replace=replace, on_stage=start_stage)
     except OsmImportError as error:
         _exit_with_error(str(error))
@@ -41,7 +41,7 @@ def import_osm(
 
 
 @contextmanager
-def show_stages() -> Iterator[Callable[[str], None]]:
+def _show_stages() -> Iterator[Callable[[str], None]]:
     """Yield a function that ticks off the current stage and starts timing the next."""
     columns = (
         SpinnerColumn(finished_text="✓"),

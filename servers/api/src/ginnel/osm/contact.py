@@ -16,16 +16,14 @@ def parse_postcode(tags: Tags) -> str | None:
     return f"{match['district']} {match['unit']}" if match else None
 
 
-def parse_locality(tags: Tags) -> str | None:
-    """Prefer the village or town, because `addr:city` often holds a distant post town."""
-    return _get_first_value(tags, "addr:village", "addr:town", "addr:city", "addr:suburb")
-
-
-def parse_address(tags: Tags) -> str | None:
+def parse_address(tags: Tags, default_locality: str | None) -> str | None:
     street = _get_first_value(tags, "addr:street", "addr:place")
     house_number = _get_first_value(tags, "addr:housenumber")
     first_line = f"{house_number} {street}" if street and house_number else street
-    return ", ".join(filter(None, [first_line, parse_locality(tags), parse_postcode(tags)])) or None
+    # The village or town comes first, because `addr:city` often holds a distant post town.
+    locality = _get_first_value(tags, "addr:village", "addr:town", "addr:city", "addr:suburb")
+    parts = [first_line, locality or default_locality, parse_postcode(tags)]
+    return ", ".join(filter(None, parts)) or None
 
 
 def parse_phone(tags: Tags) -> str | None:

@@ -1,5 +1,6 @@
 """Streams OSM files, so that memory holds only the elements that were asked for."""
 
+import re
 from collections.abc import Iterable, Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -18,6 +19,8 @@ type TagPairs = Iterable[tuple[str, str]]
 
 # About 10 cm.
 _COORDINATE_DECIMAL_COUNT = 6
+# "The Ship;Ship Hotel" is two names. A semicolon before a space is punctuation.
+_NAME_SEPARATOR = re.compile(r";(?! )")
 
 
 @dataclass(frozen=True, slots=True)
@@ -30,7 +33,8 @@ class Element:
 
     @property
     def name(self) -> str:
-        return " ".join(self.tags.get("name", "").split())
+        first_name = _NAME_SEPARATOR.split(self.tags.get("name", ""))[0]
+        return " ".join(first_name.split())
 
 
 def read_elements(osm_file: Path, tag_pairs: TagPairs, work_directory: Path) -> list[Element]:

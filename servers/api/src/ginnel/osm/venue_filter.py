@@ -8,7 +8,7 @@ from ginnel.osm.reader import Element
 VENUE_AMENITIES = ("pub", "biergarten", "bar")
 
 _PRIVATE_ACCESS_VALUES = {"private", "members", "no"}
-_PRIVATE_NAME = re.compile(r"\bprivate (?:members|club)\b", re.IGNORECASE)
+_PRIVATE_NAME = re.compile(r"\b(?:private members|private club|members only)\b", re.IGNORECASE)
 
 _CLOSED_KEYS = ("disused", "abandoned", "closed", "demolished")
 _CLOSED_WORD = r"(?:closed(?: down)?|disused|derelict|demolished|vacant)"

@@ -35,6 +35,20 @@ def test_tags_reach_the_api(client: TestClient, settings: Settings) -> None:
     assert expected_fields.items() <= client.get("/pubs/node/1").json().items()
 
 
+@pytest.mark.parametrize(
+    ("tags", "expected_address"),
+    [({}, "Otley"), ({"addr:postcode": "LS21 1AD"}, "Otley, LS21 1AD")],
+)
+def test_address_without_a_town_gets_the_nearby_one(
+    client: TestClient, settings: Settings, tags: dict[str, str], expected_address: str
+) -> None:
+    town = create_node(2, 500, place="town", name="Otley")
+
+    import_entities(settings, [create_node(1, **PUB_TAGS, **tags), town])
+
+    assert client.get("/pubs/node/1").json()["address"] == expected_address
+
+
 def test_both_ids_of_a_duplicate_open_one_pub(client: TestClient, settings: Settings) -> None:
     import_entities(settings, [create_node(1, **PUB_TAGS), create_node(2, 20, **PUB_TAGS)])
 

@@ -16,7 +16,11 @@ from ginnel.osm.contact import parse_address, parse_phone, parse_postcode, parse
     ],
 )
 def test_address_joins_its_parts(tags: dict[str, str], expected_address: str | None) -> None:
-    assert parse_address(tags) == expected_address
+    assert parse_address(tags, default_locality=None) == expected_address
+
+
+def test_tagged_locality_outranks_the_default() -> None:
+    assert parse_address({"addr:city": "Leeds"}, default_locality="Holbeck") == "Leeds"
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,14 @@ import pytest
 from osmium.osm.mutable import Relation, Way
 
 from ginnel.osm.reader import Element, read_elements
-from tests.support.osm import PUB_TAGS, Entity, create_coordinate, create_node, write_osm_file
+from tests.support.osm import (
+    PUB_TAGS,
+    Entity,
+    create_coordinate,
+    create_element,
+    create_node,
+    write_osm_file,
+)
 
 
 def read_pubs(directory: Path, entities: list[Entity], suffix: str = ".osm.pbf") -> list[Element]:
@@ -43,6 +50,18 @@ def test_outline_is_placed_at_its_centre(tmp_path: Path, outline: list[Entity]) 
     [pub] = read_pubs(tmp_path, [*corners, *outline])
 
     assert pub.coordinate == pytest.approx(create_coordinate(10, 20), abs=1e-6)
+
+
+@pytest.mark.parametrize(
+    ("value", "expected_name"),
+    [
+        (" The  Ship ", "The Ship"),
+        ("The Ship;Ship Hotel", "The Ship"),
+        ("Eat; Drink", "Eat; Drink"),
+    ],
+)
+def test_name_is_the_first_value_of_its_tag(value: str, expected_name: str) -> None:
+    assert create_element(name=value).name == expected_name
 
 
 def test_way_with_no_node_in_the_file_is_left_out(tmp_path: Path) -> None:

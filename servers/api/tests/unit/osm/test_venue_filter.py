@@ -11,6 +11,7 @@ from tests.support.osm import create_element
         ({"access": "private"}, SkipReason.PRIVATE),
         ({"access": "members"}, SkipReason.PRIVATE),
         ({"name": "The Albion Private Members Club"}, SkipReason.PRIVATE),
+        ({"name": "The Albion Club (Members only)"}, SkipReason.PRIVATE),
         ({"disused": "yes"}, SkipReason.CLOSED),
         ({"opening_hours": "closed"}, SkipReason.CLOSED),
         ({"opening_hours": "Permanently Closed"}, SkipReason.CLOSED),
