@@ -20,8 +20,6 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double, nullable=False),
         sa.Column("lon", sa.Double, nullable=False),
         sa.Column("address", sa.Text),
-        sa.Column("postcode", sa.Text),
-        sa.Column("locality", sa.Text),
         sa.Column("opening_hours", sa.Text),
         sa.Column("opening_periods", JSONB),
         sa.Column("beer_garden", sa.Boolean),
@@ -35,7 +33,11 @@ def upgrade() -> None:
         sa.Column("is_closed", sa.Boolean, nullable=False, server_default=sa.false()),
     )
     op.create_index(
-        "ix_pubs_location", "pubs", [sa.text("point(lon, lat)")], postgresql_using="gist"
+        "ix_pubs_location",
+        "pubs",
+        [sa.text("point(lon, lat)")],
+        postgresql_using="gist",
+        postgresql_include=["id", "lat", "lon", "kind", "is_closed"],
     )
     op.create_table(
         "pub_aliases",

@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -75,7 +76,9 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock = get_utc_now) -
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         async with (
             open_resources(settings, clock) as resources,
-            open_routing_service(resources.session_factory, settings.data_directory) as routing,
+            open_routing_service(
+                resources.read_session_factory, settings.data_directory
+            ) as routing,
             open_event_bus(resources.redis, settings.redis_key_prefix) as crawl_event_bus,
         ):
             app.state.resources = resources
@@ -98,4 +101,7 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock = get_utc_now) -
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings()
-    return create_app(settings, SmtpMailer(settings))
+    app = create_app(settings, SmtpMailer(settings))
+    # Otherwise every full collection stalls requests to scan the modules loaded so far.
+    gc.freeze()
+    return app

@@ -8,7 +8,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from redis.asyncio import Redis
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from ginnel.core.clock import Clock
 from ginnel.core.database import SessionFactory
@@ -51,6 +51,10 @@ async def _open_read_session(connection: HTTPConnection) -> AsyncIterator[AsyncS
         yield session
 
 
+async def _get_read_engine(connection: HTTPConnection) -> AsyncEngine:
+    return _get_resources(connection).read_engine
+
+
 async def _get_redis(connection: HTTPConnection) -> Redis:
     return _get_resources(connection).redis
 
@@ -82,6 +86,8 @@ SessionFactoryDep = Annotated[SessionFactory, Depends(_get_session_factory)]
 SessionDep = Annotated[AsyncSession, Depends(_open_session, scope="function")]
 # For routes that only read: it saves the round trips of BEGIN and COMMIT.
 ReadSessionDep = Annotated[AsyncSession, Depends(_open_read_session, scope="function")]
+# For a busy route with one statement, where opening a session is a large part of the work.
+ReadEngineDep = Annotated[AsyncEngine, Depends(_get_read_engine)]
 RedisDep = Annotated[Redis, Depends(_get_redis)]
 RateLimiterDep = Annotated[RateLimiter, Depends(_get_rate_limiter)]
 LookupRateLimiterDep = Annotated[RateLimiter, Depends(_get_lookup_rate_limiter)]

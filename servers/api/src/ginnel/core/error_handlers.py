@@ -65,13 +65,12 @@ async def handle_error(_connection: HTTPConnection, error: Exception) -> JSONRes
     if isinstance(error, HTTPException):
         error_code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.BAD_REQUEST)
         return _create_error_response(error.status_code, error_code, error.detail, error.headers)
-    if isinstance(error, OUTAGE_ERRORS):
-        dependency = "redis" if isinstance(error, RedisError) else "database"
-        logger.error("dependency_unavailable", dependency=dependency, exc_info=error)
+    if isinstance(error, (*OUTAGE_ERRORS, TimeoutError)):
+        logger.error("dependency_unavailable", exc_info=error)
         return _create_error_response(
             HTTPStatus.SERVICE_UNAVAILABLE,
             ErrorCode.SERVICE_UNAVAILABLE,
-            f"{dependency} is unavailable",
+            "a dependency is unavailable or timed out",
             {"Retry-After": str(OUTAGE_RETRY_AFTER_S)},
         )
     logger.error("unhandled_exception", exc_info=error)

@@ -19,6 +19,7 @@ class ErrorCode(StrEnum):
     INVALID_CODE = auto()
     CODE_EXPIRED = auto()
     MAIL_UNAVAILABLE = auto()
+    SYNC_QUOTA_REACHED = auto()
 
     PUB_NOT_FOUND = auto()
     QUIZ_ALREADY_REPORTED = auto()

@@ -1,3 +1,4 @@
+import asyncio
 import time
 from http import HTTPStatus
 from uuid import uuid4
@@ -11,6 +12,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from ginnel.core.error_handlers import handle_error
 
 MAX_BODY_SIZE_BYTES = 2 * 1024 * 1024
+# A hung PostgreSQL enforces no statement timeout, so requests have a deadline of their own.
+REQUEST_TIMEOUT_S = 15
 REQUEST_ID_HEADER = "X-Request-ID"
 
 logger = structlog.get_logger()
@@ -40,7 +43,8 @@ class RequestLogMiddleware:
 
         with structlog.contextvars.bound_contextvars(request_id=request_id):
             try:
-                await self.app(scope, receive, send_with_request_id)
+                async with asyncio.timeout(REQUEST_TIMEOUT_S):
+                    await self.app(scope, receive, send_with_request_id)
             except Exception as error:
                 if status_code is not None:
                     raise

@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 from redis.asyncio import Redis
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from ginnel.core.clock import Clock
 from ginnel.core.database import SessionFactory, create_database_engine, create_session_factory
@@ -18,6 +19,7 @@ class Resources:
     settings: Settings
     clock: Clock
     session_factory: SessionFactory
+    read_engine: AsyncEngine
     read_session_factory: SessionFactory
     redis: Redis
     rate_limiter: RateLimiter
@@ -36,6 +38,7 @@ async def open_resources(settings: Settings, clock: Clock) -> AsyncIterator[Reso
             settings=settings,
             clock=clock,
             session_factory=create_session_factory(engine),
+            read_engine=read_engine,
             read_session_factory=create_session_factory(read_engine),
             redis=redis,
             rate_limiter=RateLimiter(redis, settings),

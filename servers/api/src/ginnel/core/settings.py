@@ -4,6 +4,7 @@ from typing import Annotated, Literal, Self
 from pydantic import (
     Field,
     IPvAnyNetwork,
+    PositiveInt,
     SecretStr,
     ValidationError,
     field_validator,
@@ -33,6 +34,7 @@ class Settings(DataSettings):
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
     public_url: str = Field(pattern=r"^https?://[^/]")
     trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode] = []
+    account_requests_per_minute: PositiveInt = 1000
 
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)

@@ -35,6 +35,8 @@ async def list_ranked_pubs(
     week_start = now - TRENDING_WINDOW
     if area and (pub_ids := await repository.rank_area_pubs(session, kind, area, week_start)):
         return await _create_response(session, pub_ids, RankingScope.NEARBY, now)
+    # Requests that wait for the cache must not hold the connections that its reload needs.
+    await session.close()
     uk_ranking = await uk_ranking_cache.get_ranking(
         kind, now, lambda: repository.rank_uk_pubs(session, kind, week_start)
     )

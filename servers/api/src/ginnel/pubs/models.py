@@ -29,7 +29,13 @@ class Pub(Base):
 
     __tablename__ = "pubs"
     __table_args__ = (
-        Index("ix_pubs_location", text("point(lon, lat)"), postgresql_using="gist"),
+        Index(
+            "ix_pubs_location",
+            text("point(lon, lat)"),
+            postgresql_using="gist",
+            # An area's pubs are then counted and sorted without reading the table.
+            postgresql_include=["id", "lat", "lon", "kind", "is_closed"],
+        ),
         _create_trigram_index("ix_pubs_search_name_trigrams"),
     )
 
@@ -40,8 +46,6 @@ class Pub(Base):
     lat: Mapped[float]
     lon: Mapped[float]
     address: Mapped[str | None]
-    postcode: Mapped[str | None]
-    locality: Mapped[str | None]
     opening_hours: Mapped[str | None]
     opening_periods: Mapped[list[dict[str, int]] | None] = mapped_column(JSONB(none_as_null=True))
     # NULL means that OpenStreetMap does not say.

@@ -16,7 +16,7 @@ from sqlalchemy import (
     true,
     union_all,
 )
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from ginnel.pubs.features import FILTER_CONDITIONS
 from ginnel.pubs.models import Pub, PubAlias, PubKind
@@ -72,14 +72,15 @@ def _build_nearby_statement(filters: frozenset[PubFilter], include_bars: bool) -
 
 
 async def get_nearby_pubs_json(
-    session: AsyncSession, query: NearbyPubsQuery, quiz_window_start: datetime
+    engine: AsyncEngine, query: NearbyPubsQuery, quiz_window_start: datetime
 ) -> str:
-    result = await session.execute(
-        _build_nearby_statement(frozenset(query.filters), query.include_bars),
-        create_area_parameters(query.area)
-        | {"limit": query.limit, "quiz_window_start": quiz_window_start},
-    )
-    return result.scalar_one()
+    async with engine.connect() as connection:
+        result = await connection.execute(
+            _build_nearby_statement(frozenset(query.filters), query.include_bars),
+            create_area_parameters(query.area)
+            | {"limit": query.limit, "quiz_window_start": quiz_window_start},
+        )
+        return result.scalar_one()
 
 
 async def list_pubs_by_id(

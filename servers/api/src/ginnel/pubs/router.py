@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Path, Query, Response
 
-from ginnel.core.dependencies import NowDep, ReadSessionDep
+from ginnel.core.dependencies import NowDep, ReadEngineDep, ReadSessionDep
 from ginnel.core.errors import describe_errors
 from ginnel.pubs import service
 from ginnel.pubs.schemas import PUB_ID_PATTERN, NearbyPubsQuery, NearbyPubsResponse, PubResponse
@@ -16,10 +16,10 @@ router = APIRouter(tags=["pubs"])
 
 @router.get("/pubs", response_model=NearbyPubsResponse)
 async def list_nearby_pubs(
-    query: Annotated[NearbyPubsQuery, Query()], session: ReadSessionDep, now: NowDep
+    query: Annotated[NearbyPubsQuery, Query()], engine: ReadEngineDep, now: NowDep
 ) -> Response:
     """List the pubs in a radius, nearest first."""
-    body = await service.get_nearby_pubs_json(session, query, now)
+    body = await service.get_nearby_pubs_json(engine, query, now)
     return Response(body, media_type="application/json")
 
 

@@ -8,7 +8,7 @@ from ginnel.core.schemas import ApiModel, Latitude, Longitude
 from ginnel.pubs.models import PubKind
 from ginnel.pubs.reports.schemas import Weekday
 
-PUB_ID_PATTERN = r"^(node|way|relation)/-?[0-9]{1,19}$"
+PUB_ID_PATTERN = r"^(node|way|relation)/[0-9]{1,19}$"
 DEFAULT_RADIUS_M = 1500
 DEFAULT_PUB_LIMIT = 100
 MAX_PUB_LIMIT = 500

@@ -30,7 +30,7 @@ _FIELDS = (
         Pub.kind,
         Pub.lat,
         Pub.lon,
-        func.coalesce(Pub.address, Pub.locality).label("address"),
+        Pub.address,
         Pub.opening_hours.label("openingHours"),
         Pub.opening_periods.label("openingPeriods"),
         *(value.is_(True).label(feature.value) for feature, value in _FEATURES.items()),

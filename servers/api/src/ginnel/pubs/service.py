@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from datetime import datetime, timedelta
 
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from ginnel.core.errors import ErrorCode, NotFoundError
 from ginnel.pubs import repository
@@ -10,9 +10,9 @@ from ginnel.pubs.schemas import NearbyPubsQuery, PubResponse
 QUIZ_REPORT_LIFETIME = timedelta(days=60)
 
 
-async def get_nearby_pubs_json(session: AsyncSession, query: NearbyPubsQuery, now: datetime) -> str:
+async def get_nearby_pubs_json(engine: AsyncEngine, query: NearbyPubsQuery, now: datetime) -> str:
     """Return a serialised `NearbyPubsResponse`."""
-    return await repository.get_nearby_pubs_json(session, query, now - QUIZ_REPORT_LIFETIME)
+    return await repository.get_nearby_pubs_json(engine, query, now - QUIZ_REPORT_LIFETIME)
 
 
 async def resolve_pub_ids(session: AsyncSession, pub_ids: Collection[str]) -> dict[str, str]:

@@ -33,6 +33,10 @@ MIN_PLACE_SIMILARITY = 0.4
 CLOSE_MATCH_SCORE = 0.8
 PREFIX_SIMILARITY_WEIGHT = 0.3
 DISTANCE_WEIGHT = 0.1
+# When the query names a place, the user's position only chooses among places of that name.
+USER_DISTANCE_WEIGHT = 0.1
+
+BIGGEST_PLACE_FIRST = (Place.importance.desc(), func.length(Place.search_name), Place.id)
 
 
 class PubMatch(NamedTuple):
@@ -48,6 +52,10 @@ def _has_word_prefix(name: SQLColumnExpression[str], text: str) -> ColumnElement
 def _is_any_of(name: SQLColumnExpression[str], texts: list[str]) -> ColumnElement[bool]:
     # One string, because the driver takes milliseconds to encode a list of a thousand.
     return name == any_(func.string_to_array(",".join(texts), ","))
+
+
+def _build_user_distance_m(position: Coordinate | None) -> ColumnElement[float]:
+    return build_pub_distance_m(*position) if position else literal(0.0)
 
 
 def _select_pub_matches(text: str, distance_m: ColumnElement[float]) -> Select[str, bool, bool]:
@@ -77,17 +85,18 @@ def _select_pub_matches(text: str, distance_m: ColumnElement[float]) -> Select[s
 async def match_pubs(
     session: AsyncSession, text: str, position: Coordinate | None
 ) -> list[PubMatch]:
-    distance_m = build_pub_distance_m(*position) if position else literal(0.0)
-    return [PubMatch(*row) for row in await session.execute(_select_pub_matches(text, distance_m))]
+    result = await session.execute(_select_pub_matches(text, _build_user_distance_m(position)))
+    return [PubMatch(*row) for row in result]
 
 
 async def match_pubs_near_place(
-    session: AsyncSession, text: str, place_name: str
+    session: AsyncSession, text: str, place_name: str, position: Coordinate | None
 ) -> list[PubMatch]:
-    distance_m = build_pub_distance_m(Place.lat, Place.lon)
+    place_distance_m = build_pub_distance_m(Place.lat, Place.lon)
+    distance_m = place_distance_m + USER_DISTANCE_WEIGHT * _build_user_distance_m(position)
     result = await session.execute(
         _select_pub_matches(text, distance_m)
-        .join(Place, distance_m <= PLACE_RADIUS_M)
+        .join(Place, place_distance_m <= PLACE_RADIUS_M)
         .where(Place.search_name == place_name)
     )
     # A pub may be near two places of the same name.
@@ -100,7 +109,7 @@ async def match_places_by_prefix(session: AsyncSession, text: str) -> Sequence[P
     result = await session.scalars(
         select(Place)
         .where(_has_word_prefix(Place.search_name, text))
-        .order_by(is_named.desc(), Place.importance.desc(), Place.id)
+        .order_by(is_named.desc(), *BIGGEST_PLACE_FIRST)
         .limit(MAX_PLACE_COUNT)
     )
     return result.all()
@@ -110,6 +119,8 @@ async def match_similar_places(
     session: AsyncSession, text: str, extra_names: Collection[str]
 ) -> Sequence[Place]:
     is_named = _is_any_of(Place.search_name, [*list_one_edit_variants(text), *extra_names])
+    # In "clifton bristol", the first name is the place and the second only locates it.
+    begins_text = func.starts_with(text, Place.search_name + " ")
     # The index answers %, which holds from a trigram similarity of 0.3.
     is_similar = Place.search_name.bool_op("%")(text) & (
         func.similarity(Place.search_name, text) >= MIN_PLACE_SIMILARITY
@@ -117,7 +128,7 @@ async def match_similar_places(
     result = await session.scalars(
         select(Place)
         .where(is_named | is_similar)
-        .order_by(is_named.desc(), Place.importance.desc(), Place.id)
+        .order_by(begins_text.desc(), is_named.desc(), *BIGGEST_PLACE_FIRST)
         .limit(MAX_PLACE_COUNT)
     )
     return result.all()

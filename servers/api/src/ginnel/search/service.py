@@ -19,9 +19,11 @@ async def _list_splits_with_place(session: AsyncSession, text: str) -> list[Quer
     return [split for split in splits if split.place_name in place_names]
 
 
-async def _match_first_split(session: AsyncSession, splits: list[QuerySplit]) -> list[PubMatch]:
-    for pub_name, place_name in splits:
-        if matches := await repository.match_pubs_near_place(session, pub_name, place_name):
+async def _match_first_split(
+    session: AsyncSession, splits: list[QuerySplit], position: Coordinate | None
+) -> list[PubMatch]:
+    for split in splits:
+        if matches := await repository.match_pubs_near_place(session, *split, position):
             return matches
     return []
 
@@ -42,7 +44,10 @@ async def search_pubs_and_places(
     if not places and not any(match.has_prefix for match in matches):
         has_typo = any(match.is_one_edit_away for match in matches)
         splits = [] if has_typo else await _list_splits_with_place(session, text)
-        matches = await _match_first_split(session, splits) or matches
+        if any(split.is_place_only for split in splits):
+            matches = []
+        else:
+            matches = await _match_first_split(session, splits, position) or matches
         places = await repository.match_similar_places(
             session, text, [split.place_name for split in splits]
         )

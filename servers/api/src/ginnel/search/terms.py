@@ -11,12 +11,18 @@ MAX_PLACE_WORD_COUNT = 4
 
 EDIT_ALPHABET = string.ascii_lowercase + " "
 POSTCODE_PATTERN = re.compile(r"(?P<district>[a-z]{1,2}\d[a-z\d]?) ?(\d[a-z]{0,2})?")
+GENERIC_NAME_PATTERN = re.compile(r"pubs?|bars?|central|((city|town) )?centre")
 TRAILING_PREPOSITION_PATTERN = re.compile(r" (in|near|at)$")
 
 
 class QuerySplit(NamedTuple):
     pub_name: str
     place_name: str
+
+    @property
+    def is_place_only(self) -> bool:
+        """True for "pubs in bath" and "leeds city centre", which name no pub."""
+        return GENERIC_NAME_PATTERN.fullmatch(self.pub_name) is not None
 
 
 def list_one_edit_variants(text: str) -> list[str]:

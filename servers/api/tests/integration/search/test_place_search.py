@@ -78,3 +78,14 @@ def test_a_pub_name_suggests_no_similar_place(client: TestClient, database: Sess
     add_pub(database, name="King's Head")
 
     assert search_places(client, "kings head") == []
+
+
+@pytest.mark.parametrize("query", ["clifton", "clifton bristol"])
+def test_the_area_that_was_typed_is_first(
+    client: TestClient, database: Session, query: str
+) -> None:
+    add_place(database, name="Bristol", importance=400_000)
+    add_place(database, name="Clifton Green", importance=5000)
+    add_place(database, name="Clifton", importance=5000)
+
+    assert search_places(client, query)[0] == "Clifton"

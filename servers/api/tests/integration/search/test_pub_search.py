@@ -112,6 +112,24 @@ def test_a_name_that_ends_in_a_place_is_read_as_a_name(
     assert search_pub_ids(client, "duke of york")[0] == "node/1"
 
 
+def test_the_nearest_place_of_a_name_is_preferred(client: TestClient, database: Session) -> None:
+    for place_distance_m, pub_distance_m in [(3000, 5000), (170_000, 170_000)]:
+        add_place(database, name="Clifton", lat=calculate_lat_north_of_leeds(place_distance_m))
+        add_pub_at_distance(database, "The Crown", pub_distance_m)
+
+    assert search_pub_ids(client, "crown clifton") == ["node/5000", "node/170000"]
+
+
+@pytest.mark.parametrize("query", ["pubs in leeds", "leeds pub", "leeds city centre"])
+def test_a_query_for_a_place_matches_no_pub(
+    client: TestClient, database: Session, query: str
+) -> None:
+    add_place(database, name="Leeds")
+    add_pub(database, name="Leisure Centre Pub")
+
+    assert search_pub_ids(client, query) == []
+
+
 def test_bars_are_found(client: TestClient, database: Session) -> None:
     pub_id = add_pub(database, name="North Bar", kind=PubKind.BAR)
 

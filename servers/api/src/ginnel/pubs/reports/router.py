@@ -12,7 +12,11 @@ from ginnel.pubs.schemas import PubResponse
 REPORT_LIMIT = limits.parse("120/hour")
 
 
-async def _limit_reports(user_id: UserIdDep, rate_limiter: LookupRateLimiterDep) -> None:
+async def _limit_reports(
+    user_id: UserIdDep, session: SessionDep, rate_limiter: LookupRateLimiterDep
+) -> None:
+    # Releases the connection that authentication took, in case Redis is slow.
+    await session.commit()
     await rate_limiter.consume(REPORT_LIMIT, "pub_report", str(user_id))
 
 
