@@ -40,6 +40,7 @@ export function createPreviewServices(): Services {
     share: previewShare,
     sockets: webSockets,
     sqlite: previewSqlite,
+    systemUi: { setAppearance() {} },
     BlurView: SolidBlurView,
     DateTimePicker: StandInDateTimePicker,
     MapView: LeafletMapView,

@@ -51,6 +51,7 @@ export function createStandInServices({ http, sockets } = UNREACHABLE_NETWORK) {
     share: createStandInShare(),
     sockets,
     sqlite: createStandInSqlite(),
+    systemUi: { setAppearance() {} },
     BlurView: View,
     DateTimePicker: StandInDateTimePicker,
     MapView: StandInMapView,

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { useServices } from '../services/ServicesContext';
 import {
   type Appearance,
   ThemeProvider,
@@ -18,6 +19,12 @@ interface UiProvidersProps {
 }
 
 export function UiProviders({ appearance, children }: UiProvidersProps) {
+  const { systemUi } = useServices();
+
+  useEffect(() => {
+    systemUi.setAppearance(appearance);
+  }, [appearance, systemUi]);
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

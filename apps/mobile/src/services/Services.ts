@@ -17,6 +17,7 @@ import type { MapViewProps } from './map';
 import type { ShareService } from './share';
 import type { SocketService } from './sockets';
 import type { SqliteService } from './sqlite';
+import type { SystemUiService } from './systemUi';
 
 /** Every device capability that the app uses. An entry point builds these and passes them to `App`. */
 export interface Services {
@@ -36,6 +37,7 @@ export interface Services {
   share: ShareService;
   sockets: SocketService;
   sqlite: SqliteService;
+  systemUi: SystemUiService;
   BlurView: ComponentType<BlurViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;

@@ -23,6 +23,7 @@ import { nativeShare } from './share';
 import { webSockets } from './sockets';
 import { SolidBlurView } from './SolidBlurView';
 import { nativeSqlite } from './sqlite';
+import { nativeSystemUi } from './systemUi';
 
 export function createNativeServices(): Services {
   const apiUrl = parseApiUrl(Config.API_URL, !__DEV__);
@@ -45,6 +46,7 @@ export function createNativeServices(): Services {
     share: nativeShare,
     sockets: webSockets,
     sqlite: nativeSqlite,
+    systemUi: nativeSystemUi,
     BlurView: isIos ? IosBlurView : SolidBlurView,
     DateTimePicker: isIos ? IosDateTimePicker : AndroidDateTimePicker,
     MapView: GoogleMapView,
