@@ -4,8 +4,10 @@ name: A pint at 4.5% is logged as 2.6 units
 - runFlow: subflows/launch.yaml
 - tapOn: Drinks
 - tapOn: Log a drink
-- tapOn: ABV
-- eraseText
+# The field's caption has the same text as its input.
+- tapOn:
+    text: ABV
+    below: ABV
 - inputText: '4.5'
 - tapOn: Save drink
 - assertNotVisible: Save drink

@@ -1,7 +1,9 @@
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 import { maxFontScale } from '../theme/typography';
@@ -13,31 +15,26 @@ interface SwipeRowProps {
   /** Names the row in the action's accessibility label. */
   itemName: string;
   onRemove: () => void;
-  isEnabled?: boolean;
   children: ReactNode;
 }
 
 /** Reveals a Remove button on a left swipe. */
-export function SwipeRow({
-  itemName,
-  onRemove,
-  isEnabled = true,
-  children,
-}: SwipeRowProps) {
+export function SwipeRow({ itemName, onRemove, children }: SwipeRowProps) {
   const { colors } = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
 
-  if (!isEnabled) {
-    return children;
-  }
+  // FlashList recycles this instance, and the next item must not appear swiped.
+  useEffect(() => swipeableRef.current?.reset(), [itemName]);
+
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={(_progress, _translation, swipeable) => (
+      renderRightActions={() => (
         <Touchable
           accessibilityLabel={`Remove ${itemName}`}
           onPress={() => {
-            // FlashList recycles this instance for another item.
-            swipeable.reset();
+            swipeableRef.current?.reset();
             onRemove();
           }}
           style={[styles.action, { backgroundColor: colors.dangerFill }]}
