@@ -1,5 +1,7 @@
 """The production app with a console mailer, plus what the browser preview and its tests need."""
 
+import signal
+
 from fastapi import APIRouter, FastAPI
 from fastapi.responses import FileResponse
 from sqlalchemy import make_url
@@ -14,6 +16,8 @@ STREETS_FILE_NAME = "streets.geojson"
 
 
 def create_dev_app() -> FastAPI:
+    # On a second SIGINT uvicorn aborts its shutdown with a traceback. SIGTERM is safe to repeat.
+    signal.signal(signal.SIGINT, lambda *_: signal.raise_signal(signal.SIGTERM))
     configure_logging()
     settings = load_settings()
     mailer = ConsoleMailer()
