@@ -9,8 +9,9 @@ from ginnel.accounts.service import create_login
 from ginnel.core.clock import get_utc_now
 from ginnel.core.database import create_database_engine, create_session_factory
 from tests.faults.cluster import SECRET_KEY, Cluster
+from tests.support.processes import wait_until
 
-REQUEST_TIMEOUT_S = 30
+REQUEST_TIMEOUT_S = 60
 
 
 def create_client(cluster: Cluster) -> Client:
@@ -29,7 +30,11 @@ def create_signed_in_client(cluster: Cluster) -> Client:
     return client
 
 
-def is_healthy(cluster: Cluster) -> bool:
+def wait_until_healthy(cluster: Cluster) -> None:
+    wait_until(lambda: _is_healthy(cluster), "the API is healthy")
+
+
+def _is_healthy(cluster: Cluster) -> bool:
     with create_client(cluster) as client, suppress(TransportError):
         return bool(client.get("/health/ready").json().get("status") == "ok")
     return False

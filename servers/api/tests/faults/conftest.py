@@ -5,10 +5,9 @@ from collections.abc import Iterator
 import pytest
 
 from dev.sample.osm_file import write_sample_file
-from tests.faults.api_client import is_healthy
+from tests.faults.api_client import wait_until_healthy
 from tests.faults.cluster import Cluster, run_cluster
 from tests.faults.scenarios import API_WORKER_COMMAND, get_sample_file, import_sample
-from tests.support.processes import wait_until
 
 
 @pytest.fixture(scope="session")
@@ -16,6 +15,6 @@ def cluster(tmp_path_factory: pytest.TempPathFactory) -> Iterator[Cluster]:
     with run_cluster(tmp_path_factory.mktemp("cluster")) as cluster:
         write_sample_file(get_sample_file(cluster))
         import_sample(cluster)
-        wait_until(lambda: is_healthy(cluster), "the API is healthy")
+        wait_until_healthy(cluster)
         assert len(cluster.api.list_children(API_WORKER_COMMAND)) == 2
         yield cluster

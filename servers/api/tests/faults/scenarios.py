@@ -2,9 +2,10 @@
 
 import signal
 from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from pathlib import Path
 
+import psutil
 from sqlalchemy import text
 
 from tests.faults.cluster import Cluster
@@ -32,6 +33,19 @@ def interrupt_process(
         process.start()
 
 
+@contextmanager
+def suspend_process(process: ManagedProcess) -> Iterator[None]:
+    """Children are suspended one by one, because each PostgreSQL backend has its own group."""
+    parent = psutil.Process(process.process.pid)
+    with ExitStack() as stack:
+        parent.suspend()
+        stack.callback(parent.resume)
+        for child in parent.children():
+            child.suspend()
+            stack.callback(child.resume)
+        yield
+
+
 def restart_postgresql(cluster: Cluster, traffic: Traffic) -> None:
     with interrupt_process(cluster.postgresql):
         traffic.wait_for_responses()
@@ -45,6 +59,11 @@ def crash_postgresql(cluster: Cluster, traffic: Traffic) -> None:
 
 def kill_redis(cluster: Cluster, traffic: Traffic) -> None:
     with interrupt_process(cluster.redis):
+        traffic.wait_for_responses()
+
+
+def hang_redis(cluster: Cluster, traffic: Traffic) -> None:
+    with suspend_process(cluster.redis):
         traffic.wait_for_responses()
 
 

@@ -8,11 +8,10 @@ from sqlalchemy import select
 from ginnel.crawls.models import Crawl
 from ginnel.drinks.models import Drink
 from tests.faults import scenarios
-from tests.faults.api_client import is_healthy
+from tests.faults.api_client import wait_until_healthy
 from tests.faults.cluster import Cluster
 from tests.faults.scenarios import Scenario
 from tests.faults.traffic import ROUTING_PATHS, Outcome, Traffic, run_traffic
-from tests.support.processes import wait_until
 
 pytestmark = pytest.mark.faults
 
@@ -22,7 +21,12 @@ IMPORTS = [
     scenarios.kill_import_before_commit,
     scenarios.refresh_pub_data,
 ]
-BACKGROUND_FAULTS = [scenarios.kill_redis, scenarios.kill_celery_worker, *IMPORTS]
+BACKGROUND_FAULTS = [
+    scenarios.kill_redis,
+    scenarios.hang_redis,
+    scenarios.kill_celery_worker,
+    *IMPORTS,
+]
 ALL_SCENARIOS = [*BACKGROUND_FAULTS, *DATABASE_OUTAGES, scenarios.kill_api_workers]
 
 
@@ -43,7 +47,7 @@ def run_scenario(cluster: Cluster) -> ScenarioRunner:
         with run_traffic(cluster) as traffic:
             traffic.wait_for_responses()
             scenario(cluster, traffic)
-            wait_until(lambda: is_healthy(cluster), "the API is healthy")
+            wait_until_healthy(cluster)
             # This phase may include requests that were sent during the fault.
             traffic.wait_for_responses()
             return Run(traffic, traffic.wait_for_responses())

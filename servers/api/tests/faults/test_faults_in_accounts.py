@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import func, select
 
 from ginnel.accounts.models import User
-from tests.faults.api_client import create_client, create_signed_in_client, is_healthy
+from tests.faults.api_client import create_client, create_signed_in_client, wait_until_healthy
 from tests.faults.cluster import Cluster
 from tests.faults.scenarios import interrupt_process
 from tests.support.processes import wait_until
@@ -12,7 +12,7 @@ pytestmark = pytest.mark.faults
 
 @pytest.fixture(autouse=True)
 def wait_for_health(cluster: Cluster) -> None:
-    wait_until(lambda: is_healthy(cluster), "the API is healthy")
+    wait_until_healthy(cluster)
 
 
 def request_code_status(cluster: Cluster) -> int:
@@ -37,7 +37,7 @@ def test_sign_in_works_at_once_after_redis_restarts(cluster: Cluster) -> None:
     cluster.redis.stop()
 
     cluster.redis.start()
-    wait_until(lambda: is_healthy(cluster), "the API is healthy")
+    wait_until_healthy(cluster)
 
     assert {request_code_status(cluster) for _ in range(4)} == {204}
 
