@@ -67,7 +67,7 @@ describe('sharing', () => {
     });
   });
 
-  it("asks for a duplicate when the crawl's id belongs to another account", async () => {
+  it('moves a crawl to a new id when its id belongs to another account', async () => {
     const { owner } = await createCrawlGroup();
     const other = await createPhone({
       ...OWNER_OPTIONS,
@@ -75,12 +75,12 @@ describe('sharing', () => {
       fakeApi: owner.fakeApi,
     });
 
-    const result = saveAndShareCrawl(other, buildCrawl());
+    const { id, shareCode } = await saveAndShareCrawl(other, buildCrawl());
 
-    await expect(result).rejects.toEqual({
-      kind: 'rule',
-      message: 'Duplicate this crawl to share your own version',
-    });
+    expect(id).not.toBe(buildCrawl().id);
+    expect(await listCrawls(other.database)).toMatchObject([
+      { id, shareCode, state: 'shared' },
+    ]);
   });
 });
 

@@ -1,3 +1,5 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+
 import { classifyError } from '../api/errors';
 import type { SharedCrawl } from '../api/schemas';
 import {
@@ -13,6 +15,7 @@ import {
 } from '../domain/crawls/sharing';
 import { RuleError } from '../domain/ruleError';
 import {
+  changeCrawlId,
   findCrawl,
   saveCrawl,
   updateCrawl,
@@ -88,7 +91,32 @@ export async function saveDetachedCrawl(
   onDataChanged(['Crawl']);
 }
 
-/** Sends no request for a crawl that already has a code. */
+/** A detached or imported copy has an id that belongs to another account, so it gets a new one. */
+async function publishCrawl(
+  { api, database, documents, createTimestamp }: SyncContext,
+  crawl: Crawl,
+): Promise<SharedCrawl> {
+  const publishWithId = (id: string) =>
+    api.publishCrawl({ ...encodePlan(crawl, createTimestamp()), id });
+  try {
+    return await publishWithId(crawl.id);
+  } catch (error) {
+    const account = await documents.read(accountDocument);
+    if (!account || classifyError(error).errorCode !== 'not_crawl_owner') {
+      throw error;
+    }
+    // Deterministic, so that a retry after a dropped response publishes the same crawl.
+    const newId = createNameBasedUuid(account.userId, crawl.id);
+    const sharedCrawl = await publishWithId(newId);
+    // After a dropped response, a pull may already have stored the published crawl.
+    if ((await findCrawl(database, newId)) === null) {
+      await changeCrawlId(database, crawl.id, newId);
+    }
+    return sharedCrawl;
+  }
+}
+
+/** The result's id can differ from `crawlId`. A crawl that already has a code sends no request. */
 export async function shareCrawl(
   context: SyncContext,
   crawlId: string,
@@ -109,16 +137,7 @@ export async function shareCrawl(
   if (!hasEnoughStops(crawl)) {
     throw new RuleError(`Add at least ${MIN_STOP_COUNT} stops to share`);
   }
-  try {
-    const plan = { ...encodePlan(crawl, timestamp), id: crawlId };
-    return await saveSharedCrawl(context, await context.api.publishCrawl(plan));
-  } catch (error) {
-    // A detached or imported copy keeps an id that belongs to its first owner.
-    if (classifyError(error).errorCode === 'not_crawl_owner') {
-      throw new RuleError('Duplicate this crawl to share your own version');
-    }
-    throw error;
-  }
+  return saveSharedCrawl(context, await publishCrawl(context, crawl));
 }
 
 export async function joinCrawl(
