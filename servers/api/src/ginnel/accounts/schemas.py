@@ -17,6 +17,9 @@ def _normalize_code(text: str) -> str:
 
 
 def _normalize_email(email: str) -> str:
+    # A mail header decodes an RFC 2047 encoded word, which would change the recipient.
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
     # Not str.casefold: it turns "ß" into "ss", which is another mailbox.
     return email.lower()
 

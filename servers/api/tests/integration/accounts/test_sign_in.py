@@ -49,7 +49,15 @@ def test_address_is_trimmed_and_case_folded(
 
 @pytest.mark.parametrize(
     "email",
-    ["", "user", "user@", "a@example.com, b@example.com", "a@example.com\r\nBcc: b@example.com"],
+    [
+        "",
+        "user",
+        "user@",
+        "a@example.com, b@example.com",
+        "a@example.com\r\nBcc: b@example.com",
+        "=?utf-8?q?other?=@example.com",
+        "=?utf-8?q?=0A?=@example.com",
+    ],
 )
 def test_invalid_address_gets_no_mail(
     client: TestClient, mailer: RecordingMailer, email: str
