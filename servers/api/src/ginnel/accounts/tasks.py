@@ -7,7 +7,7 @@ from celery import Celery
 from kombu.exceptions import OperationalError
 
 from ginnel.accounts.purge import purge_deleted_users, purge_expired_credentials
-from ginnel.core.clock import get_utc_now
+from ginnel.core.clock import Clock, get_utc_now
 from ginnel.core.database import create_sync_engine
 from ginnel.core.settings import Settings
 
@@ -18,7 +18,7 @@ BROKER_TIMEOUT_S = 2
 logger = structlog.get_logger()
 
 
-def create_celery_app(settings: Settings) -> Celery:
+def create_celery_app(settings: Settings, clock: Clock = get_utc_now) -> Celery:
     app = Celery("ginnel", broker=settings.redis_url)
     app.conf.update(
         beat_schedule={
@@ -41,7 +41,7 @@ def create_celery_app(settings: Settings) -> Celery:
     @app.task(name=PURGE_TASK_NAME, shared=False)
     def purge_deleted_accounts() -> int:
         engine = create_sync_engine(settings.database_url)
-        purge_expired_credentials(engine, get_utc_now())
+        purge_expired_credentials(engine, clock())
         return purge_deleted_users(engine)
 
     return app

@@ -21,7 +21,7 @@ pytestmark = pytest.mark.usefixtures("crawl_pubs")
 
 
 def run_scheduled_tasks(settings: Settings) -> None:
-    app = create_celery_app(settings)
+    app = create_celery_app(settings, FakeClock())
     for entry in app.conf.beat_schedule.values():
         app.tasks[entry["task"]].apply(throw=True)
 
