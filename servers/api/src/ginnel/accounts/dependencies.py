@@ -1,6 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
+import limits
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
@@ -9,6 +10,7 @@ from ginnel.accounts.code_service import CodeService
 from ginnel.accounts.models import Login
 from ginnel.core.dependencies import (
     ClientAddressDep,
+    LookupRateLimiterDep,
     NowDep,
     RateLimiterDep,
     SessionDep,
@@ -41,6 +43,18 @@ async def get_user_id(login: LoginDep) -> UUID:
 
 
 UserIdDep = Annotated[UUID, Depends(get_user_id)]
+
+
+async def limit_account_requests(
+    user_id: UserIdDep,
+    session: SessionDep,
+    rate_limiter: LookupRateLimiterDep,
+    settings: SettingsDep,
+) -> None:
+    # Releases the connection that authentication took before the wait for Redis.
+    await session.commit()
+    limit = limits.RateLimitItemPerMinute(settings.account_requests_per_minute)
+    await rate_limiter.consume(limit, "account_request", str(user_id))
 
 
 async def get_code_service(

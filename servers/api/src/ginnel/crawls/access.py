@@ -18,6 +18,16 @@ from ginnel.crawls.share_codes import is_code_expired, parse_share_code
 FAILED_LOOKUP_LIMITS = limits.parse_many("100 per 15 minutes; 500 per day")
 
 
+class CodeNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.CODE_NOT_FOUND, "share code is unknown or expired")
+
+
+class NotCrawlOwnerError(ForbiddenError):
+    def __init__(self, crawl_id: UUID) -> None:
+        super().__init__(ErrorCode.NOT_CRAWL_OWNER, f"crawl {crawl_id} belongs to another user")
+
+
 @dataclass(frozen=True)
 class ShareCodeLookup:
     """Resolves share codes for one client, and counts only its failures."""
@@ -28,24 +38,22 @@ class ShareCodeLookup:
     now: datetime
 
     async def get_crawl(self, code_text: str) -> Crawl:
+        share_code = parse_share_code(code_text)
+        crawl = (
+            await repository.find_crawl_by_code(self.session, share_code) if share_code else None
+        )
+        # Releases the connection before the wait for Redis.
+        await self.session.commit()
+
+        if crawl is None or is_code_expired(crawl.date, self.now):
+            for limit in FAILED_LOOKUP_LIMITS:
+                await self.rate_limiter.consume(limit, "failed_lookup", self.client_address)
+            raise CodeNotFoundError
         # Valid codes are refused too: otherwise a guesser could carry on and ignore each 429.
+        # The check follows the query, so that it counts the failures of concurrent requests.
         for limit in FAILED_LOOKUP_LIMITS:
             await self.rate_limiter.check(limit, "failed_lookup", self.client_address)
-
-        share_code = parse_share_code(code_text)
-        if share_code is not None:
-            crawl = await repository.find_crawl_by_code(self.session, share_code)
-            if crawl is not None and not is_code_expired(crawl.date, self.now):
-                return crawl
-
-        for limit in FAILED_LOOKUP_LIMITS:
-            await self.rate_limiter.consume(limit, "failed_lookup", self.client_address)
-        raise CodeNotFoundError
-
-
-class CodeNotFoundError(NotFoundError):
-    def __init__(self) -> None:
-        super().__init__(ErrorCode.CODE_NOT_FOUND, "share code is unknown or expired")
+        return crawl
 
 
 async def get_joined_crawl(session: AsyncSession, crawl_id: UUID, user_id: UUID) -> Crawl:
@@ -62,8 +70,3 @@ async def get_owned_crawl(session: AsyncSession, crawl_id: UUID, user_id: UUID) 
     if crawl.owner_id != user_id:
         raise NotCrawlOwnerError(crawl_id)
     return crawl
-
-
-class NotCrawlOwnerError(ForbiddenError):
-    def __init__(self, crawl_id: UUID) -> None:
-        super().__init__(ErrorCode.NOT_CRAWL_OWNER, f"crawl {crawl_id} belongs to another user")

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
-from ginnel.accounts.dependencies import LoginDep
+from ginnel.accounts.dependencies import LoginDep, limit_account_requests
 from ginnel.core.dependencies import (
     ClientAddressDep,
     LookupRateLimiterDep,
@@ -38,6 +38,7 @@ async def get_crawl_service(
     progress_store: ProgressStoreDep,
     login: LoginDep,
     now: NowDep,
+    _rate_limit: Annotated[None, Depends(limit_account_requests)],
 ) -> CrawlService:
     return CrawlService(session, event_bus, progress_store, login, now)
 

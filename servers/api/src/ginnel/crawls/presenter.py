@@ -9,9 +9,9 @@ from ginnel.crawls.models import Crawl
 from ginnel.crawls.progress_store import ProgressStore
 from ginnel.crawls.schemas import CrawlPreview, SharedCrawl, SharedStop
 from ginnel.crawls.share_codes import calculate_last_valid_date
-from ginnel.pubs import service as pubs_service
 from ginnel.pubs.schemas import PubResponse
 from ginnel.sync.device_clock import DeviceClock
+from ginnel.sync.referenced_pubs import get_referenced_pubs
 
 
 @dataclass(frozen=True)
@@ -32,18 +32,14 @@ class CrawlPresenter:
 
     async def build_member_views(self, crawls: Sequence[Crawl], login: Login) -> list[SharedCrawl]:
         pubs_by_id = await self._get_pubs_by_id(crawls)
-        # Releases the connection: requests waiting on a hung Redis would exhaust the pool.
+        # Releases the connection before the wait for Redis.
         await self.session.commit()
-        progress_by_crawl_id = await self.progress_store.get_progress_by_crawl_id(
-            [crawl.id for crawl in crawls], self.now
-        )
+        progress_by_crawl_id = await self.progress_store.get_progress_by_crawl_id(crawls, self.now)
         clock = DeviceClock(login.clock_offset, self.now)
 
         views = []
         for crawl in crawls:
             progress = progress_by_crawl_id.get(crawl.id)
-            if progress and not crawl.has_stop(progress.stop_id):
-                progress = None
             views.append(
                 SharedCrawl(
                     **dict(self._assemble_preview(crawl, pubs_by_id)),
@@ -59,7 +55,7 @@ class CrawlPresenter:
 
     async def _get_pubs_by_id(self, crawls: Sequence[Crawl]) -> dict[str, PubResponse]:
         pub_ids = {stop.pub_id for crawl in crawls for stop in crawl.stops}
-        return await pubs_service.get_pubs_by_id(self.session, pub_ids, self.now)
+        return await get_referenced_pubs(self.session, pub_ids, self.now)
 
     def _assemble_preview(self, crawl: Crawl, pubs_by_id: dict[str, PubResponse]) -> CrawlPreview:
         stops = [

@@ -10,6 +10,17 @@ from ginnel.accounts.models import User
 from ginnel.crawls.models import Crawl, CrawlMember, CrawlTombstone
 from ginnel.crawls.schemas import CrawlPublishRequest
 
+_MEMBER_COUNT = select(func.count()).where(CrawlMember.crawl_id == Crawl.id).scalar_subquery()
+_SELECT_CRAWLS = (
+    select(Crawl)
+    .options(with_expression(Crawl.member_count, _MEMBER_COUNT))
+    # A deleted account's crawls disappear at once, before the purge has run.
+    .join(User, User.id == Crawl.owner_id)
+    .where(User.deleted_at.is_(None))
+    .order_by(Crawl.date.desc(), Crawl.id)
+    .execution_options(populate_existing=True)
+)
+
 
 async def find_crawl_by_code(session: AsyncSession, share_code: str) -> Crawl | None:
     crawls = await _list_crawls(session, Crawl.share_code == share_code)
@@ -103,14 +114,5 @@ def _has_member(user_id: UUID) -> ColumnElement[bool]:
 
 
 async def _list_crawls(session: AsyncSession, *conditions: ColumnElement[bool]) -> list[Crawl]:
-    member_count = select(func.count()).where(CrawlMember.crawl_id == Crawl.id).scalar_subquery()
-    crawls = await session.scalars(
-        select(Crawl)
-        .options(with_expression(Crawl.member_count, member_count))
-        # A deleted account's crawls disappear at once, before the purge has run.
-        .join(User, User.id == Crawl.owner_id)
-        .where(User.deleted_at.is_(None), *conditions)
-        .order_by(Crawl.date.desc(), Crawl.id)
-        .execution_options(populate_existing=True)
-    )
+    crawls = await session.scalars(_SELECT_CRAWLS.where(*conditions))
     return list(crawls.unique())

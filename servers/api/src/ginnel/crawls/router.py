@@ -18,7 +18,7 @@ from ginnel.crawls.schemas import (
     SharedCrawl,
 )
 
-router = APIRouter(prefix="/crawls", tags=["crawls"], responses=describe_errors(401))
+router = APIRouter(prefix="/crawls", tags=["crawls"], responses=describe_errors(401, 429))
 router.include_router(socket_router.router)
 
 
@@ -38,7 +38,7 @@ async def list_crawls(service: CrawlServiceDep, presenter: PresenterDep) -> Craw
 
 
 # The empty security requirement declares the token optional.
-@router.get("/{id}", responses=describe_errors(404, 429), openapi_extra={"security": [{}]})
+@router.get("/{id}", responses=describe_errors(404), openapi_extra={"security": [{}]})
 async def get_crawl(
     id_or_code: Annotated[str, Path(alias="id", description="A crawl id or a share code.")],
     token: TokenDep,
@@ -53,6 +53,7 @@ async def get_crawl(
     if crawl_id is None:
         return await presenter.build_preview(await lookup.get_crawl(id_or_code))
 
+    # Exempt from the account's rate limit, because other members' actions prompt this request.
     login = await accounts_service.authenticate_token(session, token, settings.secret_key, now)
     crawl = await access.get_joined_crawl(session, crawl_id, login.user_id)
     return await presenter.build_member_view(crawl, login)
@@ -78,7 +79,7 @@ async def delete_crawl(
     await service.delete_crawl(crawl_id)
 
 
-@router.post("/{code}/join", responses=describe_errors(404, 429))
+@router.post("/{code}/join", responses=describe_errors(404))
 async def join_crawl(
     code: str, service: CrawlServiceDep, lookup: ShareCodeLookupDep, presenter: PresenterDep
 ) -> SharedCrawl:

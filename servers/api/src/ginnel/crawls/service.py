@@ -84,8 +84,10 @@ class CrawlService:
     async def set_progress(self, crawl_id: UUID, request: ProgressRequest) -> None:
         crawl = await access.get_owned_crawl(self.session, crawl_id, self.login.user_id)
         progress = await self._build_progress(crawl, request)
-        await self.progress_store.set_progress(crawl_id, progress, self.now)
-        await self._commit_and_notify(crawl_id)
+        # Releases the connection before the wait for Redis.
+        await self.session.commit()
+        await self.progress_store.set_progress(crawl, progress, self.now)
+        await self.event_bus.publish_update(crawl_id)
 
     async def _build_progress(self, crawl: Crawl, request: ProgressRequest) -> OwnerProgress | None:
         stop_id = request.owner_stop_id

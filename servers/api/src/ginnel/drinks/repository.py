@@ -1,10 +1,10 @@
-"""Implements `ginnel.sync.service.ChangeRepository` for drinks."""
+"""Implements `ginnel.sync.repository.ChangeRepository` for drinks."""
 
 from collections.abc import Collection, Mapping
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -60,6 +60,11 @@ async def list_changes_by_key(
         select(Drink).where(Drink.user_id == user_id, Drink.id.in_([UUID(key) for key in keys]))
     )
     return [_build_change(drink) for drink in drinks]
+
+
+async def count_changes(session: AsyncSession, user_id: UUID) -> int:
+    result = await session.execute(select(func.count()).where(Drink.user_id == user_id))
+    return result.scalar_one()
 
 
 async def delete_changes(session: AsyncSession, user_id: UUID) -> None:

@@ -1,4 +1,4 @@
-"""Implements `ginnel.sync.service.ChangeRepository` for marks."""
+"""Implements `ginnel.sync.repository.ChangeRepository` for marks."""
 
 from collections.abc import Collection, Mapping
 from datetime import datetime
@@ -69,6 +69,11 @@ async def list_changes_by_key(
         select(PubMark).where(PubMark.user_id == user_id, PubMark.pub_id.in_(keys))
     )
     return [_build_change(mark) for mark in marks]
+
+
+async def count_changes(session: AsyncSession, user_id: UUID) -> int:
+    result = await session.execute(select(func.count()).where(PubMark.user_id == user_id))
+    return result.scalar_one()
 
 
 async def delete_changes(session: AsyncSession, user_id: UUID) -> None:

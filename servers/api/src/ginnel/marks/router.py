@@ -1,6 +1,6 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-from ginnel.accounts.dependencies import LoginDep, UserIdDep
+from ginnel.accounts.dependencies import LoginDep, UserIdDep, limit_account_requests
 from ginnel.core.dependencies import NowDep, SessionDep
 from ginnel.core.errors import describe_errors
 from ginnel.marks import repository
@@ -8,7 +8,12 @@ from ginnel.marks.schemas import MarkChange, MarkSyncRequest, MarkSyncResponse
 from ginnel.sync import service
 from ginnel.sync.schemas import SyncResponse
 
-router = APIRouter(prefix="/marks", tags=["marks"], responses=describe_errors(401))
+router = APIRouter(
+    prefix="/marks",
+    tags=["marks"],
+    dependencies=[Depends(limit_account_requests)],
+    responses=describe_errors(401, 429),
+)
 
 
 @router.post("/sync", response_model=MarkSyncResponse)

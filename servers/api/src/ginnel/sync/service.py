@@ -5,48 +5,20 @@ commit. One user's versions therefore become visible in ascending order, and a c
 highest version that a device has pulled, never passes a row that commits later.
 """
 
-from collections.abc import Collection, Mapping
 from datetime import datetime
-from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ginnel.accounts import service as accounts_service
 from ginnel.accounts.models import Login
-from ginnel.pubs import service as pubs_service
-from ginnel.pubs.schemas import PubResponse
 from ginnel.sync.device_clock import calibrate_device_clock
+from ginnel.sync.referenced_pubs import get_referenced_pubs
+from ginnel.sync.repository import ChangeRepository
 from ginnel.sync.schemas import Change, SyncRequest, SyncResponse
 from ginnel.sync.validation import collect_pub_ids, validate_changes
 
 PULL_PAGE_SIZE = 500
-
-
-class ChangeRepository[ChangeT: Change](Protocol):
-    """The storage of one collection. Its timestamps are in server time."""
-
-    async def upsert_changes(
-        self,
-        session: AsyncSession,
-        user_id: UUID,
-        changes_by_version: Mapping[int, ChangeT],
-        now: datetime,
-    ) -> None:
-        """Store each change that is strictly newer than the stored record."""
-
-    async def list_changes_after(
-        self, session: AsyncSession, user_id: UUID, version: int, limit: int
-    ) -> dict[int, ChangeT]:
-        """Return the first `limit` records above `version`, keyed by their versions."""
-
-    async def list_changes_by_key(
-        self, session: AsyncSession, user_id: UUID, keys: Collection[str]
-    ) -> list[ChangeT]:
-        """Return the records whose `Change.get_key` is in `keys`."""
-
-    async def delete_changes(self, session: AsyncSession, user_id: UUID) -> None:
-        """Delete all of the user's records, tombstones included."""
 
 
 async def sync_changes[ChangeT: Change](
@@ -57,8 +29,10 @@ async def sync_changes[ChangeT: Change](
     request: SyncRequest[ChangeT],
     now: datetime,
 ) -> SyncResponse[ChangeT]:
-    pushed_changes, rejections = await validate_changes(session, change_type, request.changes)
     user = await accounts_service.lock_account(session, login.user_id)
+    pushed_changes, rejections = await validate_changes(
+        session, repository, change_type, user, request.changes
+    )
     clock = await calibrate_device_clock(session, login, request.sent_at, now)
 
     if pushed_changes:
@@ -84,9 +58,10 @@ async def sync_changes[ChangeT: Change](
     pulled_changes = [
         change for change in device_changes if change != pushed_by_key.get(change.get_key())
     ]
+    pubs_by_id = await get_referenced_pubs(session, collect_pub_ids(pulled_changes), now)
     return SyncResponse(
         changes=pulled_changes,
-        pubs=await _list_referenced_pubs(session, collect_pub_ids(pulled_changes), now),
+        pubs=list(pubs_by_id.values()),
         rejected=rejections,
         cursor=str(max(page, default=cursor)),
         has_more=len(page) == PULL_PAGE_SIZE,
@@ -103,11 +78,3 @@ async def delete_server_copy[ChangeT: Change](
 
 def _replace_updated_at[ChangeT: Change](change: ChangeT, updated_at: datetime) -> ChangeT:
     return change.model_copy(update={"updated_at": updated_at})
-
-
-async def _list_referenced_pubs(
-    session: AsyncSession, pub_ids: set[str], now: datetime
-) -> list[PubResponse]:
-    pubs_by_id = await pubs_service.get_pubs_by_id(session, pub_ids, now)
-    # A pub that an import has merged into another keeps the id by which the record refers to it.
-    return [pub.model_copy(update={"id": pub_id}) for pub_id, pub in pubs_by_id.items()]

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from ginnel.core.settings import Settings
 from tests.support.accounts import Headers
 from tests.support.clock import FakeClock
-from tests.support.crawls import PublishedCrawl, create_stops, get_stop_id
+from tests.support.crawls import PublishedCrawl, create_stops, get_stop_id, publish_crawl
 from tests.support.user_data import list_rows_by_table
 
 
@@ -46,7 +46,7 @@ def test_redis_erases_progress_after_three_hours(crawl: PublishedCrawl, settings
     crawl.set_progress("node/2")
 
     with Redis.from_url(settings.redis_url) as redis:
-        time_to_live_s = redis.ttl(f"{settings.redis_key_prefix}:crawl_progress:{crawl.id}")
+        time_to_live_s = redis.ttl(f"{settings.redis_key_prefix}:crawl_progress:{crawl.code}")
     assert time_to_live_s == pytest.approx(3 * 3600, abs=600)
 
 
@@ -89,6 +89,17 @@ def test_removing_the_reached_stop_hides_progress(crawl: PublishedCrawl, member:
     crawl.update_plan(stops=create_stops(["node/1", "node/3"]))
 
     assert crawl.fetch_as(member).json()["ownerStopId"] is None
+
+
+def test_copy_of_a_deleted_crawl_does_not_inherit_its_progress(
+    client: TestClient, crawl: PublishedCrawl, guest: Headers
+) -> None:
+    crawl.set_progress("node/2")
+    client.delete(crawl.path, headers=crawl.owner)
+
+    copied_crawl = publish_crawl(client, guest, id=crawl.id)
+
+    assert copied_crawl.fetch_as(guest).json()["ownerStopId"] is None
 
 
 def test_stop_outside_the_plan_is_refused(crawl: PublishedCrawl) -> None:

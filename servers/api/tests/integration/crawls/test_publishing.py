@@ -14,7 +14,7 @@ from tests.support.crawls import (
     create_stops,
     publish_crawl,
 )
-from tests.support.pubs import add_alias
+from tests.support.pubs import add_alias, add_pub
 
 pytestmark = pytest.mark.usefixtures("crawl_pubs")
 
@@ -110,6 +110,16 @@ def test_two_ids_of_one_pub_are_refused(
     plan = create_plan(stops=create_stops(["node/1", "way/7"]))
 
     assert client.post("/crawls", json=plan, headers=owner).status_code == 422
+
+
+def test_merged_pub_is_returned_under_the_id_of_its_stop(
+    crawl: PublishedCrawl, database: Session
+) -> None:
+    add_alias(database, "node/1", add_pub(database, id="way/7"))
+
+    stop = crawl.fetch_preview().json()["stops"][0]
+
+    assert (stop["pubId"], stop["pub"]["id"]) == ("node/1", "node/1")
 
 
 def test_plan_with_an_unknown_pub_is_not_stored(client: TestClient, owner: Headers) -> None:
