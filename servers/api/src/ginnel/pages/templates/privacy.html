@@ -16,15 +16,15 @@
     </ul>
 
     <h2>On your phone</h2>
-    <p>You can find pubs, plan crawls and log drinks without an account. The pubs you've marked as visited, crawls you haven't shared, and your progress on a crawl stay on your phone even when you're signed in.</p>
+    <p>You can find pubs, plan crawls and log drinks without an account. The pubs you've marked as visited, crawls you haven't shared, and your progress on a crawl are stored only on your phone, even when you're signed in, unless you choose to show guests which stop you've reached. Your drink log is left out of your phone's cloud backup.</p>
 
-    <h2>Your location</h2>
-    <p>The app sends your position to our server to find pubs, search and work out walking routes. It's used for that request, and is neither stored nor logged. You can refuse location access and pick a town instead.</p>
+    <h2>Your location and searches</h2>
+    <p>To find pubs and work out walking routes, the app sends our server your position, what you search for, the pubs you open and a crawl's stops, even if you haven't shared it. They're used for that request, and are neither stored nor logged. You can refuse location access and pick a town instead. The app also contacts our server to check that you're online.</p>
 
     <h2>If you sign in</h2>
     <dl>
       <dt>Your email address</dt>
-      <dd>Used only to send you codes. Other users never see it. A code lasts 10 minutes, and we keep only a hash of it.</dd>
+      <dd>It identifies your account, and is kept with the date you signed up. We send it nothing but codes, and other users never see it. A code lasts 10 minutes, and we keep only a hash of it.</dd>
       <dt>Your signed-in phones</dt>
       <dd>For each, when its sign-in ends and how far its clock is out, so that your latest edit wins.</dd>
       <dt>Favourites and Want to visit</dt>
@@ -32,19 +32,19 @@
       <dt>Drinks, only if you turn on sync</dt>
       <dd>Each drink's type, name, size, strength, rating, notes, pub, crawl and time. Ratings help to rank Hidden gems. Other users never see your drinks or ratings.</dd>
       <dt>Crawls you share or join</dt>
-      <dd>Anyone with the code sees the name, date, times, stops and how many are going, but not who. The stops count towards Trending.</dd>
+      <dd>Anyone with the code sees the name, date, times, stops and how many are going, but not who. We keep who joined and when. The stops count towards Trending.</dd>
       <dt>The stop you've reached, only if you agree</dt>
       <dd>An organiser can show it to the people who joined their crawl. It's erased after 3 hours.</dd>
       <dt>Your reports</dt>
-      <dd>Quiz nights, and whether a pub has a beer garden or welcomes dogs. Others see only the combined result.</dd>
+      <dd>Quiz nights, and whether a pub has a beer garden or welcomes dogs, kept with your account. Others see only the combined result.</dd>
     </dl>
-    <p>When you delete a synced drink, saved pub or shared crawl, we keep its identifier and the time, so that an old copy on another phone can't bring it back.</p>
+    <p>When you delete a synced drink, saved pub or shared crawl, we keep its identifier and the time until you delete your account, so that an old copy on another phone can't bring it back. For a saved pub, that shows which pub it was.</p>
 
     <h2>Who else is involved</h2>
     <p>Google draws the map in the app, so it receives the area you're looking at and details of your device under <a href="https://policies.google.com/privacy">its own privacy policy</a>. Directions gives your maps app the pub's position and nothing else. Our email provider handles your address to deliver codes. We don't sell your data.</p>
 
     <h2>Security and logs</h2>
-    <p>Data is encrypted between your phone and our server. The server logs the kind of request, its result and how long it took, never a position, search, code or address. To limit abuse, it counts sign-in tries and mistyped crawl codes against a scrambled form of your IP or email address for up to a day.</p>
+    <p>Data is encrypted between your phone and our server. The server logs the kind of request, its result and how long it took, never a position, search, code or address. To limit abuse, it counts sign-in tries, mistyped crawl codes, syncs and reports against a scrambled form of your IP address, email address or account for up to a day.</p>
 
     <h2>You're in control</h2>
     <p>In Settings you can export your data, turn either sync off and remove the server's copy, or clear everything from your phone.</p>
