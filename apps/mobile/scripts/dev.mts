@@ -47,8 +47,11 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
   });
 }
 
-// Metro starts last, and its banner would push the addresses off the screen.
-if (await waitForServer(`http://localhost:${metroPort}/status`, metro)) {
+// Printed last, so that the addresses respond and follow Metro's banner.
+if (
+  (await waitForServer(`http://localhost:${metroPort}/status`, metro)) &&
+  (await waitForServer(`http://localhost:${previewPort}`, vite))
+) {
   console.log(`
   Preview  http://localhost:${previewPort}
   API      ${api.url}
