@@ -106,7 +106,7 @@ test('a five-stop crawl is walked offline through a restart', async ({
   }
 
   await expect(
-    page.getByRole('group', { name: '5 of 5 stops reached' }),
+    page.getByRole('group', { name: 'Stops reached, 5 of 5' }),
   ).toBeVisible();
 });
 

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
+import { SAMPLE_PUBS } from '../dev/fakeApi/sampleData';
 import type { Crawl } from '../src/domain/crawls/crawl';
 import type { Pub } from '../src/domain/pubs/pub';
 import { crawlRoutes } from '../src/navigation/crawlRoutes';
@@ -19,6 +21,16 @@ export async function createCrawlPhone(
     await saveCrawl(phone.database, crawl);
   }
   return phone;
+}
+
+/** A signed-in phone that has cached the pubs of `buildCrawl`. */
+export function createOwnerPhone(): Promise<Phone> {
+  return createPhone({ email: 'owner@example.com', cachedPubs: SAMPLE_PUBS });
+}
+
+/** `RefreshControl` has no role or label to query by. */
+export async function pullToRefresh(): Promise<void> {
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 }
 
 export function renderCrawlScreen(

@@ -1,7 +1,9 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { buildCrawl, walkCrawl } from '../../testing/crawlFactory';
+import { createCrawlPhone } from '../../testing/crawlScreens';
 import { createPhone } from '../../testing/phone';
+import { listRequestedRoutes } from '../../testing/phoneActions';
 import { buildPubs } from '../../testing/pubFactory';
 import { renderScreen } from '../../testing/render';
 import type { Crawl } from '../domain/crawls/crawl';
@@ -10,6 +12,8 @@ import { listCrawls, saveCrawl } from '../storage/crawls/crawlRepository';
 import { listLegs } from '../storage/crawls/legRepository';
 import { getPub } from '../storage/pubs/pubRepository';
 import { CrawlMaintenance } from './CrawlMaintenance';
+
+const LEG_KEYS = listLegEndpoints(buildPubs(3)).map(({ key }) => key);
 
 async function renderMaintenance(crawl: Crawl) {
   const phone = await createPhone({
@@ -22,12 +26,30 @@ async function renderMaintenance(crawl: Crawl) {
 }
 
 it('saves the legs of an upcoming crawl', async () => {
-  const keys = listLegEndpoints(buildPubs(3)).map(({ key }) => key);
-
   const { database } = await renderMaintenance(buildCrawl());
 
   await waitFor(async () =>
-    expect(Object.keys(await listLegs(database, keys))).toEqual(keys),
+    expect(Object.keys(await listLegs(database, LEG_KEYS))).toEqual(LEG_KEYS),
+  );
+});
+
+it('repeats a failed download on return to the foreground', async () => {
+  const phone = await createCrawlPhone([buildCrawl()]);
+  const { appLifecycle, http } = phone.services;
+  http.setFailure('timeout');
+  await renderScreen(phone, { content: <CrawlMaintenance /> });
+  await waitFor(() =>
+    expect(listRequestedRoutes(phone)).toContain('GET /route'),
+  );
+  await act(async () => appLifecycle.setIsInForeground(false));
+  http.clearFailure();
+
+  await act(async () => appLifecycle.setIsInForeground(true));
+
+  await waitFor(async () =>
+    expect(Object.keys(await listLegs(phone.database, LEG_KEYS))).toEqual(
+      LEG_KEYS,
+    ),
   );
 });
 

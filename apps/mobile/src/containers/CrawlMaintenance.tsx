@@ -5,17 +5,20 @@ import type { CrawlWithPubs } from '../domain/crawls/crawl';
 import { getCoordinate } from '../domain/crawls/leg';
 import { isUpcoming } from '../domain/crawls/lifecycle';
 import { isIdle } from '../domain/crawls/progress';
+import { getUkDate } from '../domain/ukTime';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useNow } from '../hooks/useNow';
-import { useToday } from '../hooks/useToday';
+import { baseApi } from '../store/baseApi';
 import {
   useChangeCrawlMutation,
   useListCrawlsQuery,
 } from '../store/crawls/crawlsApi';
 import {
+  FAILED_DOWNLOAD_TAG,
   useDownloadLegsQuery,
   useDownloadSurroundingsQuery,
 } from '../store/crawls/routesApi';
+import { useAppDispatch } from '../store/hooks';
 
 interface UpcomingCrawlMaintenanceProps {
   crawl: CrawlWithPubs;
@@ -42,9 +45,16 @@ function UpcomingCrawlMaintenance({ crawl }: UpcomingCrawlMaintenanceProps) {
 
 /** Whichever screen is open, saves what upcoming crawls need offline and finishes an idle one. */
 export function CrawlMaintenance() {
-  const today = useToday();
+  const dispatch = useAppDispatch();
+  const now = useNow();
   const { data: crawls = [] } = useListCrawlsQuery();
+
+  // A weak signal looks online throughout, so there is no reconnection to wait for.
+  useEffect(() => {
+    dispatch(baseApi.util.invalidateTags([FAILED_DOWNLOAD_TAG]));
+  }, [dispatch, now]);
+
   return crawls
-    .filter(crawl => isUpcoming(crawl, today))
+    .filter(crawl => isUpcoming(crawl, getUkDate(now)))
     .map(crawl => <UpcomingCrawlMaintenance key={crawl.id} crawl={crawl} />);
 }

@@ -19,13 +19,12 @@ interface GroupStatusProps {
 export function GroupStatus({ crawl }: GroupStatusProps) {
   const now = useNow();
   const { changeCrawl } = useCrawlActions();
-  const canCatchUp =
-    crawl.state === 'active' && findCatchUpStop(crawl, now) !== undefined;
+  const catchUpStop = findCatchUpStop(crawl, now);
 
-  function handleCatchUp() {
+  function handleCatchUp(stopId: string) {
     changeCrawl(
       crawl.id,
-      { type: 'catchUp' },
+      { type: 'setCurrentStop', stopId },
       {
         message: 'Heading for the group',
         undoAction: { type: 'restoreProgress', snapshot: crawl },
@@ -44,7 +43,12 @@ export function GroupStatus({ crawl }: GroupStatusProps) {
       >
         {formatGroupStatus(crawl, now)}
       </AppText>
-      {canCatchUp && <TextButton label="Catch up" onPress={handleCatchUp} />}
+      {catchUpStop && (
+        <TextButton
+          label="Catch up"
+          onPress={() => handleCatchUp(catchUpStop.id)}
+        />
+      )}
     </View>
   );
 }

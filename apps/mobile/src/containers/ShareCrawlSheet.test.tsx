@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { SAMPLE_PUBS } from '../../dev/fakeApi/sampleData';
-import { buildCrawl } from '../../testing/crawlFactory';
-import { createPhone, type Phone } from '../../testing/phone';
+import { buildCrawl, walkCrawl } from '../../testing/crawlFactory';
+import { createOwnerPhone } from '../../testing/crawlScreens';
+import type { Phone } from '../../testing/phone';
 import { shareCrawl } from '../../testing/phoneActions';
 import { renderScreen } from '../../testing/render';
 import { saveCrawl } from '../storage/crawls/crawlRepository';
@@ -10,18 +10,24 @@ import { useGetCrawlQuery } from '../store/crawls/crawlsApi';
 import { ShareCrawlSheet } from './ShareCrawlSheet';
 
 const draft = buildCrawl();
+const handleShared = jest.fn();
 
 function StoredCrawlSheet() {
   const { data: crawl } = useGetCrawlQuery(draft.id);
-  return crawl && <ShareCrawlSheet crawl={crawl} onClose={jest.fn()} />;
+  return (
+    crawl && (
+      <ShareCrawlSheet
+        crawl={crawl}
+        onShared={handleShared}
+        onClose={jest.fn()}
+      />
+    )
+  );
 }
 
-async function createOwner() {
-  const phone = await createPhone({
-    email: 'owner@example.com',
-    cachedPubs: SAMPLE_PUBS,
-  });
-  await saveCrawl(phone.database, draft);
+async function createOwner(crawl = draft) {
+  const phone = await createOwnerPhone();
+  await saveCrawl(phone.database, crawl);
   return phone;
 }
 
@@ -84,4 +90,14 @@ it('says when the code has expired', async () => {
   await renderSheet(phone);
 
   expect(await screen.findByText('This code has expired')).toBeOnTheScreen();
+});
+
+it('lets an owner who shares after starting show their stop', async () => {
+  await renderSheet(await createOwner(walkCrawl(draft, 1)));
+
+  fireEvent.press(await screen.findByRole('switch', { checked: false }));
+
+  expect(
+    await screen.findByRole('switch', { checked: true }),
+  ).toBeOnTheScreen();
 });

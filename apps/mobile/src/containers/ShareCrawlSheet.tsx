@@ -2,32 +2,40 @@ import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowU
 import { faCalendarXmark } from '@fortawesome/free-solid-svg-icons/faCalendarXmark';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
-import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
 
 import { describeSharingError } from '../api/describeSharingError';
 import { ButtonRow } from '../components/ButtonRow';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { Invitation } from '../components/Invitation';
+import { InvitationSkeleton } from '../components/InvitationSkeleton';
 import { Sheet } from '../components/Sheet';
-import { Skeleton } from '../components/Skeleton';
+import { SwitchRow } from '../components/SwitchRow';
 import { useToast } from '../components/ToastProvider';
-import type { Crawl } from '../domain/crawls/crawl';
+import { isEditable, type Crawl } from '../domain/crawls/crawl';
+import { canShareProgress } from '../domain/crawls/progress';
 import { formatUkDate } from '../domain/ukTime';
+import { useCrawlActions } from '../hooks/useCrawlActions';
 import { useToday } from '../hooks/useToday';
 import { useServices } from '../services/ServicesContext';
 import { useShareCrawlMutation } from '../store/sync/sharingApi';
-import { radii } from '../theme/metrics';
 
 interface ShareCrawlSheetProps {
   crawl: Crawl;
+  /** Must be stable. `crawlId` is new for a copy of another account's crawl. */
+  onShared: (crawlId: string) => void;
   onClose: () => void;
 }
 
 /** Publishes `crawl` if it has no code yet, then shows its invitation. */
-export function ShareCrawlSheet({ crawl, onClose }: ShareCrawlSheetProps) {
+export function ShareCrawlSheet({
+  crawl,
+  onShared,
+  onClose,
+}: ShareCrawlSheetProps) {
   const today = useToday();
+  const { changeCrawl } = useCrawlActions();
   const [shareCrawl, { error }] = useShareCrawlMutation();
   const { id, name, date, shareCode, shareUrl, codeValidUntil, memberCount } =
     crawl;
@@ -37,22 +45,24 @@ export function ShareCrawlSheet({ crawl, onClose }: ShareCrawlSheetProps) {
     onClose,
   };
 
+  const publishCrawl = useCallback(async () => {
+    const { data: sharedCrawl } = await shareCrawl(id);
+    if (sharedCrawl) {
+      onShared(sharedCrawl.id);
+    }
+  }, [id, onShared, shareCrawl]);
+
   useEffect(() => {
-    shareCrawl(id);
-  }, [id, shareCrawl]);
+    publishCrawl();
+  }, [publishCrawl]);
 
   if (shareCode === null || shareUrl === null || codeValidUntil === null) {
     return (
       <Sheet {...sheetProps}>
         {error ? (
-          <ErrorState
-            {...describeSharingError(error)}
-            onRetry={() => shareCrawl(id)}
-          />
+          <ErrorState {...describeSharingError(error)} onRetry={publishCrawl} />
         ) : (
-          <View accessible role="progressbar" aria-label="Getting a code">
-            <Skeleton height={280} borderRadius={radii.tile} />
-          </View>
+          <InvitationSkeleton />
         )}
       </Sheet>
     );
@@ -65,7 +75,7 @@ export function ShareCrawlSheet({ crawl, onClose }: ShareCrawlSheetProps) {
           icon={faCalendarXmark}
           tone="warning"
           title="This code has expired"
-          hint="A code works for a week after the crawl. Duplicate the crawl to go again."
+          hint={`A code works for a week after the crawl. ${isEditable(crawl) ? 'Pick a new date' : 'Duplicate the crawl'} to go again.`}
         />
       </Sheet>
     );
@@ -85,6 +95,16 @@ export function ShareCrawlSheet({ crawl, onClose }: ShareCrawlSheetProps) {
           memberCount > 1 ? `${expiryText} · ${memberCount} going` : expiryText
         }
       />
+      {crawl.state === 'active' && canShareProgress(crawl) && (
+        <SwitchRow
+          label="Show the group my stop"
+          hint="The last pub you reached, for 3 hours"
+          isOn={crawl.sharesProgress}
+          onChange={sharesProgress =>
+            changeCrawl(id, { type: 'setSharesProgress', sharesProgress })
+          }
+        />
+      )}
     </Sheet>
   );
 }
@@ -106,14 +126,12 @@ function InvitationActions({ code, message }: InvitationActionsProps) {
   }
 
   function sendLink() {
-    share
-      .shareText(message)
-      .catch(() =>
-        showToast({
-          message: "Couldn't send the link. Copy the code instead.",
-          isError: true,
-        }),
-      );
+    share.shareText(message).catch(() =>
+      showToast({
+        message: "Couldn't send the link. Copy the code instead.",
+        isError: true,
+      }),
+    );
   }
 
   return (

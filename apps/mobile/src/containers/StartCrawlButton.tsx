@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { Button, type ButtonProps } from '../components/Button';
 import { Dialog } from '../components/Dialog';
+import { useDismissToast } from '../components/ToastProvider';
 import type { Crawl } from '../domain/crawls/crawl';
 import { useCrawlActions } from '../hooks/useCrawlActions';
 import { useServices } from '../services/ServicesContext';
@@ -26,6 +27,7 @@ export function StartCrawlButton({
 }: StartCrawlButtonProps) {
   const { haptics } = useServices();
   const navigation = useNavigation();
+  const dismissToast = useDismissToast();
   const { data: activeCrawl } = useGetActiveCrawlQuery();
   const { changeCrawl } = useCrawlActions();
   const [step, setStep] = useState<
@@ -44,6 +46,8 @@ export function StartCrawlButton({
       (await changeCrawl(crawl.id, { type: 'start', sharesProgress }))
     ) {
       haptics.playFeedback('impact');
+      // In Crawl Mode, the Undo of a plan edit would read as the Undo of progress.
+      dismissToast();
       navigation.dispatch(
         StackActions.popTo('CrawlMode', { crawlId: crawl.id }),
       );

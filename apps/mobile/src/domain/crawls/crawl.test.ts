@@ -34,6 +34,10 @@ describe('hasConsistentStops', () => {
       'a current stop past the end',
       buildCrawl({ state: 'active', currentIndex: 3 }),
     ],
+    [
+      "a finished crawl's index past the end",
+      buildCrawl({ state: 'finished', currentIndex: 3 }),
+    ],
   ])('rejects %s', (_, crawl) => {
     expect(hasConsistentStops(crawl)).toBe(false);
   });

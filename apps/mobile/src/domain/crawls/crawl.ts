@@ -165,6 +165,7 @@ export function hasConsistentStops({
     stops.every((stop, index) => stop.position === index) &&
     new Set(stops.map(stop => stop.id)).size === stops.length &&
     new Set(stops.map(stop => stop.pubId)).size === stops.length &&
+    currentIndex < Math.max(1, stops.length) &&
     (state !== 'active' || stops[currentIndex]?.status === 'pending')
   );
 }

@@ -36,6 +36,10 @@ const fixedActions = fc.oneof(
     type: 'removeStop',
     stopId: buildStopId(pubNumber),
   })),
+  pubNumbers.map((pubNumber): CrawlAction => ({
+    type: 'setCurrentStop',
+    stopId: buildStopId(pubNumber),
+  })),
   fc
     .tuple(pubNumbers, pubNumbers)
     .map(([oldNumber, newNumber]): CrawlAction => ({

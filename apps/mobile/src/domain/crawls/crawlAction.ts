@@ -11,10 +11,10 @@ import {
 import {
   advanceCrawl,
   arriveAtStop,
-  catchUpWithGroup,
   endCrawl,
   finishIdleCrawl,
   restoreProgress,
+  setCurrentStop,
   setSharesProgress,
   skipStop,
   startCrawl,
@@ -34,7 +34,7 @@ export type CrawlAction =
   | { type: 'arrive'; stopId: string }
   | { type: 'skip'; stopId: string }
   | { type: 'advance' }
-  | { type: 'catchUp' }
+  | { type: 'setCurrentStop'; stopId: string }
   | { type: 'end' }
   | { type: 'finishIfIdle' }
   | { type: 'restoreProgress'; snapshot: Crawl }
@@ -69,8 +69,8 @@ export function applyCrawlAction(
       return skipStop(crawl, action.stopId, now);
     case 'advance':
       return advanceCrawl(crawl, now);
-    case 'catchUp':
-      return catchUpWithGroup(crawl, now);
+    case 'setCurrentStop':
+      return setCurrentStop(crawl, action.stopId, now);
     case 'end':
       return endCrawl(crawl, now);
     case 'finishIfIdle':

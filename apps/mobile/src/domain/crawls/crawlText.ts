@@ -28,15 +28,21 @@ export function formatReachedStops(crawl: Crawl): string {
   return `${listArrivedStops(crawl).length} of ${formatCount(crawl.stops.length, 'stop')} reached`;
 }
 
-/** Undefined for a pending stop. */
-export function formatStopOutcome({
-  status,
-  arrivedAt,
-}: CrawlStop): string | undefined {
+/** Undefined for a stop that is still ahead. */
+export function formatStopOutcome(
+  crawl: Crawl,
+  { status, arrivedAt, position }: CrawlStop,
+): string | undefined {
   if (arrivedAt !== null) {
     return `Arrived ${formatUkTime(arrivedAt)}`;
   }
-  return status === 'skipped' ? 'Skipped' : undefined;
+  if (status === 'skipped') {
+    return 'Skipped';
+  }
+  if (crawl.state === 'finished') {
+    return 'Not reached';
+  }
+  return position < crawl.currentIndex ? 'Passed' : undefined;
 }
 
 /** "360 m · 5 min", with " · straight line" for an estimate. */
@@ -92,7 +98,7 @@ export function formatGroupStatus(crawl: CrawlWithPubs, now: Date): string {
       ? memberText
       : `${memberText} · Only the organiser can edit`;
   }
-  if (!crawl.synced) {
+  if (!crawl.synced || !crawl.progressSynced) {
     return `${memberText} · Changes waiting to send`;
   }
   return crawl.sharesProgress

@@ -138,6 +138,12 @@ describe('removeStop', () => {
 });
 
 describe('replaceStop', () => {
+  it('refuses a stop that was removed meanwhile', () => {
+    expect(() =>
+      replaceStop(buildCrawl(), buildStopId(4), buildPlannedStop(9), NOW),
+    ).toThrow('That stop is no longer in this crawl');
+  });
+
   it('heads for the replacement of the current stop', () => {
     const crawl = replaceStop(
       walkCrawl(buildCrawl(), 1),

@@ -88,6 +88,9 @@ export function replaceStop(
   now: Date,
 ): Crawl {
   assertPubIsNew(crawl, replacement.pubId);
+  if (!findStop(crawl, stopId)) {
+    throw new RuleError('That stop is no longer in this crawl');
+  }
   const stops = crawl.stops.map(stop =>
     stop.id === stopId ? createStop(replacement, stop.position) : stop,
   );

@@ -2,6 +2,7 @@ import { buildCoordinate, LEEDS } from '../../../testing/pubFactory';
 import {
   formatNextInstruction,
   getGuidance,
+  parseManeuver,
   type GuidanceInput,
 } from './guidance';
 import { estimateLeg, type Leg } from './leg';
@@ -67,5 +68,17 @@ describe('formatNextInstruction', () => {
     expect(formatNextInstruction(buildGuidance({ position }), 'km')).toBe(
       expected,
     );
+  });
+});
+
+describe('parseManeuver', () => {
+  it.each([
+    ['Turn left onto Wright Street', 'left'],
+    ['In 30 m: Bear right', 'right'],
+    ['Make a sharp left onto Briggate', 'left'],
+    ['Walk north on Left Bank', 'straight'],
+    ['Your destination is on the right', 'arrive'],
+  ])('reads "%s" as %s', (instruction, expected) => {
+    expect(parseManeuver(instruction)).toBe(expected);
   });
 });

@@ -67,3 +67,16 @@ export function formatNextInstruction(
     ? `In ${formatDistance(currentStep.distanceM, unit)}: ${nextStep.instruction}`
     : currentStep?.instruction;
 }
+
+export type Maneuver = 'left' | 'right' | 'straight' | 'arrive';
+
+/** Reads the router's English `instruction`, since a step has no field for its direction. */
+export function parseManeuver(instruction: string): Maneuver {
+  const side = /\b(?:Turn|Bear|Keep|sharp) (left|right)\b/.exec(
+    instruction,
+  )?.[1];
+  if (side === 'left' || side === 'right') {
+    return side;
+  }
+  return instruction.includes('destination') ? 'arrive' : 'straight';
+}

@@ -12,10 +12,11 @@ import { addStop } from './editing';
 import {
   advanceCrawl,
   arriveAtStop,
-  catchUpWithGroup,
   endCrawl,
+  findCatchUpStop,
   finishIdleCrawl,
   restoreProgress,
+  setCurrentStop,
   setSharesProgress,
   skipStop,
   startCrawl,
@@ -165,19 +166,39 @@ describe('advanceCrawl', () => {
   });
 });
 
-describe('catchUpWithGroup', () => {
+describe('findCatchUpStop', () => {
   const memberCrawl = buildSharedCrawl({ role: 'member', stopCount: 5 });
 
-  it("heads for the group's stop", () => {
+  it('finds the stop of a group that is ahead', () => {
     const crawl = { ...walkCrawl(memberCrawl), ...GROUP_AT_THIRD_STOP };
 
-    expect(catchUpWithGroup(crawl, NOW).currentIndex).toBe(2);
+    expect(findCatchUpStop(crawl, NOW)?.id).toBe(buildStopId(3));
   });
 
-  it('does not go back to a group that is behind', () => {
+  it('ignores a group that is behind', () => {
     const crawl = { ...walkCrawl(memberCrawl, 4), ...GROUP_AT_THIRD_STOP };
 
-    expect(catchUpWithGroup(crawl, NOW).currentIndex).toBe(4);
+    expect(findCatchUpStop(crawl, NOW)).toBeUndefined();
+  });
+});
+
+describe('setCurrentStop', () => {
+  it('leaves the present pub for a later stop', () => {
+    expect(
+      setCurrentStop(walkCrawl(buildCrawl(), 1), buildStopId(3), NOW),
+    ).toMatchObject({ currentIndex: 2, presentStopId: null });
+  });
+
+  it('returns to a stop that was passed', () => {
+    const crawl = advanceCrawl(walkCrawl(buildCrawl()), NOW);
+
+    expect(setCurrentStop(crawl, buildStopId(1), NOW).currentIndex).toBe(0);
+  });
+
+  it('ignores a stop that was reached', () => {
+    const crawl = walkCrawl(buildCrawl(), 1);
+
+    expect(setCurrentStop(crawl, buildStopId(1), NOW)).toEqual(crawl);
   });
 });
 

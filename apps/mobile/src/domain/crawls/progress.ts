@@ -151,16 +151,18 @@ export function findCatchUpStop(
   now: Date,
 ): CrawlStop | undefined {
   const groupStop = findGroupStop(crawl, now);
-  return groupStop &&
+  return crawl.state === 'active' &&
+    groupStop &&
     isPending(groupStop) &&
     groupStop.position > crawl.currentIndex
     ? groupStop
     : undefined;
 }
 
-export function catchUpWithGroup(crawl: Crawl, now: Date): Crawl {
-  const stop = findCatchUpStop(crawl, now);
-  return stop
+/** Heads for any pending stop, ahead or behind. Stops in between stay pending. */
+export function setCurrentStop(crawl: Crawl, stopId: string, now: Date): Crawl {
+  const stop = findStop(crawl, stopId);
+  return stop && isPending(stop)
     ? {
         ...recordActivity(crawl, now),
         currentIndex: stop.position,

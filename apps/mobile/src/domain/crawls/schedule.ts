@@ -53,6 +53,20 @@ export function listVisits(
   return visits;
 }
 
+/** Empty for a plan that has no `startTime`. */
+export function listPlannedVisits(
+  {
+    date,
+    startTime,
+    minutesPerStop,
+  }: Pick<Crawl, 'date' | 'startTime' | 'minutesPerStop'>,
+  legs: readonly Walk[],
+): Visit[] {
+  return startTime === null
+    ? []
+    : listVisits(getUkInstant(date, startTime), minutesPerStop, legs);
+}
+
 /** The stay in the present pub runs its planned length, or ends now if that has passed. */
 function estimateCurrentArrival(
   crawl: Crawl,
@@ -82,7 +96,7 @@ export function calculateSchedule(
   legs: readonly Walk[],
   now: Date,
 ): (Visit | null)[] {
-  const { stops, state, currentIndex, startTime, minutesPerStop } = crawl;
+  const { stops, state, currentIndex, minutesPerStop } = crawl;
   if (state === 'active') {
     const visits = listVisits(
       estimateCurrentArrival(crawl, legs, now),
@@ -95,14 +109,8 @@ export function calculateSchedule(
         : null,
     );
   }
-  if (state === 'finished' || startTime === null) {
-    return stops.map(() => null);
-  }
-  return listVisits(
-    getUkInstant(crawl.date, startTime),
-    minutesPerStop,
-    legs,
-  ).slice(0, stops.length);
+  const visits = state === 'finished' ? [] : listPlannedVisits(crawl, legs);
+  return stops.map(({ position }) => visits[position] ?? null);
 }
 
 /** Without a `visit`, only a permanent closure is known to affect the stop. */

@@ -7,7 +7,7 @@ import { getCoordinate } from './leg';
 import { checkVisitOpening, isKnownShut, type Visit } from './schedule';
 
 const SURROUNDING_RADIUS_M = 1000;
-const MAX_SUGGESTION_COUNT = 8;
+export const MAX_SUGGESTION_COUNT = 8;
 
 /** Where to look for a stop to follow or replace the one at `center`. */
 export function getSurroundingArea(center: Coordinate): PubArea {

@@ -185,6 +185,17 @@ describe('starting', () => {
     });
   });
 
+  it("dismisses a plan edit's Undo", async () => {
+    await renderEditor(buildCrawl());
+    await runStopAction('Pub 2', 'Remove');
+    await screen.findByText('Removed Pub 2');
+
+    await pressButton('Start');
+
+    await screen.findByText('Stop 1 of 2');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('ends the active crawl after asking', async () => {
     const activeCrawl = walkCrawl(buildCrawl({ id: buildCrawlId(2) }));
     const phone = await createCrawlPhone([buildCrawl(), activeCrawl]);

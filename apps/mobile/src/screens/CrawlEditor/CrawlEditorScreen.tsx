@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OsmCredit } from '../../components/OsmCredit';
@@ -8,6 +9,7 @@ import { CrawlMenuButton } from '../../containers/CrawlMenuButton';
 import { DetachedCrawlNotice } from '../../containers/DetachedCrawlNotice';
 import { GroupStatus } from '../../containers/GroupStatus';
 import { RouteMap } from '../../containers/RouteMap';
+import { ShareCrawlSheet } from '../../containers/ShareCrawlSheet';
 import {
   listStopStatuses,
   type CrawlWithPubs,
@@ -23,10 +25,12 @@ import { WalkOverview } from './components/WalkOverview';
 
 interface CrawlEditorProps {
   crawl: CrawlWithPubs;
+  onShare: () => void;
 }
 
-function CrawlEditor({ crawl }: CrawlEditorProps) {
-  const navigation = useNavigation();
+function CrawlEditor({ crawl, onShare }: CrawlEditorProps) {
+  const navigation =
+    useNavigation<RootScreenProps<'CrawlEditor'>['navigation']>();
   const { pubs, legs, visits } = useItinerary(crawl);
   const hasStops = pubs.length > 0;
 
@@ -34,9 +38,9 @@ function CrawlEditor({ crawl }: CrawlEditorProps) {
     <StackScreen
       title={crawl.name}
       headerAction={
-        <CrawlMenuButton crawl={crawl} onRemoved={navigation.goBack} />
+        <CrawlMenuButton crawl={crawl} onRemoved={navigation.popToTop} />
       }
-      footer={<EditorActions crawl={crawl} />}
+      footer={<EditorActions crawl={crawl} onShare={onShare} />}
     >
       <StopList
         crawl={crawl}
@@ -72,16 +76,37 @@ function CrawlEditor({ crawl }: CrawlEditorProps) {
   );
 }
 
-export function CrawlEditorScreen({ route }: RootScreenProps<'CrawlEditor'>) {
+export function CrawlEditorScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CrawlEditor'>) {
+  // Held above the loader, so that the sheet stays open when sharing changes the crawl's id.
+  const [isSharing, setIsSharing] = useState(false);
+  const setCrawlId = useCallback(
+    (crawlId: string) => navigation.setParams({ crawlId }),
+    [navigation],
+  );
+
   return (
     <CrawlLoader
       crawlId={route.params.crawlId}
-      renderCrawl={crawl => <CrawlEditor crawl={crawl} />}
+      renderCrawl={crawl => (
+        <>
+          <CrawlEditor crawl={crawl} onShare={() => setIsSharing(true)} />
+          {isSharing && (
+            <ShareCrawlSheet
+              crawl={crawl}
+              onShared={setCrawlId}
+              onClose={() => setIsSharing(false)}
+            />
+          )}
+        </>
+      )}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: 6, paddingBottom: spacing.sm },
-  overview: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  overview: { gap: 10, paddingHorizontal: spacing.gutter },
 });

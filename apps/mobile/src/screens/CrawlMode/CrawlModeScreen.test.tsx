@@ -18,7 +18,11 @@ import {
   renderCrawlScreen,
 } from '../../../testing/crawlScreens';
 import type { Phone } from '../../../testing/phone';
-import { buildCoordinate, buildPubs } from '../../../testing/pubFactory';
+import {
+  buildCoordinate,
+  buildDailyPeriods,
+  buildPubs,
+} from '../../../testing/pubFactory';
 import { pressButton } from '../../../testing/userActions';
 import type { Crawl } from '../../domain/crawls/crawl';
 import { advanceCrawl } from '../../domain/crawls/progress';
@@ -27,8 +31,8 @@ const IN_FIRST_PUB = walkCrawl(buildCrawl(), 1);
 const WALKING_TO_SECOND_PUB = advanceCrawl(IN_FIRST_PUB, CRAWL_START);
 
 /** The pubs are 400 m apart, and the user starts at the first. */
-async function renderCrawlMode(crawl: Crawl) {
-  const phone = await createCrawlPhone([crawl], buildPubs(3, 400));
+async function renderCrawlMode(crawl: Crawl, pubs = buildPubs(3, 400)) {
+  const phone = await createCrawlPhone([crawl], pubs);
   await renderCrawlScreen(phone, 'CrawlMode');
   await screen.findByText(/^Stop \d of 3$/);
   return phone;
@@ -162,4 +166,74 @@ describe('a member behind the group', () => {
 
     expect(await screen.findByText('Stop 3 of 3')).toBeOnTheScreen();
   });
+});
+
+describe('a pub that shuts during the stay', () => {
+  const pubs = buildPubs(3, 400).map(pub => ({
+    ...pub,
+    openingPeriods: buildDailyPeriods(12, 20.5),
+  }));
+
+  it('can be swapped by the organiser', async () => {
+    await renderCrawlMode(walkCrawl(buildSharedCrawl()), pubs);
+
+    await pressButton('Swap');
+
+    expect(await screen.findByText('Swap stop')).toBeOnTheScreen();
+  });
+
+  it('gives a member the warning without Swap', async () => {
+    await renderCrawlMode(
+      walkCrawl(buildSharedCrawl({ role: 'member' })),
+      pubs,
+    );
+
+    await screen.findByText('Shuts at 20:30, due 20:00');
+
+    expect(screen.queryByRole('button', { name: 'Swap' })).toBeNull();
+  });
+});
+
+describe('All stops', () => {
+  it('lets a member choose the next stop', async () => {
+    await renderCrawlMode(walkCrawl(buildSharedCrawl({ role: 'member' })));
+    await pressButton('All stops');
+
+    await pressButton(/^Stop 3,/);
+    await pressButton('Go here next');
+
+    expect(await screen.findByText('Stop 3 of 3')).toBeOnTheScreen();
+  });
+
+  it('labels a stop that was passed', async () => {
+    await renderCrawlMode(advanceCrawl(walkCrawl(buildCrawl()), CRAWL_START));
+
+    await pressButton('All stops');
+
+    expect(
+      await screen.findByLabelText('Stop 1, Pub 1, Passed'),
+    ).toBeOnTheScreen();
+  });
+
+  it('closes Crawl Mode too when the crawl is deleted', async () => {
+    const phone = await createCrawlPhone([IN_FIRST_PUB]);
+    const { navigation } = await renderCrawlScreen(phone, 'CrawlMode');
+    await pressButton('All stops');
+
+    await pressButton('Options for Birthday crawl');
+    await pressButton('Delete crawl');
+    await pressButton('Delete');
+
+    await waitFor(() => expect(navigation.canGoBack()).toBe(false));
+  });
+});
+
+it("tells the organiser when the group can't see their stop yet", async () => {
+  await renderCrawlMode(
+    walkCrawl(buildSharedCrawl({ sharesProgress: true }), 1),
+  );
+
+  expect(
+    screen.getByText('8 going · Changes waiting to send'),
+  ).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ it('measures the walk between the stops that were reached', async () => {
 
   await renderCrawlScreen(await createCrawlPhone([crawl]), 'CrawlSummary');
 
-  expect(await screen.findByLabelText('200 m walked')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Walked, 200 m')).toBeOnTheScreen();
 });
 
 it('adds up pints on both sides of midnight', async () => {
@@ -41,7 +41,7 @@ it('adds up pints on both sides of midnight', async () => {
 
   await renderCrawlScreen(phone, 'CrawlSummary');
 
-  expect(await screen.findByLabelText('5.2 units logged')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Units logged, 5.2')).toBeOnTheScreen();
 });
 
 it('says until when drinks at the final pub are included', async () => {

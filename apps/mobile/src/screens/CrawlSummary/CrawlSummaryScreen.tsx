@@ -81,7 +81,7 @@ function CrawlSummary({ crawl }: CrawlSummaryProps) {
               pub={stop.pub}
               stopNumber={stop.position + 1}
               status={statuses[stop.position]}
-              outcomeText={formatStopOutcome(stop) ?? 'Not reached'}
+              outcomeText={formatStopOutcome(crawl, stop)}
               onPress={() =>
                 navigation.navigate('PubDetail', { pubId: stop.pubId })
               }

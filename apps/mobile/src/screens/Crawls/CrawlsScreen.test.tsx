@@ -1,11 +1,17 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
   buildCrawl,
   buildSharedCrawl,
   walkCrawl,
 } from '../../../testing/crawlFactory';
-import { createCrawlPhone } from '../../../testing/crawlScreens';
+import {
+  createCrawlPhone,
+  createOwnerPhone,
+  pullToRefresh,
+} from '../../../testing/crawlScreens';
+import { createPhone, syncPhones } from '../../../testing/phone';
+import { joinCrawl, saveAndShareCrawl } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
 import { pressButton } from '../../../testing/userActions';
 import type { Crawl } from '../../domain/crawls/crawl';
@@ -116,4 +122,20 @@ it('tells a member that the organiser deleted the crawl', async () => {
   expect(
     await screen.findByText(/The organiser deleted this crawl/),
   ).toBeOnTheScreen();
+});
+
+it('shows who has joined after a pull to refresh', async () => {
+  const owner = await createOwnerPhone();
+  const crawl = await saveAndShareCrawl(owner, buildCrawl());
+  const guest = await createPhone({
+    email: 'guest@example.com',
+    fakeApi: owner.fakeApi,
+  });
+  await renderScreen(owner, { tab: 'Crawls', content: <CrawlsScreen /> });
+  await act(() => syncPhones(owner));
+  await joinCrawl(guest, crawl);
+
+  await pullToRefresh();
+
+  expect(await screen.findByText(/2 going/)).toBeOnTheScreen();
 });

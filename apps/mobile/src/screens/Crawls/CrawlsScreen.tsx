@@ -8,7 +8,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/SkeletonList';
 import { TabScreen } from '../../components/TabScreen';
 import { sortCrawls } from '../../domain/crawls/lifecycle';
-import { useCrawlRefresh } from '../../hooks/useCrawlRefresh';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSession } from '../../hooks/useSession';
 import { useToday } from '../../hooks/useToday';
 import { useListCrawlsQuery } from '../../store/crawls/crawlsApi';
@@ -24,7 +24,7 @@ export function CrawlsScreen() {
   const { isSignedIn } = useSession();
   const { data: crawls, isError, refetch } = useListCrawlsQuery();
   const [syncNow] = useSyncNowMutation();
-  const refreshProps = useCrawlRefresh(() => syncNow().unwrap());
+  const refreshProps = usePullToRefresh(() => syncNow().unwrap());
   const sortedCrawls = useMemo(
     () => sortCrawls(crawls ?? [], today),
     [crawls, today],

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { SAMPLE_PUBS } from '../../../dev/fakeApi/sampleData';
 import { buildCrawl } from '../../../testing/crawlFactory';
+import { createOwnerPhone } from '../../../testing/crawlScreens';
 import { createPhone, type Phone } from '../../../testing/phone';
 import { saveAndShareCrawl } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
@@ -9,10 +9,7 @@ import { RootStack } from '../../navigation/RootStack';
 import { JoinCrawlScreen } from './JoinCrawlScreen';
 
 async function createInvitation(guestEmail?: string) {
-  const owner = await createPhone({
-    email: 'owner@example.com',
-    cachedPubs: SAMPLE_PUBS,
-  });
+  const owner = await createOwnerPhone();
   const crawl = await saveAndShareCrawl(owner, buildCrawl());
   const guest = await createPhone({
     fakeApi: owner.fakeApi,

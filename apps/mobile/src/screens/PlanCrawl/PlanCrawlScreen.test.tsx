@@ -2,11 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createCrawlPhone, listStopNames } from '../../../testing/crawlScreens';
 import { createPhone, type Phone } from '../../../testing/phone';
-import { buildPubs } from '../../../testing/pubFactory';
+import { buildMark, buildPubs } from '../../../testing/pubFactory';
 import { renderScreen } from '../../../testing/render';
 import { pressButton } from '../../../testing/userActions';
 import type { Pub } from '../../domain/pubs/pub';
 import { crawlRoutes } from '../../navigation/crawlRoutes';
+import { marksDocument } from '../../storage/pubs/marks';
 import { filtersChanged } from '../../store/pubs/discoverSlice';
 
 function renderPlanner(phone: Phone, start?: Pub) {
@@ -30,6 +31,19 @@ it('starts from a chosen pub', async () => {
   await waitFor(() =>
     expect(listStopNames()).toEqual(['Pub 10', 'Pub 9', 'Pub 8', 'Pub 7']),
   );
+});
+
+it('offers a saved pub as the start', async () => {
+  const phone = await createCrawlPhone([]);
+  await phone.documents.update(marksDocument, () => ({
+    'node/9': buildMark({ pubId: 'node/9', favourite: true }),
+  }));
+  await renderPlanner(phone);
+
+  await pressButton('From here');
+  await pressButton(/^Pub 9,/);
+
+  expect(await screen.findByText('From Pub 9')).toBeOnTheScreen();
 });
 
 it('shuffles in another pub', async () => {

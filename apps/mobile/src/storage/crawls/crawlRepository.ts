@@ -2,6 +2,7 @@ import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 
 import type { Crawl } from '../../domain/crawls/crawl';
 import type { Database } from '../database';
+import { drinks } from '../drinks/tables';
 import { crawls, crawlStops } from './tables';
 
 /** Reads crawls and stops in one statement, so that no write can fall between them. */
@@ -102,4 +103,23 @@ export async function deleteCrawl(
   crawlId: string,
 ): Promise<void> {
   await database.delete(crawls).where(eq(crawls.id, crawlId));
+}
+
+/** Moves a crawl, with its progress and its drinks, to `newCrawlId`. */
+export function changeCrawlId(
+  database: Database,
+  crawlId: string,
+  newCrawlId: string,
+): Promise<void> {
+  return database.transaction(async transaction => {
+    await updateCrawl(transaction, crawlId, crawl => ({
+      ...crawl,
+      id: newCrawlId,
+    }));
+    await deleteCrawl(transaction, crawlId);
+    await transaction
+      .update(drinks)
+      .set({ crawlId: newCrawlId })
+      .where(eq(drinks.crawlId, crawlId));
+  });
 }

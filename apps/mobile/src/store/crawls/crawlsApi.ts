@@ -135,7 +135,6 @@ export const {
   useListCrawlsQuery,
   useGetCrawlQuery,
   useGetActiveCrawlQuery,
-
   useCreateCrawlMutation,
   useChangeCrawlMutation,
   useRemoveCrawlMutation,

@@ -17,12 +17,14 @@ function listLegKeys(waypoints: Coordinate[]): string[] {
   return listLegEndpoints(waypoints).map(({ key }) => key);
 }
 
-/** A download that timed out on a weak signal is retried at the next change to a crawl. */
-function provideRetryTags(
-  _result: unknown,
-  error: AppError | undefined,
-): 'Crawl'[] {
-  return error ? ['Crawl'] : [];
+/** Invalidating this, or any change to a crawl, repeats the requests that a weak signal failed. */
+export const FAILED_DOWNLOAD_TAG = {
+  type: 'Crawl',
+  id: 'failedDownload',
+} as const;
+
+function provideRetryTags(_result: unknown, error: AppError | undefined) {
+  return error ? [FAILED_DOWNLOAD_TAG] : [];
 }
 
 const routesApi = baseApi.injectEndpoints({
@@ -81,6 +83,7 @@ const routesApi = baseApi.injectEndpoints({
         const { legs } = await api.getRoute([from, to]);
         return getElement(legs, 0);
       }),
+      providesTags: provideRetryTags,
     }),
     getWalkingMatrix: build.query<
       { distancesM: DistanceMatrix; isEstimate: boolean },

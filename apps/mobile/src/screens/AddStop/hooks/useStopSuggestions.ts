@@ -1,19 +1,14 @@
 import type { CrawlWithPubs, StopWithPub } from '../../../domain/crawls/crawl';
 import { createVisit } from '../../../domain/crawls/schedule';
 import {
-  getSavedPubIds,
   getSurroundingArea,
   selectSuggestions,
 } from '../../../domain/crawls/suggestions';
-import { sortByDistance } from '../../../domain/geo';
 import type { PubFilter } from '../../../domain/pubs/filters';
 import { useDistanceOrigin } from '../../../hooks/useDistanceOrigin';
 import { useItinerary } from '../../../hooks/useItinerary';
 import { useNearbyPubs } from '../../../hooks/useNearbyPubs';
-import {
-  useGetMarksQuery,
-  useListMarkedPubsQuery,
-} from '../../../store/pubs/marksApi';
+import { useSavedPubs } from '../../../hooks/useSavedPubs';
 
 const NO_FILTERS: PubFilter[] = [];
 
@@ -24,10 +19,9 @@ export function useStopSuggestions(
 ) {
   const { origin: userOrigin, townName } = useDistanceOrigin();
   const { visits } = useItinerary(crawl);
-  const { data: marks = {} } = useGetMarksQuery();
-  const { data: markedPubs = [] } = useListMarkedPubsQuery();
   const referencePub = (replacedStop ?? crawl.stops.at(-1))?.pub;
   const origin = referencePub ?? userOrigin;
+  const savedPubs = useSavedPubs(origin);
   const nearby = useNearbyPubs(
     origin && getSurroundingArea(origin),
     NO_FILTERS,
@@ -37,13 +31,7 @@ export function useStopSuggestions(
   const visit = replacedStop
     ? visits[replacedStop.position]
     : lastVisit && createVisit(lastVisit.departure, crawl.minutesPerStop);
-  const savedPubIds = getSavedPubIds(marks);
-  const savedPubs = markedPubs.filter(pub => savedPubIds.has(pub.id));
-  const savedSuggestions = selectSuggestions(
-    origin ? sortByDistance(savedPubs, origin) : savedPubs,
-    crawl,
-    visit,
-  );
+  const savedSuggestions = selectSuggestions(savedPubs, crawl, visit);
   const nearbySuggestions = selectSuggestions(nearby.pubs, crawl, visit);
   const sections = [
     {

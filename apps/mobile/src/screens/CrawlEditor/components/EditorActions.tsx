@@ -1,11 +1,9 @@
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faPersonWalking } from '@fortawesome/free-solid-svg-icons/faPersonWalking';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { ShareCrawlSheet } from '../../../containers/ShareCrawlSheet';
 import { StartCrawlButton } from '../../../containers/StartCrawlButton';
 import {
   hasEnoughStops,
@@ -18,13 +16,13 @@ import { spacing } from '../../../theme/metrics';
 
 interface EditorActionsProps {
   crawl: CrawlWithPubs;
+  onShare: () => void;
 }
 
-export function EditorActions({ crawl }: EditorActionsProps) {
+export function EditorActions({ crawl, onShare }: EditorActionsProps) {
   const navigation =
     useNavigation<RootScreenProps<'CrawlEditor'>['navigation']>();
   const requireSignIn = useRequireSignIn();
-  const [isSharing, setIsSharing] = useState(false);
   const isDisabled = !hasEnoughStops(crawl);
   const params = { crawlId: crawl.id };
 
@@ -43,7 +41,11 @@ export function EditorActions({ crawl }: EditorActionsProps) {
         icon={faArrowUpFromBracket}
         variant="secondary"
         isDisabled={isDisabled}
-        onPress={() => requireSignIn('share', () => setIsSharing(true))}
+        onPress={
+          crawl.shareCode === null
+            ? () => requireSignIn('share', onShare)
+            : onShare
+        }
         style={styles.button}
       />
       {crawl.state === 'active' ? (
@@ -60,9 +62,6 @@ export function EditorActions({ crawl }: EditorActionsProps) {
           isDisabled={isDisabled}
           style={styles.button}
         />
-      )}
-      {isSharing && (
-        <ShareCrawlSheet crawl={crawl} onClose={() => setIsSharing(false)} />
       )}
     </View>
   );

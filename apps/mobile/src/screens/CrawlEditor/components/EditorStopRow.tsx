@@ -9,11 +9,7 @@ import { SwipeRow } from '../../../components/SwipeRow';
 import { TextButton } from '../../../components/TextButton';
 import { Touchable } from '../../../components/Touchable';
 import { StopRow } from '../../../containers/StopRow';
-import {
-  isEditable,
-  type CrawlWithPubs,
-  type StopWithPub,
-} from '../../../domain/crawls/crawl';
+import type { CrawlWithPubs, StopWithPub } from '../../../domain/crawls/crawl';
 import { formatStopOutcome } from '../../../domain/crawls/crawlText';
 import type { Leg } from '../../../domain/crawls/leg';
 import {
@@ -21,7 +17,6 @@ import {
   isKnownShut,
   type Visit,
 } from '../../../domain/crawls/schedule';
-import { isPending } from '../../../domain/crawls/stops';
 import { sizes } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
 import { useStopActions } from '../hooks/useStopActions';
@@ -44,59 +39,61 @@ export function EditorStopRow({
   onDragStart,
 }: EditorStopRowProps) {
   const { shadows } = useTheme();
-  const { menuItems, openPub, swapStop, removeStop } = useStopActions(
+  const { canEdit, menuItems, openPub, swapStop, removeStop } = useStopActions(
     crawl,
     stop,
   );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { pub, position, status } = stop;
+  const accessibilityProps = createAccessibilityActions(
+    Object.fromEntries(menuItems.map(item => [item.label, item.onPress])),
+  );
   const rowProps = {
+    ...accessibilityProps,
     pub,
     status,
     visit,
     nextLeg,
     stopNumber: position + 1,
-    outcomeText: formatStopOutcome(stop),
+    outcomeText: formatStopOutcome(crawl, stop),
+    onPress: menuItems.length > 1 ? () => setIsMenuOpen(true) : openPub,
   };
+  const editControls = (
+    <>
+      {isKnownShut(checkVisitOpening(pub, visit)) && (
+        <TextButton
+          label="Swap"
+          accessibilityLabel={`Swap ${pub.name}`}
+          onPress={swapStop}
+        />
+      )}
+      <Touchable
+        {...accessibilityProps}
+        accessibilityLabel={`Drag to reorder ${pub.name}`}
+        onPressIn={onDragStart}
+        style={styles.handle}
+      >
+        <Icon icon={faGripLines} color="textMuted" />
+      </Touchable>
+    </>
+  );
 
-  if (!isEditable(crawl) || !isPending(stop)) {
-    return <StopRow {...rowProps} onPress={openPub} />;
-  }
   return (
     <View
       testID={isDragged ? 'dragged-stop' : undefined}
       style={isDragged && shadows.floating}
     >
-      <SwipeRow itemName={pub.name} onRemove={removeStop}>
-        <StopRow
-          {...rowProps}
-          {...createAccessibilityActions(
-            Object.fromEntries(
-              menuItems.map(item => [item.label, item.onPress]),
-            ),
-          )}
-          onPress={() => setIsMenuOpen(true)}
-          onLongPress={onDragStart}
-          trailing={
-            <>
-              {isKnownShut(checkVisitOpening(pub, visit)) && (
-                <TextButton
-                  label="Swap"
-                  accessibilityLabel={`Swap ${pub.name}`}
-                  onPress={swapStop}
-                />
-              )}
-              <Touchable
-                accessibilityLabel={`Drag to reorder ${pub.name}`}
-                onPressIn={onDragStart}
-                style={styles.handle}
-              >
-                <Icon icon={faGripLines} color="textMuted" />
-              </Touchable>
-            </>
-          }
-        />
-      </SwipeRow>
+      {canEdit ? (
+        <SwipeRow itemName={pub.name} onRemove={removeStop}>
+          <StopRow
+            {...rowProps}
+            onLongPress={onDragStart}
+            trailing={editControls}
+          />
+        </SwipeRow>
+      ) : (
+        <StopRow {...rowProps} />
+      )}
       {isMenuOpen && (
         <MenuSheet
           title={pub.name}

@@ -13,7 +13,7 @@ import {
 import type { Leg } from '../../../domain/crawls/leg';
 import type { Visit } from '../../../domain/crawls/schedule';
 import { useCrawlActions } from '../../../hooks/useCrawlActions';
-import { useCrawlRefresh } from '../../../hooks/useCrawlRefresh';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useSession } from '../../../hooks/useSession';
 import { useServices } from '../../../services/ServicesContext';
 import { useRefreshCrawlMutation } from '../../../store/sync/sharingApi';
@@ -42,7 +42,7 @@ export function StopList({
   const { isSignedIn } = useSession();
   const { changeCrawl } = useCrawlActions();
   const [refreshCrawl] = useRefreshCrawlMutation();
-  const refreshProps = useCrawlRefresh(() => refreshCrawl(crawl.id).unwrap());
+  const refreshProps = usePullToRefresh(() => refreshCrawl(crawl.id).unwrap());
   // Holds a dropped row in its new position until the saved order has been read back.
   const [drop, setDrop] = useState<{
     savedStops: StopWithPub[];

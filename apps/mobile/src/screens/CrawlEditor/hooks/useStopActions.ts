@@ -1,16 +1,24 @@
 import { faArrowDown } from '@fortawesome/free-solid-svg-icons/faArrowDown';
 import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faPersonWalking } from '@fortawesome/free-solid-svg-icons/faPersonWalking';
 import { faRightLeft } from '@fortawesome/free-solid-svg-icons/faRightLeft';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { useNavigation } from '@react-navigation/native';
 
 import type { MenuItem } from '../../../components/MenuSheet';
-import type { Crawl, StopWithPub } from '../../../domain/crawls/crawl';
+import {
+  isEditable,
+  type Crawl,
+  type StopWithPub,
+} from '../../../domain/crawls/crawl';
+import { isPending } from '../../../domain/crawls/stops';
 import { useCrawlActions } from '../../../hooks/useCrawlActions';
+import type { RootScreenProps } from '../../../navigation/types';
 
 export function useStopActions(crawl: Crawl, stop: StopWithPub) {
-  const navigation = useNavigation();
+  const navigation =
+    useNavigation<RootScreenProps<'CrawlEditor'>['navigation']>();
   const { changeCrawl } = useCrawlActions();
   const { id, pub, position } = stop;
 
@@ -37,30 +45,65 @@ export function useStopActions(crawl: Crawl, stop: StopWithPub) {
     changeCrawl(crawl.id, { type: 'reorderStops', stopIds });
   }
 
-  const menuItems: MenuItem[] = [
-    { label: 'View pub', icon: faCircleInfo, onPress: openPub },
-    { label: 'Swap for another pub', icon: faRightLeft, onPress: swapStop },
-  ];
-  if (position > 0) {
-    menuItems.push({
+  async function setCurrentStop() {
+    const changedCrawl = await changeCrawl(
+      crawl.id,
+      { type: 'setCurrentStop', stopId: id },
+      {
+        message: `Off to ${pub.name}`,
+        undoAction: { type: 'restoreProgress', snapshot: crawl },
+      },
+    );
+    if (changedCrawl) {
+      navigation.popTo('CrawlMode', { crawlId: crawl.id });
+    }
+  }
+
+  const canEdit = isPending(stop) && isEditable(crawl);
+  const canBecomeCurrent =
+    isPending(stop) &&
+    crawl.state === 'active' &&
+    position !== crawl.currentIndex;
+  const items: (MenuItem & { isAvailable: boolean })[] = [
+    {
+      label: 'Go here next',
+      icon: faPersonWalking,
+      isAvailable: canBecomeCurrent,
+      onPress: setCurrentStop,
+    },
+    {
+      label: 'View pub',
+      icon: faCircleInfo,
+      isAvailable: true,
+      onPress: openPub,
+    },
+    {
+      label: 'Swap for another pub',
+      icon: faRightLeft,
+      isAvailable: canEdit,
+      onPress: swapStop,
+    },
+    {
       label: 'Move up',
       icon: faArrowUp,
+      isAvailable: canEdit && position > 0,
       onPress: () => moveStop(position - 1),
-    });
-  }
-  if (position < crawl.stops.length - 1) {
-    menuItems.push({
+    },
+    {
       label: 'Move down',
       icon: faArrowDown,
+      isAvailable: canEdit && position < crawl.stops.length - 1,
       onPress: () => moveStop(position + 1),
-    });
-  }
-  menuItems.push({
-    label: 'Remove',
-    icon: faTrashCan,
-    isDestructive: true,
-    onPress: removeStop,
-  });
+    },
+    {
+      label: 'Remove',
+      icon: faTrashCan,
+      isDestructive: true,
+      isAvailable: canEdit,
+      onPress: removeStop,
+    },
+  ];
+  const menuItems = items.filter(item => item.isAvailable);
 
-  return { menuItems, openPub, swapStop, removeStop };
+  return { canEdit, menuItems, openPub, swapStop, removeStop };
 }

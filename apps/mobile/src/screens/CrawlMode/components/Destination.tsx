@@ -17,6 +17,7 @@ interface DestinationProps {
   isAtStop: boolean;
   /** The user is still in the previous pub. */
   isUpNext: boolean;
+  showsOpeningStatus: boolean;
 }
 
 export function Destination({
@@ -24,6 +25,7 @@ export function Destination({
   walk,
   isAtStop,
   isUpNext,
+  showsOpeningStatus,
 }: DestinationProps) {
   const navigation = useNavigation();
   const { distanceUnit } = useSettings().settings;
@@ -44,16 +46,19 @@ export function Destination({
         <AppText variant={isUpNext ? 'row' : 'title'} numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="small" color="textMuted">
-          {detailText}
-          <OpeningStatus pub={pub} variant="small" prefix=" · " />
-        </AppText>
+        <View style={styles.details}>
+          <AppText variant="small" color="textMuted">
+            {detailText}
+          </AppText>
+          {showsOpeningStatus && <OpeningStatus pub={pub} variant="small" />}
+        </View>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

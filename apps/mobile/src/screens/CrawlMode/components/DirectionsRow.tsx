@@ -8,12 +8,14 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import {
   formatNextInstruction,
+  parseManeuver,
   type Guidance,
 } from '../../../domain/crawls/guidance';
 import type { Pub } from '../../../domain/pubs/pub';
 import { useSettings } from '../../../hooks/useSettings';
 import { sizes, spacing } from '../../../theme/metrics';
 import { DirectionsSheet } from './DirectionsSheet';
+import { MANEUVER_ICONS } from './maneuverIcons';
 
 interface DirectionsRowProps {
   pub: Pub;
@@ -24,19 +26,22 @@ interface DirectionsRowProps {
 export function DirectionsRow({ pub, guidance }: DirectionsRowProps) {
   const { distanceUnit } = useSettings().settings;
   const [isOpen, setIsOpen] = useState(false);
-  const instruction =
-    formatNextInstruction(guidance, distanceUnit) ?? 'Get directions';
+  const instruction = formatNextInstruction(guidance, distanceUnit);
+  const label = instruction ?? 'Get directions';
+  const icon = instruction
+    ? MANEUVER_ICONS[parseManeuver(instruction)]
+    : faDiamondTurnRight;
 
   return (
     <>
       <Touchable
-        accessibilityLabel={`Directions: ${instruction}`}
+        accessibilityLabel={`Directions: ${label}`}
         onPress={() => setIsOpen(true)}
         style={styles.row}
       >
-        <Icon icon={faDiamondTurnRight} size={20} color="primary" />
+        <Icon icon={icon} size={18} color="primaryText" />
         <AppText numberOfLines={2} style={styles.instruction}>
-          {instruction}
+          {label}
         </AppText>
         <Icon icon={faChevronUp} size={13} color="textMuted" />
       </Touchable>
@@ -58,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     marginTop: -spacing.xs,
-    paddingRight: spacing.gutter,
+    paddingHorizontal: spacing.xs,
   },
   instruction: { flex: 1 },
 });

@@ -10,13 +10,14 @@ import { OsmCredit } from '../../../components/OsmCredit';
 import { Sheet } from '../../../components/Sheet';
 import { useToast } from '../../../components/ToastProvider';
 import { formatLeg } from '../../../domain/crawls/crawlText';
-import type { Guidance } from '../../../domain/crawls/guidance';
+import { parseManeuver, type Guidance } from '../../../domain/crawls/guidance';
 import { formatDistance } from '../../../domain/formatting';
 import type { Pub } from '../../../domain/pubs/pub';
 import { useLocateUser } from '../../../hooks/useLocateUser';
 import { usePosition } from '../../../hooks/usePosition';
 import { useSettings } from '../../../hooks/useSettings';
 import { useServices } from '../../../services/ServicesContext';
+import { MANEUVER_ICONS } from './maneuverIcons';
 
 interface DirectionsSheetProps {
   pub: Pub;
@@ -68,6 +69,7 @@ export function DirectionsSheet({
       {steps.map((step, index) => (
         <ListRow
           key={`${step.pointIndex}-${step.instruction}`}
+          icon={MANEUVER_ICONS[parseManeuver(step.instruction)]}
           label={step.instruction}
           value={
             step.distanceM > 0

@@ -13,10 +13,11 @@ import { useTheme } from '../../../theme/ThemeContext';
 
 interface PresentPubProps {
   stop: StopWithPub;
+  showsQuestion: boolean;
 }
 
 /** The pub that the user is in, with one question about it that nobody has answered. */
-export function PresentPub({ stop }: PresentPubProps) {
+export function PresentPub({ stop, showsQuestion }: PresentPubProps) {
   const { colors } = useTheme();
   const { pub } = stop;
   // Chosen once, so that the question stays on screen after its answer makes the feature known.
@@ -39,7 +40,7 @@ export function PresentPub({ stop }: PresentPubProps) {
           </AppText>
         </View>
       </View>
-      {feature && (
+      {showsQuestion && feature && (
         <>
           <Divider />
           <FeatureQuestion pub={pub} feature={feature} />

@@ -1,4 +1,5 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { faListOl } from '@fortawesome/free-solid-svg-icons/faListOl';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,10 +51,19 @@ export function ProgressCard({ crawl }: ProgressCardProps) {
         >
           {formatProgress(crawl)}
         </AppText>
+        <IconButton
+          icon={faListOl}
+          accessibilityLabel="All stops"
+          color="primaryText"
+          onPress={() =>
+            navigation.navigate('CrawlEditor', { crawlId: crawl.id })
+          }
+        />
         <TextButton
           label="End crawl"
           color="dangerText"
           onPress={() => setIsEnding(true)}
+          style={styles.endButton}
         />
       </View>
       <View style={styles.details}>
@@ -82,7 +92,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingRight: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
+  endButton: { flexShrink: 1, marginLeft: 'auto' },
   details: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

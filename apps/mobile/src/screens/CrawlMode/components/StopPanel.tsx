@@ -1,12 +1,7 @@
-import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
-import { faListOl } from '@fortawesome/free-solid-svg-icons/faListOl';
-import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner } from '../../../components/Banner';
-import { IconButton } from '../../../components/IconButton';
 import {
   findStop,
   type CrawlWithPubs,
@@ -15,13 +10,12 @@ import {
 import type { Guidance } from '../../../domain/crawls/guidance';
 import {
   checkVisitOpening,
-  describeVisitOpening,
   isKnownShut,
   type Visit,
 } from '../../../domain/crawls/schedule';
-import { formatUkTime } from '../../../domain/ukTime';
 import { ANIMATION_DURATION_MS, radii, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
+import { ClosingWarning } from './ClosingWarning';
 import { Destination } from './Destination';
 import { DirectionsRow } from './DirectionsRow';
 import { PresentPub } from './PresentPub';
@@ -43,10 +37,10 @@ export function StopPanel({
   isAtStop,
 }: StopPanelProps) {
   const { colors, shadows } = useTheme();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const presentStop = findStop(crawl, crawl.presentStopId);
   const opening = checkVisitOpening(stop.pub, visit);
+  const hasWarning = isKnownShut(opening);
 
   return (
     <View
@@ -65,36 +59,22 @@ export function StopPanel({
           entering={FadeIn.duration(ANIMATION_DURATION_MS)}
           style={styles.details}
         >
-          {presentStop && <PresentPub stop={presentStop} />}
-          <View style={styles.destination}>
-            <Destination
-              pub={stop.pub}
-              walk={guidance.walk}
-              isAtStop={isAtStop}
-              isUpNext={presentStop !== undefined}
-            />
-            <IconButton
-              icon={faListOl}
-              accessibilityLabel="All stops"
-              onPress={() =>
-                navigation.navigate('CrawlEditor', { crawlId: crawl.id })
-              }
-              style={{ backgroundColor: colors.control }}
-            />
-          </View>
-          {visit && isKnownShut(opening) && (
-            <Banner
-              icon={faClock}
-              tone="warning"
-              message={`${describeVisitOpening(opening)}. You're due at ${formatUkTime(visit.arrival)}.`}
-              action={{
-                label: 'Swap',
-                onPress: () =>
-                  navigation.navigate('AddStop', {
-                    crawlId: crawl.id,
-                    replacedStopId: stop.id,
-                  }),
-              }}
+          {presentStop && (
+            <PresentPub stop={presentStop} showsQuestion={!hasWarning} />
+          )}
+          <Destination
+            pub={stop.pub}
+            walk={guidance.walk}
+            isAtStop={isAtStop}
+            isUpNext={presentStop !== undefined}
+            showsOpeningStatus={!hasWarning}
+          />
+          {visit && hasWarning && (
+            <ClosingWarning
+              crawl={crawl}
+              stopId={stop.id}
+              arrival={visit.arrival}
+              opening={opening}
             />
           )}
           {!presentStop && !isAtStop && (
@@ -116,5 +96,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.glass,
   },
   details: { gap: spacing.md },
-  destination: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

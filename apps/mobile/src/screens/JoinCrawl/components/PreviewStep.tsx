@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { CrawlPreview } from '../../../api/schemas';
 import { AppText } from '../../../components/AppText';
+import { OsmCredit } from '../../../components/OsmCredit';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StackScreen } from '../../../components/StackScreen';
 import { Tag } from '../../../components/Tag';
@@ -11,9 +12,9 @@ import { RouteMap } from '../../../containers/RouteMap';
 import { StopRow } from '../../../containers/StopRow';
 import { formatTotalWalk } from '../../../domain/crawls/crawlText';
 import { sumWalks } from '../../../domain/crawls/leg';
-import { listVisits } from '../../../domain/crawls/schedule';
+import { listPlannedVisits } from '../../../domain/crawls/schedule';
 import { formatCount } from '../../../domain/formatting';
-import { formatRelativeDate, getUkInstant } from '../../../domain/ukTime';
+import { formatRelativeDate } from '../../../domain/ukTime';
 import { useLegs } from '../../../hooks/useLegs';
 import { useSettings } from '../../../hooks/useSettings';
 import { useToday } from '../../../hooks/useToday';
@@ -25,30 +26,19 @@ interface PreviewStepProps {
 }
 
 export function PreviewStep({ preview }: PreviewStepProps) {
-  const {
-    name,
-    date,
-    startTime,
-    minutesPerStop,
-    stops,
-    memberCount,
-    shareCode,
-  } = preview;
+  const { name, date, startTime, stops, memberCount, shareCode } = preview;
   const { distanceUnit } = useSettings().settings;
   const dateText = formatRelativeDate(date, 'long', useToday());
   const pubs = useMemo(() => stops.map(stop => stop.pub), [stops]);
   const legs = useLegs(pubs);
-  const visits =
-    startTime === null
-      ? []
-      : listVisits(getUkInstant(date, startTime), minutesPerStop, legs);
+  const visits = listPlannedVisits(preview, legs);
 
   return (
     <StackScreen
       title="You're invited"
       footer={<JoinButton shareCode={shareCode} />}
     >
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0}>
         <RouteMap pubs={pubs} legs={legs} />
         <View style={styles.overview}>
           <AppText role="heading" variant="pageTitle">
@@ -79,13 +69,13 @@ export function PreviewStep({ preview }: PreviewStepProps) {
             nextLeg={legs[index]}
           />
         ))}
+        <OsmCredit />
       </ScrollView>
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.section },
   overview: { gap: spacing.xs, padding: spacing.gutter },
   details: {
     flexDirection: 'row',
@@ -93,5 +83,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  stopsHeader: { marginTop: spacing.gutter },
+  stopsHeader: { marginTop: spacing.md },
 });

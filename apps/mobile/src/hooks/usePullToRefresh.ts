@@ -4,7 +4,7 @@ import { useToast } from '../components/ToastProvider';
 import { useTheme } from '../theme/ThemeContext';
 
 /** Props for a `RefreshControl` that runs `refresh` and reports its failure. */
-export function useCrawlRefresh(refresh: () => Promise<unknown>) {
+export function usePullToRefresh(refresh: () => Promise<unknown>) {
   const { colors } = useTheme();
   const showToast = useToast();
   const [isRefreshing, setIsRefreshing] = useState(false);
