@@ -33,6 +33,18 @@ describe('prepareDatabase', () => {
     expect(await listParents(database)).toEqual([[1, 'new']]);
   });
 
+  it('applies a migration once when two calls overlap', async () => {
+    const database = await createTestDatabase();
+    const migrations = [FIRST_MIGRATION, SECOND_MIGRATION];
+
+    await Promise.all([
+      prepareDatabase(database, migrations),
+      prepareDatabase(database, migrations),
+    ]);
+
+    expect(await listParents(database)).toEqual([[1, 'new']]);
+  });
+
   it('changes nothing when a migration fails', async () => {
     const database = await createTestDatabase();
     const migrations = [FIRST_MIGRATION, [...SECOND_MIGRATION, 'INVALID']];

@@ -53,20 +53,21 @@ export async function prepareDatabase(
   database: Database,
   migrations: Migrations = bundledMigrations,
 ): Promise<void> {
-  const [storedVersion] = await database.get<[number]>('PRAGMA user_version');
-  if (storedVersion > migrations.length) {
-    throw new NewerVersionError('database', storedVersion, migrations.length);
-  }
-  if (storedVersion < migrations.length) {
-    // A migration that rebuilds a table drops it first, which must not cascade.
-    await database.run('PRAGMA foreign_keys = OFF');
-    await database.transaction(async transaction => {
-      for (const statement of migrations.slice(storedVersion).flat()) {
+  // A migration that rebuilds a table drops it first, which must not cascade.
+  await database.run('PRAGMA foreign_keys = OFF');
+  await database.transaction(async transaction => {
+    const [version] = await transaction.get<[number]>('PRAGMA user_version');
+    if (version > migrations.length) {
+      throw new NewerVersionError('database', version, migrations.length);
+    }
+    // A current database is not written to, so it opens on a full disk.
+    if (version < migrations.length) {
+      for (const statement of migrations.slice(version).flat()) {
         await transaction.run(statement);
       }
       await transaction.run(`PRAGMA user_version = ${migrations.length}`);
-    });
-  }
+    }
+  });
   await database.run('PRAGMA foreign_keys = ON');
   // By default, deleted rows stay readable in the file's free pages.
   await database.run('PRAGMA secure_delete = ON');
