@@ -21,7 +21,11 @@ export function createAccountRoutes(sendRequest: SendRequest) {
     verifyCode: (data: RequestBody<'post', '/auth/verify'>) =>
       sendRequest('post', '/auth/verify', { data, schema: signInSchema }),
     signOut: (token: string) =>
-      sendRequest('post', '/auth/sign-out', { token, schema: emptyBodySchema }),
+      sendRequest('post', '/auth/sign-out', {
+        token,
+        isAbortable: false,
+        schema: emptyBodySchema,
+      }),
     deleteAccount: () =>
       sendRequest('delete', '/account', { schema: emptyBodySchema }),
     syncMarks: (data: RequestBody<'post', '/marks/sync'>) =>

@@ -3,10 +3,11 @@ import { createClient, type ClientOptions } from './client';
 import { createCrawlRoutes } from './crawlRoutes';
 import { createPubRoutes } from './pubRoutes';
 
-/** Each function resolves to a validated body, or rejects with an error for `classifyError`. */
+/** Each route resolves to a validated body, or rejects with an error for `classifyError`. */
 export function createApi(options: ClientOptions) {
-  const sendRequest = createClient(options);
+  const { sendRequest, abortRequests } = createClient(options);
   return {
+    abortRequests,
     ...createPubRoutes(sendRequest),
     ...createAccountRoutes(sendRequest),
     ...createCrawlRoutes(sendRequest),

@@ -32,7 +32,8 @@ interface RequestOptions<
   params?: QueryParameters<Path>;
   data?: RequestBody<Method, Path>;
   timeout?: number;
-  signal?: AbortSignal;
+  /** False exempts the request from `abortRequests`. */
+  isAbortable?: boolean;
   /** Replaces the session's token. */
   token?: string | null;
 }
@@ -43,7 +44,6 @@ function buildUrl(path: ApiPath, pathParameter: string): string {
   return path.replace(/{\w+}/, segments.join('/'));
 }
 
-/** Returns a function that sends a request and resolves to its validated body. */
 export function createClient({
   http,
   getToken,
@@ -56,8 +56,15 @@ export function createClient({
     // Sends a list as `filters=a&filters=b`, without brackets.
     paramsSerializer: { indexes: null },
   });
+  let abortController = new AbortController();
 
-  return async function sendRequest<
+  /** Makes every request in flight reject. */
+  function abortRequests() {
+    abortController.abort();
+    abortController = new AbortController();
+  }
+
+  async function sendRequest<
     Method extends HttpMethod,
     Path extends ApiPath,
     Body,
@@ -68,6 +75,7 @@ export function createClient({
       schema,
       pathParameter = '',
       token = getToken(),
+      isAbortable = true,
       ...config
     }: RequestOptions<Method, Path, Body>,
   ): Promise<Body> {
@@ -76,6 +84,7 @@ export function createClient({
         ...config,
         method,
         url: buildUrl(path, pathParameter),
+        signal: isAbortable ? abortController.signal : undefined,
         headers: token === null ? {} : { Authorization: `Bearer ${token}` },
       });
       const body = schema.safeParse(response.data);
@@ -91,7 +100,9 @@ export function createClient({
       }
       throw error;
     }
-  };
+  }
+
+  return { sendRequest, abortRequests };
 }
 
-export type SendRequest = ReturnType<typeof createClient>;
+export type SendRequest = ReturnType<typeof createClient>['sendRequest'];

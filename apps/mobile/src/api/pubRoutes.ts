@@ -20,47 +20,29 @@ function encodeWaypoints(waypoints: readonly Coordinate[]) {
 
 export function createPubRoutes(sendRequest: SendRequest) {
   return {
-    listPubs: (params: QueryParameters<'/pubs'>, signal?: AbortSignal) =>
-      sendRequest('get', '/pubs', {
-        params,
-        signal,
-        schema: pubListSchema,
-      }),
-    getPub: (pubId: string, signal?: AbortSignal) =>
+    listPubs: (params: QueryParameters<'/pubs'>) =>
+      sendRequest('get', '/pubs', { params, schema: pubListSchema }),
+    getPub: (pubId: string) =>
       sendRequest('get', '/pubs/{pub_id}', {
         pathParameter: pubId,
-        signal,
         schema: pubSchema,
       }),
-    search: (params: QueryParameters<'/search'>, signal?: AbortSignal) =>
-      sendRequest('get', '/search', {
-        params,
-        signal,
-        schema: searchResultsSchema,
-      }),
-    listTrending: (
-      params: QueryParameters<'/trending'>,
-      signal?: AbortSignal,
-    ) =>
-      sendRequest('get', '/trending', {
-        params,
-        signal,
-        schema: rankingSchema,
-      }),
-    listGems: (params: QueryParameters<'/gems'>, signal?: AbortSignal) =>
-      sendRequest('get', '/gems', { params, signal, schema: rankingSchema }),
-    listPopular: (params: QueryParameters<'/popular'>, signal?: AbortSignal) =>
-      sendRequest('get', '/popular', { params, signal, schema: rankingSchema }),
-    getRoute: (waypoints: readonly Coordinate[], signal?: AbortSignal) =>
+    search: (params: QueryParameters<'/search'>) =>
+      sendRequest('get', '/search', { params, schema: searchResultsSchema }),
+    listTrending: (params: QueryParameters<'/trending'>) =>
+      sendRequest('get', '/trending', { params, schema: rankingSchema }),
+    listGems: (params: QueryParameters<'/gems'>) =>
+      sendRequest('get', '/gems', { params, schema: rankingSchema }),
+    listPopular: (params: QueryParameters<'/popular'>) =>
+      sendRequest('get', '/popular', { params, schema: rankingSchema }),
+    getRoute: (waypoints: readonly Coordinate[]) =>
       sendRequest('get', '/route', {
         params: encodeWaypoints(waypoints),
-        signal,
         schema: routeSchema,
       }),
-    getRouteMatrix: (waypoints: readonly Coordinate[], signal?: AbortSignal) =>
+    getRouteMatrix: (waypoints: readonly Coordinate[]) =>
       sendRequest('get', '/route/matrix', {
         params: encodeWaypoints(waypoints),
-        signal,
         schema: matrixSchema,
       }),
     reportQuiz: (

@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { buildCrawl } from '../../../testing/crawlFactory';
 import {
+  createPhone,
   createPhonePair,
   restartPhone,
   signIn,
@@ -12,9 +13,11 @@ import {
   saveAndShareCrawl,
   updateMark,
 } from '../../../testing/phoneActions';
+import { LEEDS } from '../../../testing/pubFactory';
 import type { Database } from '../../storage/database';
 import { listAllDrinks } from '../../storage/drinks/drinkRepository';
 import { listMarkedPubIds } from '../../storage/pubs/marks';
+import { pubsApi } from '../pubs/pubsApi';
 import { selectStartupStatus } from '../startupSlice';
 import { deletionApi } from './deletionApi';
 
@@ -112,6 +115,32 @@ it('stores nothing from a pull that is in flight while local data is cleared', a
   await clearing;
 
   expect(await listAllRows(second.database)).toEqual([]);
+});
+
+it('stores no area from a pub request that is in flight while local data is cleared', async () => {
+  const phone = await createPhoneWithData();
+  const area = { ...LEEDS, radiusM: 1500, includeBars: false };
+  phone.services.http.delayNextResponse(/pubs/, () =>
+    phone.dispatch(clearLocalData.initiate()),
+  );
+  jest.useFakeTimers();
+
+  phone.dispatch(
+    pubsApi.endpoints.fetchAreaPubs.initiate({ area, filters: [] }),
+  );
+  // The query's own promise settles at the cache reset, before the response is handled.
+  await jest.advanceTimersByTimeAsync(0);
+  jest.useRealTimers();
+
+  expect(await listAllRows(phone.database)).toEqual([]);
+});
+
+it('revokes the token when local data is cleared', async () => {
+  const phone = await createPhone({ email: 'sam@example.com' });
+
+  await phone.dispatch(clearLocalData.initiate());
+
+  expect(phone.fakeApi.state.usersByToken.size).toBe(0);
 });
 
 it.each(['timeout', 'captivePortal', 'serverError'] as const)(

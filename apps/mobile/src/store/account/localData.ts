@@ -23,9 +23,11 @@ export function clearLocalData({ skipsOnboarding = false } = {}): AppThunk<
   Promise<void>
 > {
   return async (dispatch, _getState, dependencies) => {
-    const { database, documents, services, syncEngine } = dependencies;
+    const { api, database, documents, services, syncEngine } = dependencies;
     // A keychain failure must not keep the data: `restoreSession` removes a token that has no account.
     await Promise.allSettled([dispatch(endSession())]);
+    // A late response would store the searched area or a route in the emptied database.
+    api.abortRequests();
     await syncEngine.runExclusive(async () => {
       await services.files.deleteExportFiles();
       await clearDatabase(database);

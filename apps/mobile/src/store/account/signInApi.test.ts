@@ -1,6 +1,7 @@
 import { SAMPLE_PUBS } from '../../../dev/fakeApi/sampleData';
 import {
   createPhone,
+  createPhonePair,
   restartPhone,
   signIn,
   syncPhones,
@@ -152,6 +153,34 @@ describe('another account', () => {
     await syncPhones(phone);
 
     expect(countServerMarks(phone, SECOND_EMAIL)).toBe(0);
+  });
+
+  it("receives nothing from the first account's pull that is still in flight", async () => {
+    const { first, second: phone } = await createPhonePair();
+    await updateMark(first, { favourite: true });
+    let accountSwitch: Promise<unknown> | undefined;
+    phone.services.http.delayNextResponse(/marks/, async () => {
+      await phone.dispatch(signOut.initiate());
+      await signIn(phone, SECOND_EMAIL);
+      accountSwitch = phone.dispatch(switchAccount.initiate());
+    });
+
+    await syncPhones(first, phone);
+    await accountSwitch;
+
+    expect(await listMarkedPubIds(phone.documents)).toEqual([]);
+  });
+
+  it('is asked again after a removal that was interrupted', async () => {
+    const { phone } = await verifySecondAccount();
+    jest
+      .spyOn(phone.services.keyValueStore, 'clear')
+      .mockRejectedValueOnce(new Error('interrupted'));
+    await phone.dispatch(switchAccount.initiate());
+
+    const result = await signIn(await restartPhone(phone), SECOND_EMAIL);
+
+    expect(result.status).toBe('otherAccount');
   });
 
   it("does not inherit the first account's consent to drink sync", async () => {
