@@ -30,6 +30,11 @@ export interface SyncActivity {
 export class SyncEngine {
   private readonly runMutex = new Mutex();
   private readonly stepMutex = new Mutex();
+  /** `Retry-After` holds back only the step that received it: the limit on reports lasts an hour. */
+  private readonly deferredSteps = new Map<
+    SyncStep,
+    { error: AppError; retryAtMs: number }
+  >();
   private isEnabled = false;
   private requestedMode: SyncMode | null = null;
   private failureCount = 0;
@@ -43,17 +48,17 @@ export class SyncEngine {
 
   /** While disabled, `requestSync` does nothing and no retry is scheduled. */
   setEnabled(isEnabled: boolean): void {
-    this.isEnabled = isEnabled;
-    clearTimeout(this.retryTimer);
-    this.requestSync('pushAndPull');
+    // NetInfo also reports each change of signal strength.
+    if (isEnabled !== this.isEnabled) {
+      this.isEnabled = isEnabled;
+      clearTimeout(this.retryTimer);
+      this.requestSync('pushAndPull');
+    }
   }
 
   /** Starts a run in the background. Requests made during a run share the next one. */
   requestSync(mode: SyncMode): void {
-    // The scheduled retry sends the new write once `Retry-After` has passed.
-    const isDeferred =
-      mode === 'push' && this.lastError?.kind === 'rateLimited';
-    if (this.isEnabled && !isDeferred) {
+    if (this.isEnabled) {
       this.runSync(mode);
     }
   }
@@ -68,6 +73,7 @@ export class SyncEngine {
       this.requestedMode = null;
       if (!this.context.isSignedIn()) {
         this.lastError = null;
+        this.deferredSteps.clear();
       } else if (requestedMode !== null) {
         clearTimeout(this.retryTimer);
         this.onActivityChanged({ isSyncing: true, error: null });
@@ -92,17 +98,34 @@ export class SyncEngine {
   private async processOutbox(mode: SyncMode): Promise<AppError | null> {
     let lastError: AppError | null = null;
     for (const step of SYNC_STEPS) {
-      try {
-        await this.repeatStep(step, mode);
-      } catch (error) {
-        lastError = classifyError(error);
-        // Any other failure can be limited to one route, so the remaining steps still run.
-        if (lastError.kind === 'network') {
-          break;
-        }
+      lastError = (await this.attemptStep(step, mode)) ?? lastError;
+      // Any other failure can be limited to one route, so the remaining steps still run.
+      if (lastError?.kind === 'network') {
+        break;
       }
     }
     return lastError;
+  }
+
+  private async attemptStep(
+    step: SyncStep,
+    mode: SyncMode,
+  ): Promise<AppError | null> {
+    const deferral = this.deferredSteps.get(step);
+    if (deferral && Date.now() < deferral.retryAtMs) {
+      return deferral.error;
+    }
+    try {
+      await this.repeatStep(step, mode);
+      return null;
+    } catch (cause) {
+      const error = classifyError(cause);
+      if (error.retryAfterS) {
+        const retryAtMs = Date.now() + error.retryAfterS * 1000;
+        this.deferredSteps.set(step, { error, retryAtMs });
+      }
+      return error;
+    }
   }
 
   private async repeatStep(step: SyncStep, mode: SyncMode): Promise<void> {
@@ -120,10 +143,7 @@ export class SyncEngine {
     if (this.lastError && this.isEnabled) {
       this.retryTimer = setTimeout(
         () => this.requestSync('pushAndPull'),
-        Math.max(
-          calculateBackoffMs(this.failureCount, MAX_RETRY_DELAY_MS),
-          (this.lastError.retryAfterS ?? 0) * 1000,
-        ),
+        calculateBackoffMs(this.failureCount, MAX_RETRY_DELAY_MS),
       );
     }
   }
