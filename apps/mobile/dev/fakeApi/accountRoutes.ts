@@ -28,9 +28,8 @@ export const accountRoutes = [
   }),
   defineRoute('post', '/auth/verify', ({ state, body }) => {
     const email = normaliseEmail(body.email);
-    const code = state.signInCodesByEmail.get(email);
-    if (code !== body.code) {
-      throw new FakeApiError(400, code ? 'invalid_code' : 'code_expired');
+    if (state.signInCodesByEmail.get(email) !== body.code) {
+      throw new FakeApiError(400, 'invalid_code');
     }
     state.signInCodesByEmail.delete(email);
     const user = state.usersByEmail.get(email) ?? createUser(email);

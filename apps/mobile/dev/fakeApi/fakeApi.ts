@@ -8,7 +8,7 @@ import { createFakeSockets } from './fakeSockets';
 import { pubRoutes } from './pubRoutes';
 import { settleErrorResponse, settleResponse } from './responses';
 import { FakeApiError } from './route';
-import { SAMPLE_PLACES, SAMPLE_PUBS } from './sampleData';
+import { SAMPLE_PUBS } from './sampleData';
 import type { FakeState } from './state';
 import { syncRoutes } from './syncRoutes';
 
@@ -55,7 +55,6 @@ export function createFakeApi(
 ): FakeApi {
   const state: FakeState = {
     pubs: SAMPLE_PUBS,
-    places: SAMPLE_PLACES,
     rankings: {
       trending: { pubs: [], scope: 'nearby' },
       gems: { pubs: [], scope: 'nearby' },
@@ -65,6 +64,7 @@ export function createFakeApi(
     usersByEmail: new Map(),
     usersByToken: new Map(),
     crawlsByCode: new Map(),
+    recordQuota: Infinity,
     revision: 0,
     ...initialState,
   };

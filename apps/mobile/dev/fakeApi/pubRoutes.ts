@@ -9,6 +9,7 @@ import { filterPubs, PUB_FILTERS } from '../../src/domain/pubs/filters';
 import type { Pub } from '../../src/domain/pubs/pub';
 import { normaliseSearchText } from '../../src/domain/pubs/search';
 import { defineRoute, FakeApiError } from './route';
+import { SAMPLE_PLACES } from './sampleData';
 import type { FakeState } from './state';
 
 export function getPub(state: FakeState, pubId: string): Pub {
@@ -72,7 +73,7 @@ export const pubRoutes = [
     const matchesQuery = ({ name }: { name: string }) =>
       normaliseSearchText(name).includes(normaliseSearchText(query.q));
     return {
-      places: state.places.filter(matchesQuery),
+      places: SAMPLE_PLACES.filter(matchesQuery),
       pubs: state.pubs.filter(matchesQuery),
     };
   }),

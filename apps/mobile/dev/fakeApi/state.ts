@@ -1,6 +1,6 @@
 import type { components } from '../../src/api/generated/openapi';
 import type { ResponseBody } from '../../src/api/routeTypes';
-import type { Place, Pub } from '../../src/domain/pubs/pub';
+import type { Pub } from '../../src/domain/pubs/pub';
 import type { Clock } from '../../src/services/clock';
 
 export type Schemas = components['schemas'];
@@ -33,7 +33,6 @@ export interface FakeCrawl {
 export interface FakeState {
   clock: Clock;
   pubs: Pub[];
-  places: Place[];
   rankings: Record<
     'trending' | 'gems' | 'popular',
     ResponseBody<'get', '/trending'>
@@ -42,5 +41,7 @@ export interface FakeState {
   usersByEmail: Map<string, FakeUser>;
   usersByToken: Map<string, FakeUser>;
   crawlsByCode: Map<string, FakeCrawl>;
+  /** The most records that an account can sync in each collection. */
+  recordQuota: number;
   revision: number;
 }

@@ -1,8 +1,7 @@
 import { defineRoute } from './route';
-import type { FakeState, StoredChange } from './state';
+import type { FakeState, Schemas, StoredChange } from './state';
 
 const PAGE_SIZE = 500;
-const CLOCK_TOLERANCE_MS = 60_000;
 
 interface Collection<Change> {
   rows: Map<string, StoredChange<Change>>;
@@ -13,23 +12,6 @@ interface Collection<Change> {
 interface SyncRequest<Change> {
   changes: Change[];
   cursor?: string | null;
-  sentAt?: string | null;
-}
-
-/** The amount to add to the phone's times to get the server's. */
-function calculateClockOffsetMs(state: FakeState, sentAt?: string | null) {
-  const offsetMs = sentAt
-    ? state.clock.getNow().getTime() - Date.parse(sentAt)
-    : 0;
-  return Math.abs(offsetMs) > CLOCK_TOLERANCE_MS ? offsetMs : 0;
-}
-
-function shiftUpdatedAt<Change extends { updatedAt: string }>(
-  change: Change,
-  offsetMs: number,
-): Change {
-  const updatedAt = new Date(Date.parse(change.updatedAt) + offsetMs);
-  return { ...change, updatedAt: updatedAt.toISOString() };
 }
 
 function syncCollection<Change extends { updatedAt: string }>(
@@ -37,15 +19,15 @@ function syncCollection<Change extends { updatedAt: string }>(
   { rows, getKey, getPubId }: Collection<Change>,
   request: SyncRequest<Change>,
 ) {
-  const offsetMs = calculateClockOffsetMs(state, request.sentAt);
-  const rejectedIndexes: number[] = [];
+  const rejected: Schemas['RejectedChange'][] = [];
   const winningRows: StoredChange<Change>[] = [];
-  for (const [index, sentChange] of request.changes.entries()) {
-    const change = shiftUpdatedAt(sentChange, offsetMs);
+  for (const [index, change] of request.changes.entries()) {
     const pubId = getPubId(change);
     const row = rows.get(getKey(change));
     if (pubId && !state.pubs.some(pub => pub.id === pubId)) {
-      rejectedIndexes.push(index);
+      rejected.push({ index, errorCode: 'pub_not_found', message: '' });
+    } else if (!row && rows.size >= state.recordQuota) {
+      rejected.push({ index, errorCode: 'sync_quota_reached', message: '' });
     } else if (row && row.change.updatedAt >= change.updatedAt) {
       winningRows.push(row);
     } else {
@@ -59,18 +41,14 @@ function syncCollection<Change extends { updatedAt: string }>(
     .filter(row => row.revision > cursor)
     .sort((first, second) => first.revision - second.revision);
   const page = newRows.slice(0, PAGE_SIZE);
-  const changes = [...new Set([...winningRows, ...page])].map(row =>
-    shiftUpdatedAt(row.change, -offsetMs),
+  const changes = [...new Set([...winningRows, ...page])].map(
+    row => row.change,
   );
   const pubIds = new Set(changes.map(getPubId));
   return {
     changes,
     pubs: state.pubs.filter(pub => pubIds.has(pub.id)),
-    rejected: rejectedIndexes.map(index => ({
-      index,
-      errorCode: 'pub_not_found' as const,
-      message: `changes[${index}] refers to an unknown pub`,
-    })),
+    rejected,
     cursor: String(page.at(-1)?.revision ?? cursor),
     hasMore: newRows.length > PAGE_SIZE,
   };

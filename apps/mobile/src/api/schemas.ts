@@ -97,7 +97,7 @@ const syncPageSchema = z.object({
   /** Every pub that `changes` refers to. */
   pubs: pubsSchema,
   /** `index` refers to the request's `changes`. */
-  rejected: z.array(z.object({ index: z.int() })),
+  rejected: z.array(z.object({ index: z.int(), errorCode: z.string() })),
   cursor: z.string(),
   hasMore: z.boolean(),
 });

@@ -2,7 +2,6 @@ import { catchRefusal } from '../api/errors';
 import type { Crawl } from '../domain/crawls/crawl';
 import {
   deleteCrawl,
-  findCrawl,
   listCrawls,
   listUnsyncedCrawls,
   updateCrawl,
@@ -12,19 +11,13 @@ import { encodePlan, saveDetachedCrawl, saveSharedCrawl } from './sharedCrawls';
 import type { SyncContext, SyncStep } from './syncContext';
 
 async function pushDeletion(context: SyncContext, { id, role }: Crawl) {
-  const { api, database } = context;
+  const { api, database, onDataChanged } = context;
   // A refusal means that the crawl or the membership is already gone.
   await catchRefusal(
     role === 'owner' ? api.deleteCrawl(id) : api.leaveCrawl(id),
   );
-  await database.transaction(async transaction => {
-    const crawl = await findCrawl(transaction, id);
-    if (crawl?.deletedAt) {
-      await deleteCrawl(transaction, id);
-    }
-  });
-  // The crawl is still stored if the user undid the deletion during the request.
-  await saveDetachedCrawl(context, id);
+  await deleteCrawl(database, id);
+  onDataChanged(['Crawl']);
 }
 
 async function pushPlan(context: SyncContext, crawl: Crawl) {

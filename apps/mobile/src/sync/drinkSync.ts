@@ -1,6 +1,7 @@
 import type { DrinkChange } from '../api/schemas';
 import { buildDrinkEntry, type DrinkEntry } from '../domain/drinks/drink';
 import { formatUkDate, getUkDate } from '../domain/ukTime';
+import type { DocumentStore } from '../storage/documents';
 import { savePubs } from '../storage/pubs/pubRepository';
 import { settingsDocument } from '../storage/settings';
 import { getCursor, saveCursor } from '../storage/sync/cursors';
@@ -54,18 +55,24 @@ function decodeBatch(changes: DrinkChange[]): DrinkBatch {
   return batch;
 }
 
-function describeRejection({ content }: DrinkChange): string {
+function describeRejection({ content }: DrinkChange, errorCode: string) {
   if (content === null) {
     return "A drink you deleted couldn't be removed from your account.";
   }
   const date = formatUkDate(getUkDate(content.loggedAt), 'medium');
-  return `Your drink from ${date} couldn't be synced. It's still on this phone.`;
+  const cause =
+    errorCode === 'sync_quota_reached' ? ': your account is full' : '';
+  return `Your drink from ${date} couldn't be synced${cause}. It's still on this phone.`;
+}
+
+async function isDrinkSyncEnabled(documents: DocumentStore): Promise<boolean> {
+  const settings = await documents.read(settingsDocument);
+  return settings.syncDrinks;
 }
 
 export const syncDrinks: SyncStep = async (context, mode) => {
   const { api, database, documents, createTimestamp, onDataChanged } = context;
-  const settings = await documents.read(settingsDocument);
-  if (!settings.syncDrinks) {
+  if (!(await isDrinkSyncEnabled(documents))) {
     return { hasMore: false };
   }
   const changes = encodeBatch(
@@ -74,16 +81,21 @@ export const syncDrinks: SyncStep = async (context, mode) => {
   if (changes.length === 0 && mode === 'push') {
     return { hasMore: false };
   }
+  const cursor = await getCursor(database, 'drinks');
+  // Sync can be turned off while those reads wait for a long transaction, such as an import.
+  if (!(await isDrinkSyncEnabled(documents))) {
+    return { hasMore: false };
+  }
 
   const page = await api.syncDrinks({
     changes,
-    cursor: await getCursor(database, 'drinks'),
+    cursor,
     sentAt: createTimestamp(),
   });
 
   await database.transaction(async transaction => {
-    for (const change of selectRejectedChanges(changes, page)) {
-      await addRejectedItem(transaction, describeRejection(change));
+    for (const { change, errorCode } of selectRejectedChanges(changes, page)) {
+      await addRejectedItem(transaction, describeRejection(change, errorCode));
     }
     await markDrinksSynced(transaction, changes);
     await savePubs(transaction, page.pubs, createTimestamp());

@@ -14,6 +14,8 @@ import {
 
 export const syncMarks: SyncStep = async (context, mode) => {
   const { api, database, documents, createTimestamp, onDataChanged } = context;
+  // Read before the switch, which can be turned off while this waits for a long transaction.
+  const cursor = await getCursor(database, 'marks');
   const settings = await documents.read(settingsDocument);
   if (!settings.syncMarks) {
     return { hasMore: false };
@@ -26,14 +28,14 @@ export const syncMarks: SyncStep = async (context, mode) => {
 
   const page = await api.syncMarks({
     changes,
-    cursor: await getCursor(database, 'marks'),
+    cursor,
     sentAt: createTimestamp(),
   });
 
   // No transaction spans both stores. In this order, an interruption only repeats the page.
   await savePubs(database, page.pubs, createTimestamp());
-  for (const { pubId } of selectRejectedChanges(changes, page)) {
-    const pub = await getPub(database, pubId);
+  for (const { change } of selectRejectedChanges(changes, page)) {
+    const pub = await getPub(database, change.pubId);
     await addRejectedItem(
       database,
       `${pub?.name ?? 'A saved pub'} couldn't be synced. It's still on this phone.`,

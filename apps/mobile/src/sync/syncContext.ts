@@ -27,7 +27,10 @@ export const UPLOAD_BATCH_SIZE = 200;
 
 export function selectRejectedChanges<Change>(
   changes: Change[],
-  page: { rejected: { index: number }[] },
-): Change[] {
-  return page.rejected.flatMap(({ index }) => changes[index] ?? []);
+  page: { rejected: { index: number; errorCode: string }[] },
+): { change: Change; errorCode: string }[] {
+  return page.rejected.flatMap(({ index, errorCode }) => {
+    const change = changes[index];
+    return change ? { change, errorCode } : [];
+  });
 }

@@ -10,6 +10,7 @@ import {
 } from '../../../testing/phoneActions';
 import { listAllDrinks } from '../../storage/drinks/drinkRepository';
 import { listMarkedPubIds } from '../../storage/pubs/marks';
+import { countUnsyncedRecords } from '../../sync/outboxStatus';
 import { syncApi } from './syncApi';
 
 describe.each([
@@ -57,6 +58,19 @@ describe.each([
       const { first } = await syncRowAndRemoveServerCopy();
 
       expect(countServerRows(first)).toBe(0);
+    });
+
+    it('counts its rows as unsynced when the response to the removal is lost', async () => {
+      const { first } = await createPhonePair();
+      await addRow(first);
+      await syncPhones(first);
+      first.services.http.setFailure('droppedResponse');
+
+      await first.dispatch(
+        syncApi.endpoints.removeServerCopy.initiate(collection),
+      );
+
+      expect(await countUnsyncedRecords(first)).toHaveProperty(collection, 1);
     });
 
     it.each(['first', 'second'] as const)(

@@ -77,8 +77,9 @@ export const syncApi = baseApi.injectEndpoints({
     removeServerCopy: build.mutation<void, SyncCollection>({
       queryFn: createQueryFn((collection, { syncEngine }) =>
         syncEngine.runExclusive(async context => {
-          await context.api.deleteServerCopy(collection);
+          // First, so that no row counts as synced after a lost response.
           await resetCollection(context, collection);
+          await context.api.deleteServerCopy(collection);
         }),
       ),
     }),
