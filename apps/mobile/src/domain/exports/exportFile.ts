@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { crawlSchema, hasConsistentStops } from '../crawls/crawl';
+import { crawlSchema } from '../crawls/crawl';
 import { drinkEntrySchema } from '../drinks/drink';
 import { pubMarkSchema } from '../pubs/marks';
 import { pubSchema } from '../pubs/pub';
@@ -44,7 +44,7 @@ export const exportFileSchema = z.object({
   exportedAt: z.iso.datetime(),
   preferences: preferencesSchema,
   drinks: z.array(drinkEntrySchema),
-  crawls: z.array(exportedCrawlSchema.refine(hasConsistentStops)),
+  crawls: z.array(exportedCrawlSchema),
   marks: z.array(exportedMarkSchema),
   pubs: z.array(pubSchema),
 });

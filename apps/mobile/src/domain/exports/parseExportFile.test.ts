@@ -1,8 +1,10 @@
 import sample from '../../../testing/samples/export-v1.json';
+import { getElement } from '../arrays';
 import { parseExportFile } from './parseExportFile';
 
 const SAMPLE_TEXT = JSON.stringify(sample, null, 2);
 const [SAMPLE_DRINK] = sample.drinks;
+const SAMPLE_CRAWL = getElement(sample.crawls, 0);
 
 function buildText(overrides: object): string {
   return JSON.stringify({ ...sample, ...overrides });
@@ -24,6 +26,10 @@ describe('parseExportFile', () => {
     [
       'a timestamp offset',
       SAMPLE_TEXT.replace('T19:52:00.000Z', 'T20:52:00+01:00'),
+    ],
+    [
+      'a space in a timestamp',
+      SAMPLE_TEXT.replace('T19:52:00.000Z', ' 19:52:00+00:00'),
     ],
     ['an unknown key', buildText({ comment: 'Old phone' })],
   ])('reads a file with %s the same', (_, text) => {
@@ -54,15 +60,23 @@ describe('parseExportFile', () => {
       buildText({ drinks: [SAMPLE_DRINK, SAMPLE_DRINK] }),
       'appears twice',
     ],
-    [
-      'a current stop out of range',
-      buildText({
-        crawls: [{ ...sample.crawls[0], state: 'active', currentIndex: 9 }],
-      }),
-      'crawls[0] is missing or not valid',
-    ],
     ['a missing pub', buildText({ pubs: [] }), 'the pub node/1 is missing'],
   ])('names the cause for %s', (_, text, expected) => {
     expect(() => parseExportFile(text)).toThrow(expected);
+  });
+
+  it.each([
+    [
+      'a repeated pub',
+      { stops: SAMPLE_CRAWL.stops.map(stop => ({ ...stop, pubId: 'node/1' })) },
+    ],
+    ['an active stop out of range', { state: 'active', currentIndex: 2 }],
+    ['a final stop out of range', { state: 'finished', currentIndex: 2 }],
+  ])('names a crawl with %s', (_, overrides) => {
+    const text = buildText({ crawls: [{ ...SAMPLE_CRAWL, ...overrides }] });
+
+    expect(() => parseExportFile(text)).toThrow(
+      'the crawl "Birthday crawl" has a repeated, missing or misplaced stop',
+    );
   });
 });

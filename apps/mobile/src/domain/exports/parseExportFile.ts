@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { hasConsistentStops } from '../crawls/crawl';
 import { RuleError } from '../ruleError';
 import {
   EXPORT_FORMAT,
@@ -18,7 +19,11 @@ const headerSchema = z.object({
   version: z.unknown(),
 });
 
-const timestampSchema = z.iso.datetime({ offset: true });
+/** RFC 3339 allows a space in place of the T. */
+const timestampSchema = z
+  .string()
+  .overwrite(text => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }));
 
 function createDamagedFileError(cause: string): RuleError {
   return new RuleError(`This file is damaged: ${cause}.`);
@@ -64,15 +69,20 @@ function assertSupportedHeader(json: unknown): void {
 
 function assertUniqueIds({ drinks, crawls }: ExportFile): void {
   const ids = new Set<string>();
-  for (const { id } of [
-    ...drinks,
-    ...crawls,
-    ...crawls.flatMap(({ stops }) => stops),
-  ]) {
+  for (const { id } of [...drinks, ...crawls]) {
     if (ids.has(id)) {
       throw createDamagedFileError(`the id ${id} appears twice`);
     }
     ids.add(id);
+  }
+}
+
+function assertConsistentCrawls({ crawls }: ExportFile): void {
+  const invalidCrawl = crawls.find(crawl => !hasConsistentStops(crawl));
+  if (invalidCrawl) {
+    throw createDamagedFileError(
+      `the crawl "${invalidCrawl.name}" has a repeated, missing or misplaced stop`,
+    );
   }
 }
 
@@ -94,6 +104,7 @@ export function parseExportFile(text: string): ExportFile {
     throw createDamagedFileError(`${path} is missing or not valid`);
   }
   assertUniqueIds(file.data);
+  assertConsistentCrawls(file.data);
   assertPubsIncluded(file.data);
   return file.data;
 }

@@ -40,10 +40,10 @@ async function importDrinks(database: Database, importedDrinks: DrinkEntry[]) {
   await saveDrinks(database, drinks, { synced: false });
 
   const savedIds = new Set(drinks.map(drink => drink.id));
-  for (const { id } of tombstones.filter(tombstone =>
-    savedIds.has(tombstone.id),
-  )) {
-    await deleteTombstone(database, id);
+  for (const { id } of tombstones) {
+    if (savedIds.has(id)) {
+      await deleteTombstone(database, id);
+    }
   }
   return drinks.length;
 }
