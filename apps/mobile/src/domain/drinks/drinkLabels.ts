@@ -1,5 +1,5 @@
 import type { DrinkTemplate, DrinkType } from './drink';
-import { PINT_ML } from './units';
+import { ALCOHOL_FREE_MAX_ABV, PINT_ML } from './units';
 
 export const DRINK_TYPE_LABELS: Record<DrinkType, string> = {
   pint: 'Pint',
@@ -9,6 +9,13 @@ export const DRINK_TYPE_LABELS: Record<DrinkType, string> = {
   wine: 'Wine',
   spirit: 'Spirit',
   other: 'Other',
+};
+
+const UNNAMED_DRINK_TITLES: Record<DrinkType, string> = {
+  ...DRINK_TYPE_LABELS,
+  pint: 'Beer',
+  half: 'Beer',
+  other: 'Drink',
 };
 
 const MEASURE_LABELS = new Map([
@@ -23,22 +30,30 @@ export function formatMeasure(volumeMl: number): string {
   return MEASURE_LABELS.get(volumeMl) ?? `${volumeMl} ml`;
 }
 
-export function formatDrinkTitle({ name, type }: DrinkTemplate): string {
+export function formatDrinkTitle({ name, type, abv }: DrinkTemplate): string {
   if (name !== '') {
     return name;
   }
-  return type === 'pint' || type === 'half' ? 'Beer' : DRINK_TYPE_LABELS[type];
+  const title = UNNAMED_DRINK_TITLES[type];
+  return abv <= ALCOHOL_FREE_MAX_ABV
+    ? `Alcohol-free ${title.toLowerCase()}`
+    : title;
 }
 
 export function isWater({ type, abv, name }: DrinkTemplate): boolean {
   return type === 'other' && abv === 0 && name.toLowerCase() === 'water';
 }
 
-/** "Pale ale, pint" */
+/** "Stout, pint", or "Stout, pint, 0%" for the alcohol-free drink of that name. */
 export function formatTemplateLabel(template: DrinkTemplate): string {
-  const title = formatDrinkTitle(template);
-  const measure = formatMeasure(template.volumeMl).toLowerCase();
-  return isWater(template) ? title : `${title}, ${measure}`;
+  const { name, volumeMl, abv } = template;
+  if (isWater(template)) {
+    return name;
+  }
+  const label = `${formatDrinkTitle(template)}, ${formatMeasure(volumeMl).toLowerCase()}`;
+  return name !== '' && abv <= ALCOHOL_FREE_MAX_ABV
+    ? `${label}, ${abv}%`
+    : label;
 }
 
 /** "Pint · 4.5%" */

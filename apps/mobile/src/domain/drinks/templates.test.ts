@@ -8,7 +8,7 @@ describe('selectRepeatTemplates', () => {
     expect(selectRepeatTemplates([])).toEqual([WATER]);
   });
 
-  it('lists each recent drink once, with water last', () => {
+  it('lists each recent drink once, after water', () => {
     const templates = selectRepeatTemplates([
       buildDrink(WATER),
       buildDrink({ name: 'Stout' }),
@@ -17,16 +17,27 @@ describe('selectRepeatTemplates', () => {
     ]);
 
     expect(templates.map(formatTemplateLabel)).toEqual([
+      'Water',
       'Stout, pint',
       'Wine, 175 ml',
-      'Water',
     ]);
+  });
+
+  it.each([
+    ['Stout', ['Water', 'Stout, pint, 0%', 'Stout, pint']],
+    ['', ['Water', 'Alcohol-free beer, pint', 'Beer, pint']],
+  ])('lists the alcohol-free version of %j separately', (name, expected) => {
+    const drinks = [buildDrink({ name, abv: 0 }), buildDrink({ name })];
+
+    expect(selectRepeatTemplates(drinks).map(formatTemplateLabel)).toEqual(
+      expected,
+    );
   });
 
   it('copies no rating, notes or pub', () => {
     const drink = buildDrink({ rating: 5, notes: 'Dry', pubId: 'node/1' });
 
-    const [template] = selectRepeatTemplates([drink]);
+    const template = selectRepeatTemplates([drink]).at(-1);
 
     expect(template).toEqual({
       type: 'pint',

@@ -6,19 +6,19 @@ import { WATER } from './measures';
 const MAX_REPEAT_COUNT = 3;
 const MAX_SUGGESTION_COUNT = 5;
 
-/** Returns the latest distinct drinks of `recentDrinks` (newest first), then water. */
+/** Returns water, so that it is never scrolled out of view, then the latest distinct drinks. */
 export function selectRepeatTemplates(
-  recentDrinks: DrinkTemplate[],
+  drinksNewestFirst: DrinkTemplate[],
 ): DrinkTemplate[] {
   const templatesByLabel = new Map<string, DrinkTemplate>();
-  for (const { type, name, volumeMl, abv } of recentDrinks) {
+  for (const { type, name, volumeMl, abv } of drinksNewestFirst) {
     const template = { type, name, volumeMl, abv };
     const label = formatTemplateLabel(template).toLowerCase();
     if (!isWater(template) && !templatesByLabel.has(label)) {
       templatesByLabel.set(label, template);
     }
   }
-  return [...[...templatesByLabel.values()].slice(0, MAX_REPEAT_COUNT), WATER];
+  return [WATER, ...[...templatesByLabel.values()].slice(0, MAX_REPEAT_COUNT)];
 }
 
 /** Returns the templates whose name has a word that starts with `text`. */

@@ -66,6 +66,33 @@ describe('adding a drink', () => {
     expect(screen.getByLabelText('Volume')).toHaveDisplayValue(expected);
   });
 
+  it('keeps a typed volume when the selected type is pressed again', async () => {
+    await user.paste(screen.getByLabelText('Volume'), '440');
+
+    await user.press(screen.getByLabelText('Pint'));
+
+    expect(screen.getByLabelText('Volume')).toHaveDisplayValue('440');
+  });
+
+  it("clears water's name and ABV when another type is chosen", async () => {
+    await user.press(screen.getByLabelText('Water'));
+
+    await user.press(screen.getByLabelText('Cider'));
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('ABV')).toHaveDisplayValue('');
+  });
+
+  it('changes only the ABV for an alcohol-free drink', async () => {
+    await user.press(screen.getByLabelText('Alcohol-free'));
+
+    await saveForm();
+
+    expect(await listAllDrinks(phone.database)).toMatchObject([
+      { type: 'pint', name: '', abv: 0 },
+    ]);
+  });
+
   it('saves every field, at the nearest pub', async () => {
     await screen.findByText('Nearest pub');
     await user.paste(screen.getByLabelText('Name'), ' Stout ');

@@ -1,3 +1,4 @@
+import { faDropletSlash } from '@fortawesome/free-solid-svg-icons/faDropletSlash';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,9 +12,21 @@ import { DrinkTextField } from './DrinkTextField';
 import { FieldChipRow } from './FieldChipRow';
 
 export function MeasureFields() {
-  const { control } = useFormContext<DrinkFormValues>();
-  const [type, volumeText] = useWatch({ control, name: ['type', 'volumeMl'] });
+  const { control, setValue } = useFormContext<DrinkFormValues>();
+  const [type, volumeText, abvText] = useWatch({
+    control,
+    name: ['type', 'volumeMl', 'abv'],
+  });
   const prefillFields = usePrefill();
+  const isAlcoholFree = abvText === '0';
+
+  function toggleAlcoholFree() {
+    if (isAlcoholFree) {
+      setValue('abv', '', { shouldDirty: true });
+    } else {
+      prefillFields({ abv: 0 });
+    }
+  }
 
   return (
     <>
@@ -36,6 +49,13 @@ export function MeasureFields() {
         />
       </View>
       <FieldChipRow>
+        <Chip
+          role="checkbox"
+          label="Alcohol-free"
+          icon={faDropletSlash}
+          isSelected={isAlcoholFree}
+          onPress={toggleAlcoholFree}
+        />
         {COMMON_VOLUMES_ML[type].map(volumeMl => (
           <Chip
             key={volumeMl}

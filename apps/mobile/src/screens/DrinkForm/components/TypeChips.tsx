@@ -1,10 +1,9 @@
-import { faDropletSlash } from '@fortawesome/free-solid-svg-icons/faDropletSlash';
 import { faGlassWater } from '@fortawesome/free-solid-svg-icons/faGlassWater';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
-import { DRINK_TYPES } from '../../../domain/drinks/drink';
+import { DRINK_TYPES, type DrinkType } from '../../../domain/drinks/drink';
 import type { DrinkFormValues } from '../../../domain/drinks/drinkForm';
 import { DRINK_TYPE_LABELS } from '../../../domain/drinks/drinkLabels';
 import { DEFAULT_VOLUMES_ML, WATER } from '../../../domain/drinks/measures';
@@ -12,34 +11,39 @@ import { spacing } from '../../../theme/metrics';
 import { usePrefill } from '../hooks/usePrefill';
 
 export function TypeChips() {
-  const { control, getValues } = useFormContext<DrinkFormValues>();
-  const selectedType = useWatch({ control, name: 'type' });
+  const { control, setValue } = useFormContext<DrinkFormValues>();
+  const [formType, name] = useWatch({ control, name: ['type', 'name'] });
   const prefillFields = usePrefill();
+  const isWaterSelected = formType === WATER.type && name === WATER.name;
+  const selectedType = isWaterSelected ? null : formType;
+
+  function selectType(type: DrinkType) {
+    if (isWaterSelected) {
+      setValue('name', '', { shouldDirty: true });
+      setValue('abv', '', { shouldDirty: true });
+    }
+    if (type !== selectedType) {
+      prefillFields({ type, volumeMl: DEFAULT_VOLUMES_ML[type] });
+    }
+  }
 
   return (
-    <View style={styles.chips}>
+    <View role="radiogroup" aria-label="Type" style={styles.chips}>
       {DRINK_TYPES.map(type => (
         <Chip
           key={type}
           role="radio"
           label={DRINK_TYPE_LABELS[type]}
           isSelected={type === selectedType}
-          onPress={() =>
-            prefillFields({ type, volumeMl: DEFAULT_VOLUMES_ML[type] })
-          }
+          onPress={() => selectType(type)}
         />
       ))}
       <Chip
-        label="Water"
+        role="radio"
+        label={WATER.name}
         icon={faGlassWater}
+        isSelected={isWaterSelected}
         onPress={() => prefillFields(WATER)}
-      />
-      <Chip
-        label="Alcohol-free"
-        icon={faDropletSlash}
-        onPress={() =>
-          prefillFields({ abv: 0, name: getValues('name') || 'Alcohol-free' })
-        }
       />
     </View>
   );
