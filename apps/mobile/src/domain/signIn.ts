@@ -24,10 +24,13 @@ export function findSignInCode(text: string): string | null {
   return match ? `${match[1]}${match[2]}` : null;
 }
 
-/** Returns a complete code, or else the digits typed so far. */
-export function extractSignInCode(text: string): string {
+/**
+ * Returns a complete code, or else the digits typed so far. Paste and autofill
+ * append to `previousCode`, and a complete code that they insert replaces it.
+ */
+export function extractSignInCode(text: string, previousCode = ''): string {
   return (
-    findSignInCode(text) ??
+    findSignInCode(text.slice(previousCode.length)) ??
     text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH)
   );
 }

@@ -76,6 +76,15 @@ describe('on a phone with no account', () => {
     expect(shareAction).not.toHaveBeenCalled();
   });
 
+  it('replaces typed digits with an autofilled code', async () => {
+    await requestCode();
+    await enterCode('04');
+
+    await enterCode(`04${getSignInCode(phone, EMAIL)}`);
+
+    await waitFor(() => expect(shareAction).toHaveBeenCalled());
+  });
+
   it('takes the code from a copied sentence', async () => {
     await requestCode();
     await screen.findByLabelText('6-digit code');

@@ -1,6 +1,6 @@
 import { faCloud } from '@fortawesome/free-solid-svg-icons/faCloud';
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { StackScreen } from '../../components/StackScreen';
@@ -34,6 +34,15 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
 
   return (
     <StackScreen title="Sign in" backLabel="Cancel">
+      {!isOnline && (
+        <View style={styles.banner}>
+          <Banner
+            icon={faCloud}
+            tone="neutral"
+            message="You're offline. Connect to sign in."
+          />
+        </View>
+      )}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -43,13 +52,6 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
           )
         }
       >
-        {!isOnline && (
-          <Banner
-            icon={faCloud}
-            tone="neutral"
-            message="You're offline. Connect to sign in."
-          />
-        )}
         {step === 'email' ? (
           <EmailStep
             hasPicture={hasPicture}
@@ -70,6 +72,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
 }
 
 const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.gutter },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

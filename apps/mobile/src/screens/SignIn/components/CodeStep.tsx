@@ -44,7 +44,7 @@ export function CodeStep({ email, hasPicture, onChangeEmail }: CodeStepProps) {
   }
 
   function handleChange(text: string) {
-    const nextCode = extractSignInCode(text);
+    const nextCode = extractSignInCode(text, code);
     if (isLoading || nextCode === code) {
       return;
     }
@@ -78,8 +78,9 @@ export function CodeStep({ email, hasPicture, onChangeEmail }: CodeStepProps) {
         }
         title="Check your email"
       >
-        Enter the code we sent to <AppText weight="semiBold">{email}</AppText>.
-        It lasts 10 minutes.
+        Enter the code we sent to{'\n'}
+        <AppText weight="semiBold">{email}</AppText>
+        {'\n'}It lasts 10 minutes.
       </StepHeader>
       <CodeInput
         accessibilityLabel="6-digit code"

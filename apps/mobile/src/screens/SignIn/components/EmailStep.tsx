@@ -38,6 +38,10 @@ export function EmailStep({
   });
 
   const sendCode = handleSubmit(async ({ email }) => {
+    // The keyboard's Send key stays enabled, and a second code would cancel the first.
+    if (isLoading) {
+      return;
+    }
     const result = await requestCode(email);
     if (!result.error) {
       onContinue(email);
@@ -50,8 +54,7 @@ export function EmailStep({
         picture={hasPicture && <AppIcon size={72} />}
         title={reason ? TITLES[reason] : 'Welcome to Ginnel'}
       >
-        New or returning, we'll email you a code. There's no password to
-        remember.
+        New or returning, we'll email you a code. No password needed.
       </StepHeader>
       <Controller
         control={control}
@@ -82,7 +85,7 @@ export function EmailStep({
         onPress={handleSubmit(({ email }) => onContinue(email))}
       />
       <AppText variant="metadata" color="textMuted" align="center">
-        Drinks stay on this phone unless you sync them.
+        Drinks only sync if you turn that on.
       </AppText>
     </>
   );
