@@ -1,4 +1,5 @@
 import { faBookOpen } from '@fortawesome/free-solid-svg-icons/faBookOpen';
+import type { ReactNode } from 'react';
 
 import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
@@ -12,6 +13,7 @@ interface EmptyDrinkListProps {
   title: string;
   hint: string;
   action?: ButtonProps;
+  children?: ReactNode;
 }
 
 /** What a screen shows in place of drinks: its loading, error or empty state. */

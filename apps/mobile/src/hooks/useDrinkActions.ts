@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useStore } from 'react-redux';
 
 import { useToast } from '../components/ToastProvider';
@@ -12,17 +13,20 @@ import {
 import { selectFix } from '../store/pubs/positionSlice';
 import type { RootState } from '../store/rootReducer';
 
+const MIN_REPEAT_INTERVAL_MS = 500;
+
 export const SAVE_DRINK_ERROR =
   "Couldn't save this drink. Your phone may be out of space.";
 
 /** Writes that take one gesture and offer undo. */
 export function useDrinkActions() {
-  const { haptics } = useServices();
+  const { clock, haptics } = useServices();
   const showToast = useToast();
   const store = useStore<RootState>();
   const [addRepeat] = useRepeatDrinkMutation();
   const [deleteDrink] = useDeleteDrinkMutation();
   const [restoreDrink] = useRestoreDrinkMutation();
+  const lastRepeatMsRef = useRef(0);
 
   function showUndoToast(
     message: string,
@@ -42,6 +46,13 @@ export function useDrinkActions() {
   }
 
   async function repeatDrink(template: DrinkTemplate) {
+    // A double tap would log two drinks, and Undo removes only the second.
+    const nowMs = clock.getNow().getTime();
+    if (Math.abs(nowMs - lastRepeatMsRef.current) < MIN_REPEAT_INTERVAL_MS) {
+      return;
+    }
+    lastRepeatMsRef.current = nowMs;
+
     // Read on demand: a subscription would re-render every row on each position update.
     const fix = selectFix(store.getState());
     const { data: drink } = await addRepeat({ template, fix });

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createPhoneWithDrinks } from '../../../testing/drinkPhone';
 import type { Phone } from '../../../testing/phone';
 import { renderScreen } from '../../../testing/render';
+import sample from '../../../testing/samples/export-v1.json';
 import { pressButton } from '../../../testing/userActions';
 import { drinkRoutes } from '../../navigation/drinkRoutes';
 import { listAllDrinks } from '../../storage/drinks/drinkRepository';
@@ -26,6 +27,27 @@ it('explains an empty log', async () => {
   await renderLog(await createPhoneWithDrinks([]));
 
   expect(await screen.findByText('No drinks logged yet')).toBeOnTheScreen();
+});
+
+it("imports an old phone's file into an empty log", async () => {
+  const phone = await createPhoneWithDrinks([]);
+  phone.services.files.setPickedFile(JSON.stringify(sample));
+  await renderLog(phone);
+
+  await pressButton('Import from your old phone');
+  await pressButton('OK');
+
+  expect(await findPaleAleRow()).toBeOnTheScreen();
+});
+
+it('says when this week is over the personal limit', async () => {
+  await renderLog(
+    await createPhoneWithDrinks([{}, {}], {
+      settings: { weeklyLimitUnits: 5 },
+    }),
+  );
+
+  expect(await screen.findByText('Over your 5-unit limit')).toBeOnTheScreen();
 });
 
 it("shows today's figures apart from the week's", async () => {
@@ -67,6 +89,18 @@ it('repeats a recent drink in one tap', async () => {
   await pressButton('Log Pale ale, pint');
 
   expect(await screen.findByLabelText('2 pints today')).toBeOnTheScreen();
+});
+
+it('logs one drink for a double tap', async () => {
+  const phone = await createPhoneWithDrinks([{}]);
+  await renderLog(phone);
+
+  await pressButton('Log Pale ale, pint');
+  phone.services.clock.setNow('2027-01-16T20:00:00.250Z');
+  await pressButton('Log Pale ale, pint');
+
+  await screen.findByText('Pale ale logged');
+  expect(await listAllDrinks(phone.database)).toHaveLength(2);
 });
 
 it('undoes a repeat', async () => {

@@ -3,22 +3,29 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { EmptyDrinkList } from '../../components/EmptyDrinkList';
 import { TabScreen } from '../../components/TabScreen';
+import { TextButton } from '../../components/TextButton';
 import { DrinkEntryRow } from '../../containers/DrinkEntryRow';
+import { ImportOutcomeDialog } from '../../containers/ImportOutcomeDialog';
 import {
   buildHistoryItems,
   type HistoryItem,
 } from '../../domain/drinks/history';
 import { formatUkTime } from '../../domain/ukTime';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSession } from '../../hooks/useSession';
+import { useSettings } from '../../hooks/useSettings';
 import { baseApi } from '../../store/baseApi';
 import { useListDrinkHistoryInfiniteQuery } from '../../store/drinks/drinksApi';
+import { useImportDataMutation } from '../../store/exports/exportsApi';
 import { useAppDispatch } from '../../store/hooks';
+import { useSyncNowMutation } from '../../store/sync/syncApi';
 import { spacing } from '../../theme/metrics';
 import { DayHeader } from './components/DayHeader';
 import { RepeatChips } from './components/RepeatChips';
@@ -44,6 +51,11 @@ export function DrinkLogScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const tabBarHeight = useBottomTabBarHeight();
+  const { isSignedIn } = useSession();
+  const { syncDrinks } = useSettings().settings;
+  const [syncNow] = useSyncNowMutation();
+  const refreshProps = usePullToRefresh(() => syncNow().unwrap());
+  const [importData, importState] = useImportDataMutation();
   const history = useListDrinkHistoryInfiniteQuery();
   const pages = history.data?.pages;
   const items = useMemo(() => buildHistoryItems(pages ?? []), [pages]);
@@ -70,6 +82,11 @@ export function DrinkLogScreen() {
         // Anchoring to the first row would scroll the totals away when a drink is added above it.
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => history.hasNextPage && history.fetchNextPage()}
+        refreshControl={
+          isSignedIn && syncDrinks ? (
+            <RefreshControl {...refreshProps} />
+          ) : undefined
+        }
         contentContainerStyle={{ paddingBottom: tabBarHeight + spacing.gutter }}
         ListHeaderComponent={
           <>
@@ -81,17 +98,28 @@ export function DrinkLogScreen() {
                 onPress={() => navigation.navigate('DrinkForm')}
               />
             </View>
-            <RepeatChips />
+            {items.length > 0 && <RepeatChips />}
           </>
         }
         ListEmptyComponent={
           <EmptyDrinkList
             query={{ ...history, refetch: reloadDrinks }}
             title="No drinks logged yet"
-            hint="Keep count of your units and remember the good ones. Only you can see your log."
-          />
+            hint="Only you can see your log."
+          >
+            <TextButton
+              label={
+                importState.isLoading
+                  ? 'Importing…'
+                  : 'Import from your old phone'
+              }
+              isDisabled={importState.isLoading}
+              onPress={() => importData()}
+            />
+          </EmptyDrinkList>
         }
       />
+      <ImportOutcomeDialog importState={importState} />
     </TabScreen>
   );
 }

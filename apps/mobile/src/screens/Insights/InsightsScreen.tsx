@@ -46,7 +46,7 @@ export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>) {
             query={statisticsQuery}
             icon={faChartSimple}
             title="Nothing to chart yet"
-            hint="Your weekly units, drink-free days and top pubs will show here."
+            hint="See your weekly units, drink-free days and top pubs."
             action={{
               label: 'Start your log',
               onPress: () => navigation.navigate('DrinkForm'),

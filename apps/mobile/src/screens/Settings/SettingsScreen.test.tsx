@@ -94,6 +94,14 @@ describe('drink sync', () => {
     expect(listRequestedRoutes(phone)).not.toContain('POST /drinks/sync');
   });
 
+  it('is reported as off beside the sync status', async () => {
+    await renderSettings(await createPhoneWithDrinks([{}], { email: EMAIL }));
+
+    expect(
+      await screen.findByText("Your drink log isn't synced."),
+    ).toBeOnTheScreen();
+  });
+
   it('turns on after the user agrees', async () => {
     await renderSettings(await createPhone({ email: EMAIL }));
     await pressDrinkSwitch();

@@ -2,6 +2,7 @@ import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { TabScreen } from '../../components/TabScreen';
@@ -45,6 +46,10 @@ export function SettingsScreen() {
           <ImportRow />
           <ClearDataRow />
         </RowGroup>
+        <AppText variant="metadata" color="textMuted" style={styles.footnote}>
+          Changing phone? Cloud backups leave out your drink log, so export or
+          sync it first.
+        </AppText>
         <RowGroup>
           <ListRow
             label="About Ginnel"
@@ -63,4 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
   },
+  footnote: { marginBottom: spacing.xs, paddingHorizontal: spacing.gutter },
 });

@@ -1,4 +1,3 @@
-import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -10,14 +9,13 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonList } from '../../components/SkeletonList';
 import { StackScreen } from '../../components/StackScreen';
 import { StatisticRow } from '../../components/StatisticRow';
-import { Tag } from '../../components/Tag';
+import { ExceededLimitTag } from '../../containers/ExceededLimitTag';
 import { getWeekRange, isDrinkFreeDay } from '../../domain/drinks/insights';
 import {
   formatMetricValue,
   getMetricTenths,
   sumTotals,
 } from '../../domain/drinks/totals';
-import { formatExceededLimit } from '../../domain/drinks/units';
 import { formatCount } from '../../domain/formatting';
 import {
   addUkDays,
@@ -27,7 +25,6 @@ import {
   getWeekStart,
   type UkDate,
 } from '../../domain/ukTime';
-import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import type { RootScreenProps } from '../../navigation/types';
 import {
@@ -43,7 +40,6 @@ export function WeekSummaryScreen({
 }: RootScreenProps<'WeekSummary'>) {
   const { weekStart } = route.params;
   const today = useToday();
-  const { weeklyLimitUnits } = useSettings().settings;
   const {
     data: days,
     isError,
@@ -64,10 +60,6 @@ export function WeekSummaryScreen({
   }
 
   const totals = sumTotals(days);
-  const exceededLimit = formatExceededLimit(
-    totals.unitTenths,
-    weeklyLimitUnits,
-  );
   const drinkFreeDays = days.filter(day =>
     isDrinkFreeDay(day, firstDate, today),
   );
@@ -80,9 +72,7 @@ export function WeekSummaryScreen({
             {formatWeekRange(weekStart, today)}
           </AppText>
           <DrinkFigure tenths={totals.unitTenths} metric="units" />
-          {exceededLimit !== null && (
-            <Tag label={exceededLimit} tone="warning" icon={faCircleInfo} />
-          )}
+          <ExceededLimitTag weekUnitTenths={totals.unitTenths} />
           <View style={styles.statistics}>
             <StatisticRow
               statistics={[
@@ -90,7 +80,7 @@ export function WeekSummaryScreen({
                   label: 'Drink-free days',
                   value: String(drinkFreeDays.length),
                 },
-                { label: 'Drinks logged', value: String(totals.drinkCount) },
+                { label: 'Drinks', value: String(totals.drinkCount) },
                 {
                   label: 'Pints',
                   value: formatMetricValue(

@@ -14,8 +14,7 @@ import { usePositionRefresh } from '../../../hooks/usePosition';
 import { useListRepeatTemplatesQuery } from '../../../store/drinks/drinksApi';
 
 export function RepeatChips() {
-  const { data: templates = [WATER], isLoading } =
-    useListRepeatTemplatesQuery();
+  const { data: templates = [WATER] } = useListRepeatTemplatesQuery();
   const { repeatDrink } = useDrinkActions();
   // A repeat is saved at once, so the fix that finds its pub must already be there.
   usePositionRefresh();
@@ -30,7 +29,7 @@ export function RepeatChips() {
               label={label}
               accessibilityLabel={`Log ${label}`}
               icon={isWater(template) ? faGlassWater : faRotateRight}
-              isDisabled={isLoading}
+
               onPress={() => repeatDrink(template)}
             />
           </View>

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { IconTile } from '../../../components/IconTile';
+import { ExceededLimitTag } from '../../../containers/ExceededLimitTag';
 import { getWeekRange } from '../../../domain/drinks/insights';
 import {
   formatMetricValue,
@@ -96,6 +97,7 @@ export function TodayCard() {
     tonightStart ?? skipToken,
   );
   const todayTotals = days?.find(day => day.date === today);
+  const weekTotals = days && sumTotals(days);
 
   return (
     <Card style={styles.card}>
@@ -111,11 +113,10 @@ export function TodayCard() {
       {tonight && tonight.drinkCount > 0 && (
         <TotalsLine label="Tonight" totals={tonight} metric={metric} />
       )}
-      <TotalsLine
-        label="This week"
-        totals={days && sumTotals(days)}
-        metric={metric}
-      />
+      <TotalsLine label="This week" totals={weekTotals} metric={metric} />
+      {weekTotals && (
+        <ExceededLimitTag weekUnitTenths={weekTotals.unitTenths} />
+      )}
     </Card>
   );
 }

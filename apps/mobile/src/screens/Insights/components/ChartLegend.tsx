@@ -31,7 +31,13 @@ function LegendLine({ color, label, weekCount }: LegendLineProps) {
       aria-label={`${label}: ${countText}`}
       style={styles.line}
     >
-      <Icon icon={faCircle} size={8} color={weekCount > 0 ? color : 'border'} />
+      <View style={styles.dot}>
+        <Icon
+          icon={faCircle}
+          size={8}
+          color={weekCount > 0 ? color : 'border'}
+        />
+      </View>
       <AppText variant="metadata" color="textMuted" style={styles.label}>
         {label}
       </AppText>
@@ -68,6 +74,7 @@ export function ChartLegend({ weeks, limitUnits }: ChartLegendProps) {
 
 const styles = StyleSheet.create({
   legend: { gap: spacing.xs, marginTop: spacing.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  dot: { paddingTop: 5 },
   label: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Divider';
+import { ErrorState } from '../../../components/ErrorState';
 import { PubSign } from '../../../components/PubSign/PubSign';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Touchable } from '../../../components/Touchable';
@@ -13,19 +14,22 @@ import { spacing } from '../../../theme/metrics';
 
 export function TopPubList() {
   const navigation = useNavigation();
-  const { data: topPubs = [] } = useListTopPubsQuery();
+  const { data: topPubs, isError, refetch } = useListTopPubsQuery();
 
+  if (isError) {
+    return <ErrorState title="Couldn't load your top pubs" onRetry={refetch} />;
+  }
   return (
     <View style={styles.list}>
       <SectionHeader
         title="Top pubs"
         subtitle={
-          topPubs.length === 0
+          topPubs?.length === 0
             ? 'Add a pub to a drink to see it here.'
             : undefined
         }
       />
-      {topPubs.map((pub, index) => {
+      {topPubs?.map((pub, index) => {
         const visitsText = formatCount(pub.visitCount, 'visit');
         return (
           <Fragment key={pub.id}>

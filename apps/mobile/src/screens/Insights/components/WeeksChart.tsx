@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import {
-  WEEKS_PER_PERIOD,
-  type WeekTotals,
-} from '../../../domain/drinks/insights';
+import { getElement } from '../../../domain/arrays';
+import type { WeekTotals } from '../../../domain/drinks/insights';
 import { formatTotals, type Metric } from '../../../domain/drinks/totals';
 import { formatExceededLimit } from '../../../domain/drinks/units';
 import {
@@ -20,7 +18,12 @@ import { useTheme } from '../../../theme/ThemeContext';
 import { maxFontScale } from '../../../theme/typography';
 import { LINE_LABEL_WIDTH, WeeksPlot } from './WeeksPlot';
 
-const AXIS_INDEXES = [0, WEEKS_PER_PERIOD / 2, WEEKS_PER_PERIOD - 1];
+/** Each label spans several of the 12 columns, and is aligned with its own week's bar. */
+const AXIS_LABELS = [
+  { weekIndex: 0, columnCount: 5, align: 'left' },
+  { weekIndex: 6, columnCount: 3, align: 'center' },
+  { weekIndex: 11, columnCount: 4, align: 'right' },
+] as const;
 
 interface WeeksChartProps {
   weeks: WeekTotals[];
@@ -35,7 +38,12 @@ export function WeeksChart({ onSelectWeek, ...plotProps }: WeeksChartProps) {
   const { weeks, metric, limitUnits, today } = plotProps;
   const { colors } = useTheme();
   const [plotWidth, setPlotWidth] = useState(0);
-  const axisWeeks = weeks.filter((_, index) => AXIS_INDEXES.includes(index));
+
+  function formatAxisLabel({ weekStart }: WeekTotals): string {
+    return weekStart === getWeekStart(today)
+      ? 'This week'
+      : formatUkDate(weekStart, 'short');
+  }
 
   function describeWeek(week: WeekTotals): string {
     return [
@@ -73,16 +81,16 @@ export function WeeksChart({ onSelectWeek, ...plotProps }: WeeksChartProps) {
         ))}
       </View>
       <View aria-hidden style={styles.axis}>
-        {axisWeeks.map(({ weekStart }) => (
+        {AXIS_LABELS.map(({ weekIndex, columnCount, align }) => (
           <AppText
-            key={weekStart}
+            key={weekIndex}
             variant="caption"
             color="textMuted"
+            align={align}
             maxFontSizeMultiplier={maxFontScale.compact}
+            style={{ flex: columnCount }}
           >
-            {weekStart === getWeekStart(today)
-              ? 'This week'
-              : formatUkDate(weekStart, 'short')}
+            {formatAxisLabel(getElement(weeks, weekIndex))}
           </AppText>
         ))}
       </View>
@@ -102,7 +110,6 @@ const styles = StyleSheet.create({
   button: { flex: 1, borderRadius: radii.control },
   axis: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
     marginTop: 6,
     marginRight: LINE_LABEL_WIDTH,
     pointerEvents: 'none',

@@ -74,6 +74,9 @@ export function WeeksPlot({
     if (isOverLimit(week.unitTenths, GUIDELINE_UNITS)) {
       return colors.warning;
     }
+    if (limitUnits !== null && isOverLimit(week.unitTenths, limitUnits)) {
+      return colors.accent;
+    }
     if (week.weekStart === getWeekStart(today)) {
       return colors.primary;
     }
@@ -121,7 +124,7 @@ export function WeeksPlot({
         {metric === 'units' &&
           limitUnits !== null &&
           renderLine(limitUnits, colors.accent, guidelineY + FONT_SIZE)}
-        {weeks.map(renderBar)}
+        {plotWidth > 0 && weeks.map(renderBar)}
       </Svg>
     </View>
   );

@@ -7,11 +7,13 @@ import { ListRow } from '../../../components/ListRow';
 import { TextButton } from '../../../components/TextButton';
 import { formatCount } from '../../../domain/formatting';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useSettings } from '../../../hooks/useSettings';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useSyncNowMutation } from '../../../store/sync/syncApi';
 
 export function SyncStatusRow() {
   const isOnline = useIsOnline();
+  const { syncDrinks } = useSettings().settings;
   const { pendingCount, isSyncing, error } = useSyncStatus();
   const [syncNow] = useSyncNowMutation();
   const label =
@@ -41,5 +43,11 @@ export function SyncStatusRow() {
       />
     );
   }
-  return <ListRow icon={faCircleCheck} label={label} />;
+  return (
+    <ListRow
+      icon={faCircleCheck}
+      label={label}
+      hint={syncDrinks ? undefined : "Your drink log isn't synced."}
+    />
+  );
 }
