@@ -1,7 +1,12 @@
 import { captureScene } from '../support/captureScene';
 import { buildHistoryFile, HISTORY_NOW } from '../support/drinkHistory';
-import { importData } from '../support/drinkSteps';
+import { importData, pickImportFile } from '../support/drinkSteps';
 import { expect, test } from '../support/fixtures';
+import {
+  blockCommits,
+  dropDrinksTable,
+  simulateFullDisk,
+} from '../support/storageFaults';
 
 const AT_THE_CROWN = { lat: 53.79774, lon: -1.54269 };
 
@@ -19,6 +24,35 @@ test('empty log', async ({ device, page }) => {
   await captureScene(device, 'drinks-insights-empty');
 });
 
+test('loading log', async ({ device, page }) => {
+  await device.openTab('Settings');
+  await blockCommits(page);
+  await pickImportFile(device, 'Import from a file', buildHistoryFile());
+  await expect(page.getByText('Importing…')).toBeVisible();
+  await captureScene(device, 'settings-importing');
+
+  await device.openTab('Drinks');
+  await captureScene(device, 'drinks-log-loading');
+
+  await device.pressButton('Insights');
+  await captureScene(device, 'drinks-insights-loading');
+});
+
+test('unreadable log', async ({ device, page }) => {
+  const errorTitle = page.getByRole('heading', {
+    name: "Couldn't load your drinks",
+  });
+  await dropDrinksTable(page);
+  await device.restartApp();
+  await device.openTab('Drinks');
+  await expect(errorTitle).toBeVisible();
+  await captureScene(device, 'drinks-log-error');
+
+  await device.pressButton('Insights');
+  await expect(errorTitle).toBeVisible();
+  await captureScene(device, 'drinks-insights-error');
+});
+
 test('form errors', async ({ device, page }) => {
   await device.openTab('Drinks');
   await device.pressButton('Log a drink');
@@ -27,12 +61,8 @@ test('form errors', async ({ device, page }) => {
   await expect(page.getByText('Enter the ABV')).toBeVisible();
   await captureScene(device, 'drinks-form-invalid');
 
-  await device.pressButton('Water');
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('disk is full', 'QuotaExceededError');
-    };
-  });
+  await page.getByRole('radio', { name: 'Water' }).click();
+  await simulateFullDisk(page);
   await device.pressButton('Save drink');
   await expect(page.getByText("Couldn't save this drink")).toBeVisible();
   await captureScene(device, 'drinks-form-disk-full');
@@ -58,6 +88,18 @@ test.describe('with a history', () => {
     await captureScene(device, 'drinks-log-tonight-undo');
   });
 
+  test('log over the limit', async ({ device, page }) => {
+    await device.pressButton('Insights');
+    await device.pressButton(/^Your weekly limit/);
+    await page.getByRole('radio', { name: '8 units' }).click();
+    await page.getByText(/^This week,/).scrollIntoViewIfNeeded();
+    await captureScene(device, 'drinks-insights-limit');
+
+    await device.pressButton('Back');
+    await device.pressButton('Log Water');
+    await captureScene(device, 'drinks-log-over-limit');
+  });
+
   test('form', async ({ device, page }) => {
     await device.pressButton(/^Pale ale.*19:52/);
     await captureScene(device, 'drinks-form-edit');
@@ -81,6 +123,8 @@ test.describe('with a history', () => {
 
     await device.pressButton('Back');
     await device.pressButton(/^Your weekly limit/);
+    await captureScene(device, 'drinks-weekly-limit');
+
     await page.getByRole('radio', { name: '10 units' }).click();
     await device.pressButton('Earlier weeks');
     await page.getByText(/^Weekly average/).scrollIntoViewIfNeeded();

@@ -51,6 +51,32 @@ test('sign-in', async ({ device, page }) => {
   await captureScene(device, 'sign-in-offline');
 });
 
+test('refused sign-in', async ({ device, page }) => {
+  await device.pressButton('Sign in');
+  const codeInput = await requestCode(device, createEmail());
+  await page.route('**/api/auth/verify', route =>
+    route.fulfill({
+      status: 400,
+      json: { errorCode: 'code_expired', message: 'code has expired' },
+    }),
+  );
+  await codeInput.fill('042917');
+  await expect(page.getByText('That code has expired')).toBeVisible();
+  await captureScene(device, 'sign-in-expired-code');
+
+  await page.route('**/api/auth/code', route =>
+    route.fulfill({
+      status: 429,
+      headers: { 'Retry-After': '900' },
+      json: { errorCode: 'rate_limited', message: 'rate limit exceeded' },
+    }),
+  );
+  await device.pressButton('Use a different email');
+  await device.pressButton('Email me a code');
+  await expect(page.getByText('Try again in 15 minutes')).toBeVisible();
+  await captureScene(device, 'sign-in-rate-limited');
+});
+
 test('sync', async ({ device, page }) => {
   const drinkSwitch = page.getByRole('switch', { name: 'Sync drink log' });
   await device.openTab('Drinks');

@@ -34,16 +34,24 @@ export async function exportData(device: Device): Promise<string> {
   return readFile(await (await download).path(), 'utf8');
 }
 
-/** Leaves the dialog with the outcome open. */
-export async function importData(device: Device, text: string) {
-  await device.openTab('Settings');
+export async function pickImportFile(
+  device: Device,
+  buttonName: string,
+  text: string,
+) {
   const fileChooser = device.page.waitForEvent('filechooser');
-  await device.pressButton('Import from a file');
+  await device.pressButton(buttonName);
   const file = {
     name: 'ginnel.json',
     mimeType: 'application/json',
     buffer: Buffer.from(text),
   };
   await (await fileChooser).setFiles(file);
+}
+
+/** Leaves the dialog with the outcome open. */
+export async function importData(device: Device, text: string) {
+  await device.openTab('Settings');
+  await pickImportFile(device, 'Import from a file', text);
   await expect(device.page.getByRole('dialog')).toBeVisible();
 }
