@@ -40,32 +40,35 @@ const openingPeriodSchema = z.object({
 });
 export type OpeningPeriod = z.infer<typeof openingPeriodSchema>;
 
-export const pubSchema = z.object({
-  id: z.string().min(1),
-  name: z.string().min(1),
-  kind: z.enum(['pub', 'bar']),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-  address: z.string().nullable(),
-  openingHours: z.string().nullable(),
-  /** Sorted and merged; null when the hours are unknown. */
-  openingPeriods: z.array(openingPeriodSchema).nullable(),
-  beerGarden: z.boolean(),
-  dogFriendly: z.boolean(),
-  outdoorSeating: z.boolean(),
-  realAle: z.boolean(),
-  food: z.boolean(),
-  wheelchair: z.boolean(),
-  /** Features whose flag is false only because nobody has recorded a value. */
-  unknownFeatures: z.array(z.enum(PUB_FEATURES)),
-  phone: z.string().nullable(),
-  website: z.string().nullable(),
-  /** The number of reports in the last 60 days. */
-  quizReports: z.int().nonnegative(),
-  quizDay: z.enum(WEEKDAYS).nullable(),
-  /** True when the pub has closed down. */
-  isClosed: z.boolean(),
-});
+/** Compiled, because a response holds up to 500 pubs and Hermes has no JIT. */
+export const pubSchema = z.compile(
+  z.object({
+    id: z.string().min(1),
+    name: z.string().min(1),
+    kind: z.enum(['pub', 'bar']),
+    lat: z.number().min(-90).max(90),
+    lon: z.number().min(-180).max(180),
+    address: z.string().nullable(),
+    openingHours: z.string().nullable(),
+    /** Sorted and merged; null when the hours are unknown. */
+    openingPeriods: z.array(openingPeriodSchema).nullable(),
+    beerGarden: z.boolean(),
+    dogFriendly: z.boolean(),
+    outdoorSeating: z.boolean(),
+    realAle: z.boolean(),
+    food: z.boolean(),
+    wheelchair: z.boolean(),
+    /** Features whose flag is false only because nobody has recorded a value. */
+    unknownFeatures: z.array(z.enum(PUB_FEATURES)),
+    phone: z.string().nullable(),
+    website: z.string().nullable(),
+    /** The number of reports in the last 60 days. */
+    quizReports: z.int().nonnegative(),
+    quizDay: z.enum(WEEKDAYS).nullable(),
+    /** True when the pub has closed down. */
+    isClosed: z.boolean(),
+  }),
+);
 export type Pub = z.infer<typeof pubSchema>;
 
 export const placeSchema = z.object({

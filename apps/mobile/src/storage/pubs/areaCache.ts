@@ -18,21 +18,22 @@ const MAX_FETCHED_AREA_COUNT = 50;
 /** Lets an area count as fetched when the position has only drifted. */
 const COVERAGE_TOLERANCE_M = 100;
 
-async function unlistMissingPubs(
+/** Unlists the pubs in `area` that the response of `fetchedAt` did not replace. */
+async function unlistOlderPubs(
   database: Database,
   area: PubArea,
-  page: PubPage,
   fetchedAt: string,
 ) {
-  const listedIds = new Set(page.pubs.map(pub => pub.id));
-  const cachedPubs = await listPubsInArea(database, area);
-  const missingIds = cachedPubs
-    .map(pub => pub.id)
-    .filter(id => !listedIds.has(id));
+  const olderPubs = await listPubsInArea(
+    database,
+    area,
+    lt(pubs.cachedAt, fetchedAt),
+  );
+  const olderIds = olderPubs.map(pub => pub.id);
   await database
     .update(pubs)
     .set({ isListed: false })
-    .where(and(inArray(pubs.id, missingIds), lt(pubs.cachedAt, fetchedAt)));
+    .where(inArray(pubs.id, olderIds));
 }
 
 async function saveFetchedArea(
@@ -60,8 +61,8 @@ export function saveAreaPubs(
 ): Promise<void> {
   const coveredArea = getCoveredArea(area, page);
   return database.transaction(async transaction => {
-    await unlistMissingPubs(transaction, coveredArea, page, fetchedAt);
     await savePubs(transaction, page.pubs, fetchedAt);
+    await unlistOlderPubs(transaction, coveredArea, fetchedAt);
     await saveFetchedArea(transaction, coveredArea, fetchedAt);
   });
 }

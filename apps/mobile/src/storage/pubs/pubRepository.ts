@@ -68,9 +68,11 @@ export async function savePubs(
   );
   await database
     .insert(pubs)
+    // MATERIALIZED serialises each element once instead of once per column.
     // SQLite needs a WHERE clause between a SELECT and ON CONFLICT.
     .select(
-      sql`select ${sql.join(columnValues, sql`, `)} from json_each(${rowsJson}) where true`,
+      sql`with elements as materialized (select value from json_each(${rowsJson}))
+        select ${sql.join(columnValues, sql`, `)} from elements where true`,
     )
     .onConflictDoUpdate({
       target: pubs.id,
@@ -106,6 +108,7 @@ export async function listPubsByIds(
 export async function listPubsInArea(
   database: Database,
   area: PubArea,
+  condition?: SQL,
 ): Promise<Pub[]> {
   const { south, west, north, east } = calculateAreaBounds(area);
   const candidates = await selectPubs(
@@ -114,6 +117,7 @@ export async function listPubsInArea(
       between(pubs.lat, south, north),
       between(pubs.lon, west, east),
       eq(pubs.isListed, true),
+      condition,
     ),
   );
   const matches = candidates.filter(
