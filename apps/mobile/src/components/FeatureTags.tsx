@@ -1,6 +1,10 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { FeatureFilter } from '../domain/pubs/filters';
+import {
+  getFeatureFilters,
+  type FeatureFilter,
+  type PubFilter,
+} from '../domain/pubs/filters';
 import { hasQuiz, type Pub } from '../domain/pubs/pub';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -31,12 +35,19 @@ function hasTag(pub: Pub, filter: FeatureFilter): boolean {
   return filter === 'quiz' ? hasQuiz(pub) : pub[filter];
 }
 
-export function listFeatureTags(pub: Pub): FilterAppearance[] {
-  return TAG_ORDER.filter(filter => hasTag(pub, filter)).map(filter =>
-    filter === 'quiz' && pub.quizDay
-      ? { ...FILTER_APPEARANCE.quiz, label: `Quiz ${pub.quizDay}` }
-      : FILTER_APPEARANCE[filter],
-  );
+/** The tags of `activeFilters` come first, so that a shortened list still shows them. */
+export function listFeatureTags(
+  pub: Pub,
+  activeFilters: readonly PubFilter[] = [],
+): FilterAppearance[] {
+  const order = new Set([...getFeatureFilters(activeFilters), ...TAG_ORDER]);
+  return [...order]
+    .filter(filter => hasTag(pub, filter))
+    .map(filter =>
+      filter === 'quiz' && pub.quizDay
+        ? { ...FILTER_APPEARANCE.quiz, label: `Quiz ${pub.quizDay}` }
+        : FILTER_APPEARANCE[filter],
+    );
 }
 
 export function FeatureTags({

@@ -9,8 +9,6 @@ interface OpeningStatusProps {
   pub: Pub;
   variant?: TextVariant;
   color?: ColorName;
-  /** Precedes the status, such as " · " inside another line of text. */
-  prefix?: string;
 }
 
 /** "Open until 23:00", kept current. Renders nothing when the hours are unknown. */
@@ -18,7 +16,6 @@ export function OpeningStatus({
   pub,
   variant = 'metadata',
   color = 'textMuted',
-  prefix,
 }: OpeningStatusProps) {
   const text = useOpeningText(pub);
 
@@ -27,7 +24,6 @@ export function OpeningStatus({
   }
   return (
     <AppText variant={variant} color={color}>
-      {prefix}
       <AppText
         variant={variant}
         weight="semiBold"

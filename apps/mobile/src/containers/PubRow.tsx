@@ -15,6 +15,7 @@ import {
   estimateWalkDurationS,
   type Coordinate,
 } from '../domain/geo';
+import type { PubFilter } from '../domain/pubs/filters';
 import type { Pub } from '../domain/pubs/pub';
 import { useIsMarked } from '../hooks/useMarks';
 import { useOpeningText } from '../hooks/useOpeningText';
@@ -33,8 +34,10 @@ interface PubRowProps {
   onPress: (pub: Pub) => void;
   /** Offered to screen readers, for a row that can be swiped away. */
   onRemove?: (pub: Pub) => void;
+  activeFilters?: readonly PubFilter[];
   trailing?: ReactNode;
   hasDivider?: boolean;
+  hasFavouriteIcon?: boolean;
 }
 
 export const PubRow = memo(
@@ -43,13 +46,15 @@ export const PubRow = memo(
     origin,
     onPress,
     onRemove,
+    activeFilters,
     trailing,
     hasDivider = true,
+    hasFavouriteIcon = true,
   }: PubRowProps) => {
     const { distanceUnit } = useSettings().settings;
     const isFavourite = useIsMarked(pub.id, 'favourite');
     const openingText = useOpeningText(pub);
-    const tags = listFeatureTags(pub);
+    const tags = listFeatureTags(pub, activeFilters);
     const distanceM = origin && calculateDistanceM(origin, pub);
     const distanceText =
       distanceM !== null && formatDistance(distanceM, distanceUnit);
@@ -83,7 +88,7 @@ export const PubRow = memo(
                   <AppText variant="row" numberOfLines={2} style={styles.name}>
                     {pub.name}
                   </AppText>
-                  {isFavourite && (
+                  {isFavourite && hasFavouriteIcon && (
                     <Icon icon={faHeart} size={12} color="danger" />
                   )}
                 </View>

@@ -8,6 +8,7 @@ import { Banner } from '../components/Banner';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ListHeading } from '../components/ListHeading';
+import { OsmCredit } from '../components/OsmCredit';
 import { SkeletonList } from '../components/SkeletonList';
 import { PlaceRow } from '../components/SuggestionRow';
 import type { Coordinate } from '../domain/geo';
@@ -133,7 +134,7 @@ export function PubSearchResults({
           trailing={renderTrailing?.(pub)}
         />
       ))}
-      {!hasPlaces && pubs.length === 0 && renderNoResults()}
+      {hasPlaces || pubs.length > 0 ? <OsmCredit /> : renderNoResults()}
     </ScrollView>
   );
 }

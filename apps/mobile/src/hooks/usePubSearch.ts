@@ -21,13 +21,12 @@ export function usePubSearch(query: string, origin: Coordinate | null) {
   const cache = useSearchCacheQuery(request);
   const server = useSearchServerQuery(isOnline ? request : skipToken);
 
-  // `data` keeps the previous query's results on screen while the next are fetched.
-  const serverResults = server.isFetching ? server.data : server.currentData;
-  const results = serverResults ?? cache.data;
+  // Places are not cached, so the previous query's stay on screen during a request.
+  const placeResults = server.isFetching ? server.data : server.currentData;
 
   return {
-    places: results?.places ?? [],
-    pubs: results?.pubs ?? [],
+    places: placeResults?.places ?? [],
+    pubs: server.currentData?.pubs ?? cache.data ?? [],
     isSearching:
       query !== debouncedQuery || server.isFetching || cache.isFetching,
     hasFailed: server.isError,

@@ -1,7 +1,28 @@
 import { buildDailyPeriods, buildPub } from '../../../testing/pubFactory';
-import { filterPubs } from './filters';
+import {
+  filterPubs,
+  substituteOutdoorSeating,
+  type PubFilter,
+} from './filters';
 
 const NOW = new Date('2027-01-09T20:00Z');
+
+describe('substituteOutdoorSeating', () => {
+  it.each<[PubFilter[], PubFilter[] | null]>([
+    [
+      ['dogFriendly', 'food'],
+      ['food', 'outdoorSeating'],
+    ],
+    [
+      ['dogFriendly', 'beerGarden'],
+      ['dogFriendly', 'outdoorSeating'],
+    ],
+    [['outdoorSeating', 'beerGarden'], ['outdoorSeating']],
+    [['quiz'], null],
+  ])('turns %j into %j', (filters, expected) => {
+    expect(substituteOutdoorSeating(filters)).toEqual(expected);
+  });
+});
 
 describe('filterPubs', () => {
   it('keeps every pub when no filter is on', () => {

@@ -18,6 +18,8 @@ export const PUB_FILTERS: readonly PubFilter[] = [
   'wheelchair',
 ];
 
+const SUBSTITUTABLE_FILTERS: PubFilter[] = ['beerGarden', 'dogFriendly'];
+
 export interface FilterResult {
   pubs: Pub[];
   /** Pubs that fail no filter but lack the data for at least one. */
@@ -32,15 +34,23 @@ export function getFeatureFilters(
   return filters.filter(filter => filter !== 'openNow');
 }
 
-export function replaceFilter(
+/**
+ * Replaces Beer garden, or else Dog friendly, with Outdoor seating, which far
+ * more pubs record. Null when `filters` holds neither.
+ */
+export function substituteOutdoorSeating(
   filters: readonly PubFilter[],
-  removed: PubFilter,
-  added: PubFilter,
-): PubFilter[] {
-  return [
-    ...filters.filter(filter => filter !== removed && filter !== added),
-    added,
-  ];
+): PubFilter[] | null {
+  const replaced = SUBSTITUTABLE_FILTERS.find(filter =>
+    filters.includes(filter),
+  );
+  if (replaced === undefined) {
+    return null;
+  }
+  const others = filters.filter(
+    filter => filter !== replaced && filter !== 'outdoorSeating',
+  );
+  return [...others, 'outdoorSeating'];
 }
 
 function evaluateFilter(

@@ -1,14 +1,18 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
+import { createStandInServices } from '../../../dev/standIns/createStandInServices';
 import { UiProviders } from '../../components/UiProviders';
+import { ServicesContext } from '../../services/ServicesContext';
 import { AgeGateScreen } from './AgeGateScreen';
 
 async function answerAgeGate(answer: string) {
   const onConfirm = jest.fn();
   render(
-    <UiProviders appearance="light">
-      <AgeGateScreen onConfirm={onConfirm} />
-    </UiProviders>,
+    <ServicesContext value={createStandInServices()}>
+      <UiProviders appearance="light">
+        <AgeGateScreen onConfirm={onConfirm} />
+      </UiProviders>
+    </ServicesContext>,
   );
   await userEvent.press(screen.getByRole('button', { name: answer }));
   return onConfirm;

@@ -106,12 +106,12 @@ describe('Discover with a poor position', () => {
     expect(screen.queryByText(/out of date/)).not.toBeOnTheScreen();
   });
 
-  it('warns that an approximate position gives rough distances', async () => {
+  it('warns that the position is approximate', async () => {
     const phone = await createPhone();
     phone.services.location.setPosition({ ...LEEDS, isApproximate: true });
 
     await renderDiscover(phone);
 
-    expect(await screen.findByText(/distances are rough/)).toBeOnTheScreen();
+    expect(await screen.findByText(/is approximate/)).toBeOnTheScreen();
   });
 });

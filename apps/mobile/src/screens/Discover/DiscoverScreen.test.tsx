@@ -69,15 +69,33 @@ describe('filters', () => {
     expect(screen.getByText(/^3 pubs left out/)).toBeOnTheScreen();
   });
 
-  it('offers outdoor seating in place of a beer garden', async () => {
-    await renderDiscover(
-      await createPhone({ pubs: [buildPub({ outdoorSeating: true })] }),
+  it.each(['Beer garden', 'Dog friendly'])(
+    'offers outdoor seating instead of %s',
+    async filterLabel => {
+      await renderDiscover(
+        await createPhone({ pubs: [buildPub({ outdoorSeating: true })] }),
+      );
+      await pressByLabel(filterLabel);
+
+      await pressByLabel('Try outdoor seating');
+
+      expect(await screen.findByText('The Crown')).toBeOnTheScreen();
+    },
+  );
+
+  it("shows the active filter's tag on a row that has too many tags", async () => {
+    const pub = buildPub({
+      beerGarden: true,
+      quizReports: 2,
+      dogFriendly: true,
+    });
+    await renderDiscover(await createPhone({ pubs: [pub] }));
+
+    await pressByLabel('Dog friendly');
+
+    expect(await screen.findByTestId('pub-row')).toHaveTextContent(
+      /Dog friendly/,
     );
-    await pressByLabel('Beer garden');
-
-    await pressByLabel('Try outdoor seating');
-
-    expect(await screen.findByText('The Crown')).toBeOnTheScreen();
   });
 
   it('finds a match beyond the nearest 500', async () => {
@@ -236,6 +254,16 @@ describe('rankings', () => {
     await renderDiscover(phone);
 
     expect(await screen.findByText('Trending across the UK')).toBeOnTheScreen();
+  });
+
+  it('gives the distance to a pub in a ranking of the whole UK', async () => {
+    const phone = await createPhone();
+    const pubs = [{ ...rankedPub, id: 'way/1', ...buildCoordinate(35_000) }];
+    phone.fakeApi.state.rankings.trending = { pubs, scope: 'uk' };
+
+    await renderDiscover(phone);
+
+    expect(await screen.findByText('35 km')).toBeOnTheScreen();
   });
 
   it('switches between rankings', async () => {

@@ -4,7 +4,7 @@ import type { MapCamera } from '../../services/map';
 import type { DiscoverArea } from './hooks/useDiscoverArea';
 
 const FRAMED_PUB_COUNT = 3;
-const MIN_FRAMED_RADIUS_FRACTION = 0.15;
+const MIN_FRAMED_RADIUS_FRACTION = 0.1;
 
 /** Frames the nearest few of `pubs`: the whole radius would show a city centre as one cluster. */
 export function getDiscoverCamera(

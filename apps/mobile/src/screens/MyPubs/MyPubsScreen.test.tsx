@@ -78,6 +78,33 @@ describe('MyPubsScreen', () => {
     expect(screen.getAllByTestId('map-marker-pub')).toHaveLength(2);
   });
 
+  it('loads the pubs on a retry after a failed read', async () => {
+    const phone = await createPhone({ cachedPubs: [buildPub()] });
+    await updateMark(phone, { favourite: true });
+    const getItem = jest
+      .spyOn(phone.services.keyValueStore, 'getItem')
+      .mockRejectedValue(new Error('read failed'));
+    await renderScreen(phone, { tab: 'MyPubs', content: <MyPubsScreen /> });
+    await screen.findByText("Couldn't load your pubs");
+    getItem.mockRestore();
+
+    await pressByLabel('Try again');
+
+    expect(await screen.findByText('The Crown')).toBeOnTheScreen();
+  });
+
+  it('makes one crawl on a double tap', async () => {
+    const { database } = await renderMyPubs(buildPubs(2));
+    const button = await screen.findByLabelText('Make a crawl from these');
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await waitFor(async () =>
+      expect(await listCrawls(database)).toHaveLength(1),
+    );
+  });
+
   it('makes a crawl from the pubs that are still trading', async () => {
     const closedPub = buildPub({ id: 'way/1', isClosed: true });
     const { database } = await renderMyPubs([...buildPubs(2), closedPub]);

@@ -3,7 +3,7 @@ import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -50,7 +50,12 @@ export function MyPubsScreen() {
       );
     }
     return (
-      <ScrollView contentContainerStyle={{ paddingBottom: tabBarHeight }}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.message,
+          { paddingBottom: tabBarHeight },
+        ]}
+      >
         {hasFailed ? (
           <ErrorState title="Couldn't load your pubs" onRetry={reloadPubs} />
         ) : (
@@ -97,3 +102,7 @@ export function MyPubsScreen() {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { flexGrow: 1 },
+});

@@ -95,6 +95,30 @@ describe('details', () => {
     ).toBeOnTheScreen();
   });
 
+  it('needs a connection for a pub that is not cached', async () => {
+    const phone = await createPhone();
+    phone.services.connectivity.setIsOnline(false);
+    phone.services.http.setFailure('droppedRequest');
+
+    await renderDetail(phone);
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  });
+
+  it('loads a pub that is not cached on a retry', async () => {
+    const phone = await createPhone();
+    phone.services.http.setFailure('serverError');
+    await renderDetail(phone);
+    await screen.findByText("Couldn't load this pub");
+    phone.services.http.clearFailure();
+
+    await pressByLabel('Try again');
+
+    expect(
+      await screen.findByRole('heading', { name: 'The Crown' }),
+    ).toBeOnTheScreen();
+  });
+
   it('says when the server does not know the pub', async () => {
     await renderDetail(await createPhone({ pubs: [] }));
 

@@ -3,28 +3,25 @@ import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { SkeletonList } from '../../components/SkeletonList';
 import { StackScreen } from '../../components/StackScreen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RootScreenProps } from '../../navigation/types';
 import { PubDetails } from './components/PubDetails';
+import { PubDetailSkeleton } from './components/PubDetailSkeleton';
 import { usePub } from './hooks/usePub';
 
 export function PubDetailScreen({ route }: RootScreenProps<'PubDetail'>) {
   const isOnline = useIsOnline();
   const { pub, isLoading, isNotFound, refetchPub } = usePub(route.params.pubId);
 
-  function renderPlaceholder() {
-    if (isLoading) {
-      return <SkeletonList />;
-    }
+  function renderFailure() {
     if (!isOnline) {
       return (
         <EmptyState
           icon={faWifi}
           tone="neutral"
           title="Needs connection"
-          hint="This pub isn't saved on your phone yet."
+          hint="This pub isn't saved on your phone. It will load when you're back online."
         />
       );
     }
@@ -37,12 +34,20 @@ export function PubDetailScreen({ route }: RootScreenProps<'PubDetail'>) {
         />
       );
     }
-    return <ErrorState title="Couldn't load this pub" onRetry={refetchPub} />;
+    return (
+      <ErrorState
+        title="Couldn't load this pub"
+        hint="Check your signal and try again."
+        onRetry={refetchPub}
+      />
+    );
   }
 
-  return pub ? (
-    <PubDetails pub={pub} />
-  ) : (
-    <StackScreen title="Pub">{renderPlaceholder()}</StackScreen>
-  );
+  if (pub) {
+    return <PubDetails pub={pub} />;
+  }
+  if (isLoading) {
+    return <PubDetailSkeleton />;
+  }
+  return <StackScreen title="Pub">{renderFailure()}</StackScreen>;
 }

@@ -79,6 +79,29 @@ describe('SearchScreen', () => {
     expect(screen.queryByText('The Crown')).not.toBeOnTheScreen();
   });
 
+  it('replaces earlier results with cached matches while the server has not answered', async () => {
+    const phone = await createPhone({ cachedPubs: SAMPLE_PUBS.slice(1) });
+    await renderSearch(phone);
+    typeQuery('crown');
+    await screen.findByText('The Crown');
+    phone.services.http.delayNextResponse(
+      /search/,
+      () => new Promise(() => {}),
+    );
+
+    typeQuery('anchor');
+
+    expect(await screen.findByText('The Anchor')).toBeOnTheScreen();
+  });
+
+  it('credits OpenStreetMap under the results', async () => {
+    await renderSearch(await createPhone());
+
+    typeQuery('crown');
+
+    expect(await screen.findByText(/OpenStreetMap/)).toBeOnTheScreen();
+  });
+
   it('searches cached pubs when offline', async () => {
     const phone = await createPhone({ cachedPubs: SAMPLE_PUBS, pubs: [] });
     phone.services.connectivity.setIsOnline(false);

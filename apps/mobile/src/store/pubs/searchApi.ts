@@ -36,11 +36,10 @@ const searchApi = baseApi.injectEndpoints({
       providesTags: ['PubList'],
     }),
 
-    searchCache: build.query<SearchResults, SearchRequest>({
-      queryFn: createQueryFn(async ({ query, origin }, { database }) => ({
-        places: [],
-        pubs: await searchCachedPubs(database, query, origin),
-      })),
+    searchCache: build.query<Pub[], SearchRequest>({
+      queryFn: createQueryFn(({ query, origin }, { database }) =>
+        searchCachedPubs(database, query, origin),
+      ),
       providesTags: ['Pub'],
       keepUnusedDataFor: 0,
     }),

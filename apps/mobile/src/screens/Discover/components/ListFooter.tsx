@@ -6,7 +6,7 @@ import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { Chip } from '../../../components/Chip';
 import { SkeletonList } from '../../../components/SkeletonList';
 import { formatCount, formatDistance } from '../../../domain/formatting';
-import { replaceFilter } from '../../../domain/pubs/filters';
+import { substituteOutdoorSeating } from '../../../domain/pubs/filters';
 import { getWiderRadiusM } from '../../../domain/pubs/nearby';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { NearbyPubs } from '../../../hooks/useNearbyPubs';
@@ -28,7 +28,7 @@ interface ListFooterProps {
 function describeUnknownCount(unknownCount: number): string {
   return unknownCount === 0
     ? "We've checked every pub in this area."
-    : `${formatCount(unknownCount, 'pub')} left out because nobody has added these details yet.`;
+    : `${formatCount(unknownCount, 'pub')} left out because these details are unknown.`;
 }
 
 /** Explains an empty or filtered list and offers the next step. */
@@ -82,22 +82,17 @@ export function ListFooter({ nearby, radiusM, onRefresh }: ListFooterProps) {
       )
     );
   }
+  const outdoorFilters = substituteOutdoorSeating(filters);
   return (
     <ListMessage
       icon={faFilter}
       title={isEmpty ? 'No pubs match' : 'Looking for more?'}
       hint={describeUnknownCount(nearby.unknownCount)}
     >
-      {filters.includes('beerGarden') && (
+      {outdoorFilters && (
         <Chip
           label="Try outdoor seating"
-          onPress={() =>
-            dispatch(
-              filtersChanged(
-                replaceFilter(filters, 'beerGarden', 'outdoorSeating'),
-              ),
-            )
-          }
+          onPress={() => dispatch(filtersChanged(outdoorFilters))}
         />
       )}
       {widenChip}

@@ -3,6 +3,7 @@ import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { OptionSheet } from '../../../components/OptionSheet';
@@ -36,12 +37,12 @@ export function ListHeader({
   const [isChoosingRadius, setIsChoosingRadius] = useState(false);
   const { radiusM } = discoverArea.area;
   const radiusText = formatDistance(radiusM, distanceUnit);
+  const originNote = getOriginNote(discoverArea);
 
   return (
     <>
       <SectionHeader
         title={getListTitle(discoverArea, nearby)}
-        subtitle={getOriginNote(discoverArea)}
         style={styles.header}
         trailing={
           <View style={styles.controls}>
@@ -68,6 +69,11 @@ export function ListHeader({
           </View>
         }
       />
+      {originNote !== undefined && (
+        <AppText variant="metadata" color="textMuted" style={styles.note}>
+          {originNote}
+        </AppText>
+      )}
       {isChoosingRadius && (
         <OptionSheet
           title="Search radius"
@@ -86,6 +92,11 @@ export function ListHeader({
 
 const styles = StyleSheet.create({
   header: { gap: 0, paddingHorizontal: spacing.gutter },
+  note: {
+    marginTop: -spacing.xs,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
   controls: { flexDirection: 'row', alignItems: 'center' },
   spinner: { width: sizes.touchTarget },
 });

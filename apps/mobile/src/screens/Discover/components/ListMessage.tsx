@@ -17,7 +17,7 @@ interface ListMessageProps {
   children?: ReactNode;
 }
 
-/** An empty state short enough to show whole in the half-raised sheet. */
+/** A compact empty state, for the half-raised sheet. */
 export function ListMessage({
   icon,
   tone = 'primary',
@@ -28,7 +28,7 @@ export function ListMessage({
   return (
     <Card variant="bordered" style={styles.card}>
       <View style={styles.summary}>
-        <IconTile icon={icon} tone={tone} size={48} />
+        <IconTile icon={icon} tone={tone} size={40} />
         <View style={styles.text}>
           <AppText role="heading" variant="row">
             {title}
@@ -45,9 +45,10 @@ export function ListMessage({
 
 const styles = StyleSheet.create({
   card: {
-    gap: spacing.sm,
+    gap: spacing.xs,
+    padding: spacing.md,
     marginHorizontal: spacing.gutter,
-    marginVertical: spacing.md,
+    marginVertical: spacing.sm,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },

@@ -27,7 +27,6 @@ export function LocationNotice() {
     return (
       <Banner
         icon={faClockRotateLeft}
-
         message="Your location may be out of date."
         action={{ label: 'Refresh', onPress: locateUser }}
         style={styles.banner}
@@ -38,8 +37,7 @@ export function LocationNotice() {
     return (
       <Banner
         icon={faLocationCrosshairs}
-
-        message="Your location is approximate, so distances are rough."
+        message="Your location is approximate."
         action={getSettingsAction('blocked')}
         style={styles.banner}
       />

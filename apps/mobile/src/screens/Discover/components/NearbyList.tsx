@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { AppList } from '../../../components/AppList';
 import { OfflineLabel } from '../../../components/OfflineLabel';
+import { OsmCredit } from '../../../components/OsmCredit';
 import { PubRow } from '../../../containers/PubRow';
 import { SelectedPubCard } from '../../../containers/SelectedPubCard';
 import { sortByDistance } from '../../../domain/geo';
@@ -70,10 +71,17 @@ export function NearbyList({
 
   function renderItem({ item }: { item: ListItem }) {
     if ('name' in item) {
-      return <PubRow pub={item} origin={origin} onPress={openPub} />;
+      return (
+        <PubRow
+          pub={item}
+          origin={origin}
+          activeFilters={filters}
+          onPress={openPub}
+        />
+      );
     }
     return item.id === 'rankings' ? (
-      <Rankings area={area} />
+      <Rankings area={area} origin={origin} />
     ) : (
       <ListFooter
         nearby={nearby}
@@ -108,6 +116,7 @@ export function NearbyList({
         renderScrollComponent={SheetScrollView}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={LocationNotice}
+        ListFooterComponent={nearby.pubs.length > 0 ? <OsmCredit /> : null}
         contentContainerStyle={{ paddingBottom: tabBarHeight }}
       />
     </>

@@ -1,19 +1,21 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
-import { AppText } from '../../../components/AppText';
 import { createAccessibilityActions } from '../../../components/createAccessibilityActions';
 import { PubSign } from '../../../components/PubSign/PubSign';
 import { Touchable } from '../../../components/Touchable';
+import { formatDistance } from '../../../domain/formatting';
+import { calculateDistanceM, type Coordinate } from '../../../domain/geo';
 import {
   describeRankingEntry,
   type Ranking,
 } from '../../../domain/pubs/rankings';
 import { useOpenPub } from '../../../hooks/useOpenPub';
+import { useSettings } from '../../../hooks/useSettings';
 import { radii, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
-import { maxFontScale } from '../../../theme/typography';
+import { RankingTileText } from './RankingTileText';
 
 const ITEM_WIDTH = 256;
 const TILE_HEIGHT = 68;
@@ -21,13 +23,19 @@ const TILE_HEIGHT = 68;
 /** Leaves vertical drags to the sheet. */
 const HORIZONTAL_PAN_THRESHOLD = 10;
 
+/** How long a flick's velocity carries on. The default of 2 s throws past most tiles. */
+const SNAP_MOMENTUM_S = 0.2;
+
 interface RankingCarouselProps {
   ranking: Ranking;
+  /** Where distances are measured from. Only a ranking of the whole UK shows them. */
+  origin: Coordinate;
 }
 
-export function RankingCarousel({ ranking }: RankingCarouselProps) {
+export function RankingCarousel({ ranking, origin }: RankingCarouselProps) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
+  const { distanceUnit } = useSettings().settings;
   const openPub = useOpenPub();
   const carouselRef = useRef<CarouselRef>(null);
   const [currentIndex, setCurrentIndex] = useState(0);
@@ -46,6 +54,7 @@ export function RankingCarousel({ ranking }: RankingCarouselProps) {
       keyExtractor={entry => entry.pub.id}
       loop={false}
       snapMode="nearest"
+      snapMomentum={SNAP_MOMENTUM_S}
       onConfigurePanGesture={gesture =>
         gesture.activeOffsetX([
           -HORIZONTAL_PAN_THRESHOLD,
@@ -56,32 +65,29 @@ export function RankingCarousel({ ranking }: RankingCarouselProps) {
       style={{ width, height: TILE_HEIGHT }}
       renderItem={({ item: entry, index }) => {
         const reason = describeRankingEntry(ranking.kind, entry);
+        const distanceText =
+          ranking.scope === 'uk'
+            ? formatDistance(
+                calculateDistanceM(origin, entry.pub),
+                distanceUnit,
+              )
+            : null;
         return (
           <Touchable
-            accessibilityLabel={`${entry.pub.name}, ${reason}`}
+            accessibilityLabel={[entry.pub.name, distanceText, reason]
+              .filter(Boolean)
+              .join(', ')}
             tabIndex={index === currentIndex ? 0 : -1}
             onPress={() => openPub(entry.pub)}
             style={[styles.tile, { borderColor: colors.border }]}
             {...pagingActions}
           >
             <PubSign pub={entry.pub} size={44} />
-            <View style={styles.text}>
-              <AppText
-                weight="semiBold"
-                numberOfLines={1}
-                maxFontSizeMultiplier={maxFontScale.compact}
-              >
-                {entry.pub.name}
-              </AppText>
-              <AppText
-                variant="metadata"
-                color="textMuted"
-                numberOfLines={1}
-                maxFontSizeMultiplier={maxFontScale.compact}
-              >
-                {reason}
-              </AppText>
-            </View>
+            <RankingTileText
+              name={entry.pub.name}
+              reason={reason}
+              distanceText={distanceText}
+            />
           </Touchable>
         );
       }}
@@ -102,5 +108,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     borderWidth: 1,
   },
-  text: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import type { Area } from '../../../domain/geo';
+import type { Area, Coordinate } from '../../../domain/geo';
 import type { RankingKind } from '../../../domain/pubs/rankings';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDiscover } from '../../../store/pubs/discoverSlice';
@@ -23,10 +23,11 @@ const TABS = {
 
 interface RankingsProps {
   area: Area;
+  origin: Coordinate;
 }
 
 /** The three carousels share one slot, which keeps the nearest pubs in view. */
-export function Rankings({ area }: RankingsProps) {
+export function Rankings({ area, origin }: RankingsProps) {
   const { filters } = useAppSelector(selectDiscover);
   const rankings = useRankings(area, filters);
   const [selectedKind, setSelectedKind] = useState<RankingKind>('trending');
@@ -65,7 +66,7 @@ export function Rankings({ area }: RankingsProps) {
           })}
         </View>
       </ScrollView>
-      <RankingCarousel key={selected.kind} ranking={selected} />
+      <RankingCarousel key={selected.kind} ranking={selected} origin={origin} />
     </View>
   );
 }

@@ -46,7 +46,7 @@ export function TownPrompt() {
         <Banner
           icon={faSignsPost}
           title="Which town are you in?"
-          message={`${POSITION_FAILURE_MESSAGES[failure]} Pick a town and we'll list the pubs around its centre.`}
+          message={`${POSITION_FAILURE_MESSAGES[failure]} Pick a town to see its pubs.`}
         />
         <Button
           label="Choose a town"
@@ -66,8 +66,8 @@ export function TownPrompt() {
 
 const styles = StyleSheet.create({
   content: {
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
 });

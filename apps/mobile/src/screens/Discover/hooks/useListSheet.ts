@@ -14,7 +14,7 @@ import { SEARCH_HEADER_HEIGHT } from '../components/SearchHeader';
 
 export const SHEET_INDEX = { lowered: 0, half: 1, full: 2 };
 
-const LIST_HEADER_HEIGHT = 72;
+const LIST_HEADER_HEIGHT = 80;
 
 /** The half-raised sheet's share of the space between the chips and the tab bar. */
 const HALF_HEIGHT_FRACTION = 0.6;

@@ -1,5 +1,6 @@
 import { faRoute } from '@fortawesome/free-solid-svg-icons/faRoute';
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppList } from '../../../components/AppList';
@@ -34,7 +35,14 @@ export function MarkedPubList({ kind, pubs }: MarkedPubListProps) {
   const openPub = useOpenPub();
   const removeMark = useRemoveMark(kind);
   const createCrawlFromPubs = useCreateCrawlFromPubs();
+  const [isCreatingCrawl, setIsCreatingCrawl] = useState(false);
   const tradingPubs = pubs.filter(pub => !pub.isClosed);
+
+  async function handleCreateCrawl() {
+    setIsCreatingCrawl(true);
+    await createCrawlFromPubs(CRAWL_NAMES[kind], tradingPubs);
+    setIsCreatingCrawl(false);
+  }
 
   return (
     <AppList
@@ -47,6 +55,7 @@ export function MarkedPubList({ kind, pubs }: MarkedPubListProps) {
             origin={origin}
             onPress={openPub}
             onRemove={removeMark}
+            hasFavouriteIcon={kind !== 'favourite'}
           />
         </SwipeRow>
       )}
@@ -63,9 +72,8 @@ export function MarkedPubList({ kind, pubs }: MarkedPubListProps) {
               label="Make a crawl from these"
               variant="secondary"
               icon={faRoute}
-              onPress={() =>
-                createCrawlFromPubs(CRAWL_NAMES[kind], tradingPubs)
-              }
+              isBusy={isCreatingCrawl}
+              onPress={handleCreateCrawl}
               style={styles.crawlButton}
             />
           )}

@@ -1,5 +1,5 @@
 import { faDoorClosed } from '@fortawesome/free-solid-svg-icons/faDoorClosed';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
@@ -14,35 +14,36 @@ import { useSettings } from '../../../hooks/useSettings';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
+import { useMapHeight } from '../hooks/useMapHeight';
 
-const MAP_HEIGHT_FRACTION = 0.2;
 const MAP_ZOOM = 16;
 const SIGN_SIZE = 76;
+const MAX_LARGE_TITLE_LENGTH = 36;
 
 interface PubSummaryProps {
   pub: Pub;
 }
 
-function useDistanceText(pub: Pub): string | null {
+/** A distance from a town's centre is too long to share the address's line. */
+function useSubtitleLines(pub: Pub): string[] {
   const { origin, townName } = useDistanceOrigin();
   const { distanceUnit } = useSettings().settings;
-  if (origin === null) {
-    return null;
-  }
-  const text = formatDistance(calculateDistanceM(origin, pub), distanceUnit);
-  return townName ? `${text} from the centre of ${townName}` : text;
+  const distanceText =
+    origin && formatDistance(calculateDistanceM(origin, pub), distanceUnit);
+  const addressParts = [pub.kind === 'bar' && 'Bar', pub.address];
+  const lines = townName
+    ? [addressParts, [`${distanceText} from the centre of ${townName}`]]
+    : [[...addressParts, distanceText]];
+  return lines.map(parts => parts.filter(Boolean).join(' · ')).filter(Boolean);
 }
 
 export function PubSummary({ pub }: PubSummaryProps) {
   const { colors } = useTheme();
   const { MapView } = useServices();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const distanceText = useDistanceText(pub);
+  const mapHeight = useMapHeight();
+  const subtitleLines = useSubtitleLines(pub);
   const coordinate = { lat: pub.lat, lon: pub.lon };
-  const subtitle = [pub.kind === 'bar' && 'Bar', pub.address, distanceText]
-    .filter(Boolean)
-    .join(' · ');
 
   return (
     <>
@@ -60,7 +61,7 @@ export function PubSummary({ pub }: PubSummaryProps) {
           },
         ]}
         padding={{ top: insets.top + spacing.section }}
-        style={{ height: insets.top + height * MAP_HEIGHT_FRACTION }}
+        style={{ height: mapHeight }}
       />
       <View style={styles.summary}>
         <View
@@ -68,14 +69,19 @@ export function PubSummary({ pub }: PubSummaryProps) {
         >
           <PubSign pub={pub} size={SIGN_SIZE} />
         </View>
-        <AppText role="heading" variant="pageTitle">
+        <AppText
+          role="heading"
+          variant={
+            pub.name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'pageTitle'
+          }
+        >
           {pub.name}
         </AppText>
-        {subtitle !== '' && (
-          <AppText selectable variant="small" color="textMuted">
-            {subtitle}
+        {subtitleLines.map(line => (
+          <AppText key={line} selectable variant="small" color="textMuted">
+            {line}
           </AppText>
-        )}
+        ))}
         {pub.isClosed ? (
           <Banner
             icon={faDoorClosed}
