@@ -44,10 +44,10 @@ test('acceptance 2: the quiz and beer garden filters keep only pubs with both', 
   // The Blue Bell has a garden but only one quiz report.
   await expect(getPubRows(page)).toHaveCount(2);
   await expect(getPubRow(page, 'The Crown')).toHaveAccessibleName(
-    /Beer garden, Quiz Tue/,
+    /Quiz Tue, Beer garden/,
   );
   await expect(getPubRow(page, 'The Red Lion')).toHaveAccessibleName(
-    /Beer garden.*Quiz Sun/,
+    /Quiz Sun, Beer garden/,
   );
 });
 

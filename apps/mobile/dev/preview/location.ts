@@ -9,6 +9,11 @@ import {
 
 const OPTIONS: PositionOptions = { timeout: 10_000, maximumAge: 10_000 };
 
+/** A failure that a browser cannot produce on demand, which `Device.setLocationFailure` stores. */
+function getSimulatedFailure(): string | null {
+  return sessionStorage.getItem('locationFailure');
+}
+
 function requestFix(): Promise<LocationResult> {
   return new Promise(resolve =>
     navigator.geolocation.getCurrentPosition(
@@ -26,10 +31,18 @@ function convertBrowserPosition({ coords }: GeolocationPosition) {
 
 export const previewLocation: LocationService = {
   async requestPermission() {
+    const failure = getSimulatedFailure();
+    if (failure === 'blocked' || failure === 'switchedOff') {
+      return failure;
+    }
     const { status } = await requestFix();
     return status === 'denied' ? 'denied' : 'granted';
   },
   async getFix() {
+    const failure = getSimulatedFailure();
+    if (failure === 'switchedOff' || failure === 'timedOut') {
+      return { status: failure };
+    }
     const { state } = await navigator.permissions.query({
       name: 'geolocation',
     });

@@ -1,13 +1,11 @@
 import { LEEDS_CENTER } from '../../dev/standIns/location';
 import { captureScene } from '../support/captureScene';
 import {
+  disableRequestTimeouts,
   getPubRow,
-  markPub,
   NEARBY_PUBS_URL,
-  openPub,
   panMap,
   searchFor,
-  swipeRowLeft,
   toggleCheckbox,
 } from '../support/discovery';
 import { test } from '../support/fixtures';
@@ -56,9 +54,15 @@ test('Discover filters', async ({ device, page }) => {
   await toggleCheckbox(page, 'Beer garden');
   await device.pressButton('Raise or lower the list');
   await captureScene(device, 'discover-filtered');
+  await device.pressButton('Raise or lower the list');
+  await toggleCheckbox(page, 'Dog friendly');
+  await toggleCheckbox(page, 'Real ale');
+  await page.getByText('No pubs match').waitFor();
+  await captureScene(device, 'discover-no-match');
 });
 
 test('Discover without data', async ({ device, page }) => {
+  await disableRequestTimeouts(page);
   await page.route(NEARBY_PUBS_URL, () => {}, { times: 1 });
   await device.completeOnboarding({ location: MOORLAND, now });
   await page.getByText('Pubs near you').waitFor();
@@ -69,6 +73,7 @@ test('Discover without data', async ({ device, page }) => {
   await device.restartApp();
   await page.getByText("Couldn't refresh").waitFor();
   await captureScene(device, 'discover-error');
+  await page.getByText("Couldn't refresh").waitFor({ state: 'hidden' });
   await device.goOffline();
   await page.getByText('Nothing saved for this area').waitFor();
   await captureScene(device, 'discover-offline-empty');
@@ -92,79 +97,22 @@ test('Discover notices', async ({ device, page }) => {
   await captureScene(device, 'discover-approximate');
 });
 
-test('Search', async ({ device, page }) => {
-  await device.completeOnboarding({ now });
-  await searchFor(device, '');
-  await captureScene(device, 'search-start');
-  await page.getByRole('searchbox').fill('ho');
-  await page.getByText('Holbeck', { exact: true }).waitFor();
-  await captureScene(device, 'search-results');
-  await device.pressButton(/^Holbeck/);
-  await openPub(device, 'The Crown');
-  await device.pressButton('Back');
-  await device.pressButton('Clear search');
-  await captureScene(device, 'search-recent');
-  await page.getByRole('searchbox').fill('zzqx');
-  await page.getByText('No pubs found, try a wider area').waitFor();
-  await captureScene(device, 'search-empty');
-  await page.route('**/api/search?*', route => route.fulfill({ status: 503 }));
-  await page.getByRole('searchbox').fill('royal');
-  await page.getByText("Couldn't search").waitFor();
-  await captureScene(device, 'search-error');
-  await device.goOffline();
-  await captureScene(device, 'search-offline');
-});
-
-test('Pub Detail', async ({ device, page }) => {
-  await device.completeOnboarding({ now: '2027-01-14T20:14:00Z' });
-  await getPubRow(page, 'The Crown').click();
-  await toggleCheckbox(page, 'Favourite');
-  await captureScene(device, 'pub-detail');
-  await device.pressButton(/^Opening hours/);
-  await page.getByText('Is there a beer garden?').scrollIntoViewIfNeeded();
-  await captureScene(device, 'pub-detail-hours');
-  await device.pressButton('Report quiz night');
-  await captureScene(device, 'pub-detail-quiz');
-});
-
-test('Pub Detail on unusual data', async ({ device, page }) => {
-  await device.completeOnboarding({ now });
-  await openPub(device, 'The Wheatsheaf');
-  await captureScene(device, 'pub-detail-sparse');
+test('Discover with location failures', async ({ device, page }) => {
+  await device.launchApp({ now });
+  await device.setLocationFailure('blocked');
+  await device.pressButton('Yes');
+  await device.pressButton('Allow location');
+  await page.getByText('Location is blocked').waitFor();
+  await captureScene(device, 'discover-location-blocked');
+  await device.setLocationFailure('timedOut');
   await device.restartApp();
-  await openPub(device, 'Woolcombers');
-  await captureScene(device, 'pub-detail-long-name');
-  await page.route('**/api/pubs/node/*', async route => {
-    const pub = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...pub, isClosed: true } });
-  });
+  await page.getByText('Finding you took too long').waitFor();
+  await captureScene(device, 'discover-location-timed-out');
+  await searchFor(device, 'York');
+  await page.keyboard.press('Enter');
+  await page.getByText('Trending across the UK').waitFor();
+  await device.setLocationFailure('switchedOff');
   await device.restartApp();
-  await openPub(device, 'The Swan');
-  await page.getByText('This pub is no longer on the map').waitFor();
-  await captureScene(device, 'pub-detail-closed');
-});
-
-test('My Pubs', async ({ device, page }) => {
-  await device.completeOnboarding({ now });
-  await device.openTab('My Pubs');
-  await captureScene(device, 'my-pubs-empty');
-  await device.openTab('Discover');
-  for (const name of [
-    'The Crown',
-    'The Royal Oak',
-    'The Wheatsheaf',
-    'Woolcombers',
-  ]) {
-    await markPub(device, name, 'Favourite');
-  }
-  await markPub(device, 'The Ship', 'Visited');
-  await device.openTab('My Pubs');
-  await captureScene(device, 'my-pubs');
-  await device.pressButton('Map');
-  await page.getByRole('button', { name: 'Map pin: The Wheatsheaf' }).click();
-  await captureScene(device, 'my-pubs-map');
-  await device.pressButton('List');
-  await device.goOffline();
-  await swipeRowLeft(page, 'The Royal Oak');
-  await captureScene(device, 'my-pubs-offline-swipe');
+  await page.getByText('Location is switched off').waitFor();
+  await captureScene(device, 'discover-location-switched-off');
 });

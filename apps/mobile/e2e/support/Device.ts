@@ -104,6 +104,15 @@ export class Device {
     await context.grantPermissions([...CLIPBOARD_PERMISSIONS, 'geolocation']);
   }
 
+  /** Applies from the next location request, and lasts through a restart. */
+  async setLocationFailure(failure: 'blocked' | 'switchedOff' | 'timedOut') {
+    await this.setLocation(null);
+    await this.page.evaluate(
+      value => sessionStorage.setItem('locationFailure', value),
+      failure,
+    );
+  }
+
   /** Changes the clock and returns the app to the foreground, where it reads the clock again. */
   async setTime(now: string) {
     await this.page.clock.setSystemTime(now);

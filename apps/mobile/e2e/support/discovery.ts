@@ -3,6 +3,13 @@ import type { Device } from './Device';
 
 export const NEARBY_PUBS_URL = '**/api/pubs?*';
 
+/** Stops the app's requests from timing out, so that a loading state lasts for a whole capture. */
+export async function disableRequestTimeouts(page: Page) {
+  await page.addInitScript(() => {
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+  });
+}
+
 export function getPubRows(page: Page): Locator {
   // The role excludes the rows of covered screens.
   return page.getByRole('button').and(page.getByTestId('pub-row'));
