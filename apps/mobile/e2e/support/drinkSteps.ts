@@ -30,7 +30,7 @@ export async function logDrink(
 export async function exportData(device: Device): Promise<string> {
   await device.openTab('Settings');
   const download = device.page.waitForEvent('download');
-  await device.pressButton('Export my data');
+  await device.pressButton(/^Export my data/);
   return readFile(await (await download).path(), 'utf8');
 }
 

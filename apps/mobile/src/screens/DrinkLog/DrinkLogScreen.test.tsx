@@ -1,7 +1,18 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 
+import { pullToRefresh } from '../../../testing/crawlScreens';
 import { createPhoneWithDrinks } from '../../../testing/drinkPhone';
-import type { Phone } from '../../../testing/phone';
+import {
+  createPhonePair,
+  syncPhones,
+  type Phone,
+} from '../../../testing/phone';
+import { addDrink } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
 import sample from '../../../testing/samples/export-v1.json';
 import { pressButton } from '../../../testing/userActions';
@@ -81,6 +92,18 @@ it('loads the history on a retry after a failed read', async () => {
 
   expect(await findPaleAleRow()).toBeOnTheScreen();
   expect(await screen.findByLabelText('2.6 units today')).toBeOnTheScreen();
+});
+
+it("shows another phone's drink after a pull to refresh", async () => {
+  const { first, second } = await createPhonePair();
+  await renderLog(second);
+  await act(() => syncPhones(second));
+  await addDrink(first);
+  await syncPhones(first);
+
+  await pullToRefresh();
+
+  expect(await findPaleAleRow()).toBeOnTheScreen();
 });
 
 it('repeats a recent drink in one tap', async () => {

@@ -57,7 +57,7 @@ export function DrinkLogScreen() {
   const refreshProps = usePullToRefresh(() => syncNow().unwrap());
   const [importData, importState] = useImportDataMutation();
   const history = useListDrinkHistoryInfiniteQuery();
-  const pages = history.data?.pages;
+  const pages = history.isError ? undefined : history.data?.pages;
   const items = useMemo(() => buildHistoryItems(pages ?? []), [pages]);
 
   // The totals and chips above the history have queries of their own.
@@ -91,7 +91,7 @@ export function DrinkLogScreen() {
         ListHeaderComponent={
           <>
             <View style={[styles.gutter, styles.summary]}>
-              <TodayCard />
+              {!history.isError && <TodayCard />}
               <Button
                 label="Log a drink"
                 icon={faPlus}

@@ -15,6 +15,7 @@ import { useToday } from '../../hooks/useToday';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetLogStatisticsQuery } from '../../store/drinks/insightsApi';
 import { spacing } from '../../theme/metrics';
+import { InsightsSkeleton } from './components/InsightsSkeleton';
 import { StatisticsCard } from './components/StatisticsCard';
 import { TopPubList } from './components/TopPubList';
 import { WeeksCard } from './components/WeeksCard';
@@ -35,13 +36,15 @@ export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>) {
   return (
     <StackScreen title="Insights">
       <ScrollView contentContainerStyle={styles.content}>
-        {statistics ? (
+        {statisticsQuery.isLoading && <InsightsSkeleton />}
+        {statistics && (
           <>
             <WeeksCard firstDate={statistics.firstDate} today={today} />
             <StatisticsCard statistics={statistics} today={today} />
             <TopPubList />
           </>
-        ) : (
+        )}
+        {!statistics && !statisticsQuery.isLoading && (
           <EmptyDrinkList
             query={statisticsQuery}
             icon={faChartSimple}

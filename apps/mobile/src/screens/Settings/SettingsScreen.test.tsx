@@ -66,7 +66,7 @@ it('says when the export cannot be written', async () => {
     .mockRejectedValue(new Error('ENOSPC'));
   await renderSettings(phone);
 
-  await pressButton('Export my data');
+  await pressButton(/^Export my data/);
 
   expect(
     await screen.findByText(/Couldn't export your data/),

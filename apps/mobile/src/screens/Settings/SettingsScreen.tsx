@@ -2,7 +2,6 @@ import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { TabScreen } from '../../components/TabScreen';
@@ -46,10 +45,6 @@ export function SettingsScreen() {
           <ImportRow />
           <ClearDataRow />
         </RowGroup>
-        <AppText variant="metadata" color="textMuted" style={styles.footnote}>
-          Changing phone? Cloud backups leave out your drink log, so export or
-          sync it first.
-        </AppText>
         <RowGroup>
           <ListRow
             label="About Ginnel"
@@ -68,5 +63,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
   },
-  footnote: { marginBottom: spacing.xs, paddingHorizontal: spacing.gutter },
 });

@@ -13,7 +13,7 @@ import {
   signIn,
   type Phone,
 } from '../../../testing/phone';
-import { addDrink } from '../../../testing/phoneActions';
+import { addDrink, listRequestedRoutes } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
 import { pressButton } from '../../../testing/userActions';
 import { Button } from '../../components/Button';
@@ -74,6 +74,18 @@ describe('on a phone with no account', () => {
     await act(() => signIn(phone, EMAIL));
 
     expect(shareAction).not.toHaveBeenCalled();
+  });
+
+  it("ignores the keyboard's Send key while a code is being requested", async () => {
+    phone.services.http.delayNextResponse(
+      /auth\/code/,
+      () => new Promise(() => {}),
+    );
+    await requestCode();
+
+    await fireEventAsync(screen.getByLabelText('Email'), 'submitEditing');
+
+    expect(listRequestedRoutes(phone)).toEqual(['POST /auth/code']);
   });
 
   it('replaces typed digits with an autofilled code', async () => {

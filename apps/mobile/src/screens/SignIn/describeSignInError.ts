@@ -3,7 +3,7 @@ import { formatCount } from '../../domain/formatting';
 
 const MESSAGES_BY_ERROR_CODE: Partial<Record<string, string>> = {
   invalid_code: "That code isn't right. Try again.",
-  code_expired: 'That code has expired. Ask for a new one.',
+  code_expired: 'That code has expired. Get a new one.',
   mail_unavailable: "We couldn't send the email. Try again in a moment.",
   validation_failed: "We can't send to that address. Check it and try again.",
 };

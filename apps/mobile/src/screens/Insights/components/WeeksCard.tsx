@@ -34,6 +34,9 @@ import { radii, spacing } from '../../../theme/metrics';
 import { ChartLegend } from './ChartLegend';
 import { WeeksChart } from './WeeksChart';
 
+/** The loaded card's height at the default text size, for its skeleton. */
+export const WEEKS_CARD_HEIGHT = 360;
+
 interface WeeksCardProps {
   /** The date of the log's first entry. */
   firstDate: UkDate;
@@ -74,7 +77,7 @@ export function WeeksCard({ firstDate, today }: WeeksCardProps) {
     return <ErrorState title="Couldn't load your weeks" onRetry={refetch} />;
   }
   if (!days) {
-    return <Skeleton height={360} borderRadius={radii.glass} />;
+    return <Skeleton height={WEEKS_CARD_HEIGHT} borderRadius={radii.glass} />;
   }
   const weeks = groupDaysByWeek(days);
   const headline = getHeadline(days, range, metric, { firstDate, today });

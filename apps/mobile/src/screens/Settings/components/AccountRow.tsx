@@ -30,7 +30,7 @@ export function AccountRow() {
     return (
       <ListRow
         label="Not signed in"
-        hint="You only need an account to share crawls, send reports and sync."
+        hint="Only needed to share crawls, send reports and sync."
         trailing={
           <TextButton
             label="Sign in"

@@ -7,6 +7,10 @@ export function ExportRow() {
   return isExporting ? (
     <BusyRow label="Exporting…" />
   ) : (
-    <ListRow label="Export my data" onPress={exportData} />
+    <ListRow
+      label="Export my data"
+      hint="For a new phone: cloud backups leave out your drink log."
+      onPress={exportData}
+    />
   );
 }
