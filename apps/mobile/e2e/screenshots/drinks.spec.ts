@@ -2,11 +2,7 @@ import { captureScene } from '../support/captureScene';
 import { buildHistoryFile, HISTORY_NOW } from '../support/drinkHistory';
 import { importData, pickImportFile } from '../support/drinkSteps';
 import { expect, test } from '../support/fixtures';
-import {
-  blockCommits,
-  dropDrinksTable,
-  simulateFullDisk,
-} from '../support/storageFaults';
+import { injectReadFault } from '../support/storageFaults';
 
 const AT_THE_CROWN = { lat: 53.79774, lon: -1.54269 };
 
@@ -26,7 +22,7 @@ test('empty log', async ({ device, page }) => {
 
 test('loading log', async ({ device, page }) => {
   await device.openTab('Settings');
-  await blockCommits(page);
+  await injectReadFault(device, 'drinks', 'hang');
   await pickImportFile(device, 'Import from a file', buildHistoryFile());
   await expect(page.getByText('Importing…')).toBeVisible();
   await captureScene(device, 'settings-importing');
@@ -42,8 +38,7 @@ test('unreadable log', async ({ device, page }) => {
   const errorTitle = page.getByRole('heading', {
     name: "Couldn't load your drinks",
   });
-  await dropDrinksTable(page);
-  await device.restartApp();
+  await injectReadFault(device, 'drinks', 'error');
   await device.openTab('Drinks');
   await expect(errorTitle).toBeVisible();
   await captureScene(device, 'drinks-log-error');
@@ -62,7 +57,11 @@ test('form errors', async ({ device, page }) => {
   await captureScene(device, 'drinks-form-invalid');
 
   await page.getByRole('radio', { name: 'Water' }).click();
-  await simulateFullDisk(page);
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('disk is full', 'QuotaExceededError');
+    };
+  });
   await device.pressButton('Save drink');
   await expect(page.getByText("Couldn't save this drink")).toBeVisible();
   await captureScene(device, 'drinks-form-disk-full');
