@@ -98,7 +98,7 @@ export function ShareCrawlSheet({
       {crawl.state === 'active' && canShareProgress(crawl) && (
         <SwitchRow
           label="Show the group my stop"
-          hint="The last pub you reached, for 3 hours"
+          hint="Your latest pub, for 3 hours"
           isOn={crawl.sharesProgress}
           onChange={sharesProgress =>
             changeCrawl(id, { type: 'setSharesProgress', sharesProgress })

@@ -70,36 +70,32 @@ export function listPlannedVisits(
 /** The stay in the present pub runs its planned length, or ends now if that has passed. */
 function estimateCurrentArrival(
   crawl: Crawl,
-  legs: readonly Walk[],
+  walk: Walk | undefined,
   now: Date,
 ): Date {
-  if (crawl.currentIndex === 0) {
-    return now;
-  }
   const arrivedAt = findStop(crawl, crawl.presentStopId)?.arrivedAt;
   const plannedDeparture = arrivedAt
     ? addMinutes(arrivedAt, crawl.minutesPerStop)
     : now;
   const departure = plannedDeparture > now ? plannedDeparture : now;
-  return addWalkDuration(
-    departure,
-    getElement(legs, crawl.currentIndex - 1).durationS,
-  );
+  return walk ? addWalkDuration(departure, walk.durationS) : departure;
 }
 
 /**
  * The expected visit for each stop, or null where there is none. A plan is timed from its
  * start time; an active crawl is timed from `now`, for the stops that are still ahead.
+ * `remainingWalk` leads to the current stop, and defaults to its planned leg.
  */
 export function calculateSchedule(
   crawl: Crawl,
   legs: readonly Walk[],
   now: Date,
+  remainingWalk = legs[crawl.currentIndex - 1],
 ): (Visit | null)[] {
   const { stops, state, currentIndex, minutesPerStop } = crawl;
   if (state === 'active') {
     const visits = listVisits(
-      estimateCurrentArrival(crawl, legs, now),
+      estimateCurrentArrival(crawl, remainingWalk, now),
       minutesPerStop,
       legs.slice(currentIndex),
     );

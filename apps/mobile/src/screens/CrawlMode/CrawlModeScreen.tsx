@@ -36,8 +36,8 @@ function CrawlMode({ crawl }: CrawlModeProps) {
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const stop = getElement(crawl.stops, crawl.currentIndex);
-  const { legs, visits } = useItinerary(crawl);
   const { guidance, userPosition, isAtStop } = useGuidance(crawl, stop);
+  const { legs, visits } = useItinerary(crawl, guidance.walk ?? undefined);
   useToastOffset(panelHeight);
 
   useEffect(() => {

@@ -5,7 +5,6 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { AppList } from '../../components/AppList';
 import { ErrorState } from '../../components/ErrorState';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonList } from '../../components/SkeletonList';
 import { TabScreen } from '../../components/TabScreen';
 import { sortCrawls } from '../../domain/crawls/lifecycle';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
@@ -15,6 +14,7 @@ import { useListCrawlsQuery } from '../../store/crawls/crawlsApi';
 import { useSyncNowMutation } from '../../store/sync/syncApi';
 import { spacing } from '../../theme/metrics';
 import { CrawlCard } from './components/CrawlCard';
+import { CrawlListSkeleton } from './components/CrawlListSkeleton';
 import { CrawlShortcuts } from './components/CrawlShortcuts';
 import { NoCrawls } from './components/NoCrawls';
 
@@ -37,7 +37,7 @@ export function CrawlsScreen() {
     if (isError) {
       return <ErrorState title="Couldn't load your crawls" onRetry={refetch} />;
     }
-    return crawls ? <NoCrawls /> : <SkeletonList rowCount={3} />;
+    return crawls ? <NoCrawls /> : <CrawlListSkeleton />;
   }
 
   return (

@@ -51,6 +51,8 @@ export function ScheduleChips({ crawl }: ScheduleChipsProps) {
   const { date, startTime, minutesPerStop } = crawl;
   const dateText = formatRelativeDate(date, 'medium', today);
   const stayText = `${formatDuration(minutesPerStop * 60)} a stop`;
+  // An active crawl is timed from the present, so it needs no start time.
+  const hasSchedule = startTime !== null || crawl.state === 'active';
   const start = getUkInstant(date, startTime ?? DEFAULT_START_TIME);
 
   function saveDetails(details: Partial<CrawlDetails>) {
@@ -79,13 +81,14 @@ export function ScheduleChips({ crawl }: ScheduleChipsProps) {
           accessibilityLabel={`Date, ${dateText}`}
           onPress={() => setOverlay('date')}
         />
-        {startTime === null ? (
+        {!hasSchedule && (
           <Chip
             icon={faClock}
             label="Add a start time"
             onPress={() => setOverlay('time')}
           />
-        ) : (
+        )}
+        {startTime !== null && (
           <Chip
             icon={faClock}
             label={startTime}
@@ -93,7 +96,7 @@ export function ScheduleChips({ crawl }: ScheduleChipsProps) {
             onPress={() => setOverlay('timeMenu')}
           />
         )}
-        {(startTime !== null || crawl.state === 'active') && (
+        {hasSchedule && (
           <Chip label={stayText} onPress={() => setOverlay('stay')} />
         )}
       </ChipRow>

@@ -32,7 +32,7 @@ export function PresentPub({ stop, showsQuestion }: PresentPubProps) {
       <View aria-live="polite" style={styles.row}>
         <Icon icon={faCircleCheck} color="successText" />
         <View style={styles.text}>
-          <AppText weight="semiBold" numberOfLines={2}>
+          <AppText weight="semiBold" numberOfLines={1}>
             You're at {pub.name}
           </AppText>
           <AppText variant="metadata" color="textMuted">

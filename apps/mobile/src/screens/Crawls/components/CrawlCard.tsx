@@ -64,6 +64,9 @@ export const CrawlCard = memo(({ crawl, today }: CrawlCardProps) => {
     distanceUnit,
   );
   const { label, tone, edgeColor, routeName } = STATE_STYLES[crawl.state];
+  // The count of the remaining stops takes the last position.
+  const signCount =
+    pubs.length > MAX_SIGN_COUNT ? MAX_SIGN_COUNT - 1 : pubs.length;
 
   return (
     <Card edgeColor={edgeColor} style={styles.card}>
@@ -82,12 +85,12 @@ export const CrawlCard = memo(({ crawl, today }: CrawlCardProps) => {
         </View>
         <View style={styles.footer}>
           <View style={styles.signs}>
-            {pubs.slice(0, MAX_SIGN_COUNT).map(pub => (
+            {pubs.slice(0, signCount).map(pub => (
               <PubSign key={pub.id} pub={pub} size={32} />
             ))}
-            {pubs.length > MAX_SIGN_COUNT && (
+            {pubs.length > signCount && (
               <AppText variant="label" color="textMuted">
-                +{pubs.length - MAX_SIGN_COUNT}
+                +{pubs.length - signCount}
               </AppText>
             )}
             {pubs.length === 0 && (
