@@ -17,6 +17,18 @@ async function saveDatabase(database: Database) {
   await set(FILE_KEY, fileBytes);
 }
 
+/** Lets a browser test make the statements that contain some text hang or fail. */
+async function applyInjectedFault(sql: string) {
+  const sqlFragment = sessionStorage.getItem('sqliteFaultFragment');
+  if (sqlFragment === null || !sql.includes(sqlFragment)) {
+    return;
+  }
+  if (sessionStorage.getItem('sqliteFault') === 'hang') {
+    await new Promise(() => {});
+  }
+  throw new Error(`injected fault in a statement containing ${sqlFragment}`);
+}
+
 /** sql.js, saved to IndexedDB before each commit resolves, so that a reload is a restart. */
 export const previewSqlite: SqliteService = {
   async openDatabase() {
@@ -26,6 +38,7 @@ export const previewSqlite: SqliteService = {
 
     return {
       async execute(sql, parameters) {
+        await applyInjectedFault(sql);
         const rows = executeStatement(database, sql, parameters);
         if (TRANSACTION_START_PATTERN.test(sql)) {
           isInTransaction = true;

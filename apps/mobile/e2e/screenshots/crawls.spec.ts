@@ -158,6 +158,11 @@ test('following a shared crawl', async ({
   await guest.page.getByText('Group reached').waitFor();
   await captureScene(guest, 'crawl-mode-catch-up');
 
+  await owner.pressButton('All stops');
+  await owner.pressButton('Share');
+  await captureScene(owner, 'share-active');
+  await owner.page.keyboard.press('Escape');
+  await owner.pressButton('Resume');
   await owner.pressButton('Minimise');
   await owner.pressButton('Options for Birthday crawl');
   await captureScene(owner, 'crawls-menu');

@@ -1,15 +1,17 @@
 import { expect } from '@playwright/test';
 
+import type { SharedCrawl } from '../../src/api/schemas';
 import { createCrawl, getStopRows } from './crawlSteps';
-import type { Device } from './Device';
+import { createEmail, type Device } from './Device';
 
 /** From a fresh install to the shared crawl's editor. Returns the code. */
 export async function createSharedCrawl(
   owner: Device,
   name: string,
   pubNames: string[],
+  now?: string,
 ): Promise<string> {
-  await owner.completeOnboarding();
+  await owner.completeOnboarding({ now });
   await createCrawl(owner, name, pubNames);
   await owner.pressButton('Share');
   await owner.completeSignIn();
@@ -24,6 +26,27 @@ export async function joinCrawlByLink(guest: Device, code: string) {
   await guest.pressButton('Join');
   await guest.completeSignIn();
   await expect(getStopRows(guest).first()).toBeVisible();
+}
+
+/** Joins a new account through the API. Returns a function that fetches the crawl as that member. */
+export async function joinCrawlByApi(device: Device, shareCode: string) {
+  const { request } = device.page;
+  const email = createEmail();
+  await request.post('/api/auth/code', { data: { email } });
+  const code = await device.readSignInCode(email);
+  const session = await request.post('/api/auth/verify', {
+    data: { email, code },
+  });
+  const options = {
+    headers: { Authorization: `Bearer ${(await session.json()).token}` },
+    failOnStatusCode: true,
+  };
+  const crawl = await request.post(`/api/crawls/${shareCode}/join`, options);
+  const crawlUrl = `/api/crawls/${(await crawl.json()).id}`;
+
+  return async function fetchCrawl(): Promise<SharedCrawl> {
+    return (await request.get(crawlUrl, options)).json();
+  };
 }
 
 export async function openJoinCrawl(device: Device) {
