@@ -15,7 +15,7 @@ from ginnel.core.clock import Clock, get_utc_now
 from ginnel.core.error_handlers import add_error_handlers
 from ginnel.core.errors import describe_errors
 from ginnel.core.logging import configure_logging
-from ginnel.core.middleware import BodySizeLimitMiddleware, RequestLogMiddleware
+from ginnel.core.middleware import BodySizeLimitMiddleware, RequestContextMiddleware
 from ginnel.core.resources import open_resources
 from ginnel.core.settings import Settings, load_settings
 from ginnel.crawls.event_bus import open_event_bus
@@ -94,7 +94,7 @@ def create_app(settings: Settings, mailer: Mailer, clock: Clock = get_utc_now) -
     app.add_middleware(
         ProxyHeadersMiddleware, trusted_hosts=[str(network) for network in settings.trusted_proxies]
     )
-    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(RequestContextMiddleware)
     return app
 
 

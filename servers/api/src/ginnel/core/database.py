@@ -26,7 +26,7 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase, registry
 
 POOL_SIZE = 8
-POOL_TIMEOUT_S = 5
+POOL_TIMEOUT_S = 10
 CONNECT_TIMEOUT_S = 3
 STATEMENT_TIMEOUT_MS = 10_000
 

@@ -19,8 +19,8 @@ REQUEST_ID_HEADER = "X-Request-ID"
 logger = structlog.get_logger()
 
 
-class RequestLogMiddleware:
-    """Logs each request by its route template, under an id that the response carries."""
+class RequestContextMiddleware:
+    """Gives each request an id and a deadline, and logs it by its route template."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

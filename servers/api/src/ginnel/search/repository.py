@@ -58,12 +58,24 @@ def _build_user_distance_m(position: Coordinate | None) -> ColumnElement[float]:
     return build_pub_distance_m(*position) if position else literal(0.0)
 
 
-def _select_pub_matches(text: str, distance_m: ColumnElement[float]) -> Select[str, bool, bool]:
+async def _list_corrections(session: AsyncSession, text: str) -> list[str]:
+    """List the pub names one edit away from `text`.
+
+    This is a query of its own, because hundreds of variants inside the ranking query make
+    PostgreSQL choose a table scan.
+    """
+    is_variant = _is_any_of(Pub.search_name, list_one_edit_variants(text))
+    return list(await session.scalars(select(Pub.search_name).where(is_variant).distinct()))
+
+
+def _select_pub_matches(
+    text: str, corrections: list[str], distance_m: ColumnElement[float]
+) -> Select[str, bool, bool]:
     has_prefix = _has_word_prefix(Pub.search_name, text)
-    is_one_edit_away = _is_any_of(Pub.search_name, list_one_edit_variants(text))
-    # <<% holds when some run of words in the name has a trigram similarity of 0.5 to the text.
+    is_one_edit_away = _is_any_of(Pub.search_name, corrections)
+    # <% holds when some part of the name has a trigram similarity of 0.6 to the text.
     is_similar = (
-        literal(text).bool_op("<<%")(Pub.search_name)
+        literal(text).bool_op("<%")(Pub.search_name)
         if len(text) >= MIN_TRIGRAM_QUERY_LENGTH
         else false()
     )
@@ -85,17 +97,21 @@ def _select_pub_matches(text: str, distance_m: ColumnElement[float]) -> Select[s
 async def match_pubs(
     session: AsyncSession, text: str, position: Coordinate | None
 ) -> list[PubMatch]:
-    result = await session.execute(_select_pub_matches(text, _build_user_distance_m(position)))
+    corrections = await _list_corrections(session, text)
+    result = await session.execute(
+        _select_pub_matches(text, corrections, _build_user_distance_m(position))
+    )
     return [PubMatch(*row) for row in result]
 
 
 async def match_pubs_near_place(
     session: AsyncSession, text: str, place_name: str, position: Coordinate | None
 ) -> list[PubMatch]:
+    corrections = await _list_corrections(session, text)
     place_distance_m = build_pub_distance_m(Place.lat, Place.lon)
     distance_m = place_distance_m + USER_DISTANCE_WEIGHT * _build_user_distance_m(position)
     result = await session.execute(
-        _select_pub_matches(text, distance_m)
+        _select_pub_matches(text, corrections, distance_m)
         .join(Place, place_distance_m <= PLACE_RADIUS_M)
         .where(Place.search_name == place_name)
     )

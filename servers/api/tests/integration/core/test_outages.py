@@ -1,3 +1,4 @@
+import asyncio
 import socket
 from collections.abc import Iterator
 
@@ -85,6 +86,18 @@ def test_lost_connections_are_replaced_without_a_failed_request(
     terminate_server_connections(database)
 
     assert client.get("/popular").status_code == 200
+
+
+def test_a_request_past_its_deadline_gets_503(
+    app: FastAPI, client: TestClient, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr("ginnel.core.middleware.REQUEST_TIMEOUT_S", 0)
+
+    @app.get("/blocked")
+    async def wait_forever() -> None:
+        await asyncio.Event().wait()
+
+    assert client.get("/blocked").status_code == 503
 
 
 def test_a_write_whose_commit_fails_is_not_acknowledged(
