@@ -15,10 +15,12 @@ interface ClearDataDialogProps {
 
 export function ClearDataDialog({ onClose }: ClearDataDialogProps) {
   const { isSignedIn } = useSession();
-  const { drinks, crawls, marks, reports } = useSyncStatus().unsyncedCounts;
+  const { unsyncedCounts, rejectedItems } = useSyncStatus();
   const { exportData, isExporting } = useExportData();
   const [clearLocalData, { isLoading, isError }] = useClearLocalDataMutation();
-  const unsyncedCount = drinks + crawls + marks + reports;
+  const { drinks, crawls, marks, reports } = unsyncedCounts;
+  const unsyncedCount =
+    drinks + crawls + marks + reports + rejectedItems.length;
   const signOutText = isSignedIn ? ', and signs you out' : '';
 
   return (
