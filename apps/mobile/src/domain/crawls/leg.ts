@@ -1,4 +1,4 @@
-import { decode, encode } from '@mapbox/polyline';
+import mapboxPolyline from '@mapbox/polyline';
 
 import {
   calculateDistanceM,
@@ -82,15 +82,17 @@ export function sumWalks(walks: readonly Walk[]): Walk {
 }
 
 export function encodePath(path: readonly Coordinate[]): string {
-  return encode(
+  return mapboxPolyline.encode(
     path.map(({ lat, lon }) => [lat, lon]),
     POLYLINE_PRECISION,
   );
 }
 
 export function decodePath(polyline: string): Coordinate[] {
-  return decode(polyline, POLYLINE_PRECISION).map(([lat, lon]) => ({
-    lat,
-    lon,
-  }));
+  return mapboxPolyline
+    .decode(polyline, POLYLINE_PRECISION)
+    .map(([lat, lon]) => ({
+      lat,
+      lon,
+    }));
 }
