@@ -99,12 +99,11 @@ describe('mergeSharedPlan', () => {
 });
 
 describe('detachCrawl', () => {
-  it('gives a member an editable draft with a notice', () => {
+  it('gives a member an editable draft', () => {
     expect(detachCrawl(MEMBER_CRAWL)).toMatchObject({
       state: 'draft',
       role: 'owner',
       shareCode: null,
-      isDetached: true,
     });
   });
 

@@ -92,7 +92,6 @@ export function detachCrawl(crawl: Crawl): Crawl {
     ...crawl,
     ...UNSHARED_FIELDS,
     state: crawl.state === 'shared' ? 'draft' : crawl.state,
-    isDetached: crawl.role === 'member',
     deletedAt: crawl.deletedAt,
   };
 }
