@@ -165,6 +165,39 @@ describe('deletion', () => {
     },
   );
 
+  it('is not attributed to the organiser once the code has expired', async () => {
+    const { owner, member, crawl } = await createCrawlGroup();
+    await removeCrawl(owner, crawl);
+    member.services.clock.setNow('2027-01-24T00:00Z');
+
+    await syncPhones(owner, member);
+
+    expect(await findCrawl(member.database, crawl.id)).toMatchObject({
+      isDetached: false,
+      shareCode: null,
+    });
+  });
+
+  it.each(['owner', 'member'] as const)(
+    'by the %s leaves their other phone a copy with no notice',
+    async role => {
+      const { crawl, ...phones } = await createCrawlGroup();
+      const otherPhone = await createPhone({
+        email: `${role}@example.com`,
+        fakeApi: phones.owner.fakeApi,
+      });
+      await syncPhones(otherPhone);
+      await removeCrawl(phones[role], crawl);
+
+      await syncPhones(phones[role], otherPhone);
+
+      expect(await findCrawl(otherPhone.database, crawl.id)).toMatchObject({
+        isDetached: false,
+        shareCode: null,
+      });
+    },
+  );
+
   it("removes the owner's row once the server has confirmed", async () => {
     const { owner, crawl } = await createCrawlGroup();
     await removeCrawl(owner, crawl);

@@ -36,7 +36,7 @@ async function pushPlan(context: SyncContext, crawl: Crawl) {
       database,
       `${crawl.name} is no longer shared. Your changes are still on this phone.`,
     );
-    await saveDetachedCrawl(context, crawl.id);
+    await saveDetachedCrawl(context, crawl);
   } else {
     await addRejectedItem(
       database,
@@ -94,9 +94,9 @@ export const pullCrawls: SyncStep = async (context, mode) => {
     await saveSharedCrawl(context, sharedCrawl);
   }
   const sharedIds = new Set(sharedCrawls.map(crawl => crawl.id));
-  for (const { id, shareCode } of await listCrawls(context.database)) {
-    if (shareCode !== null && !sharedIds.has(id)) {
-      await saveDetachedCrawl(context, id);
+  for (const crawl of await listCrawls(context.database)) {
+    if (crawl.shareCode !== null && !sharedIds.has(crawl.id)) {
+      await saveDetachedCrawl(context, crawl);
     }
   }
   return { hasMore: false };

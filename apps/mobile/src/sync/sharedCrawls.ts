@@ -1,6 +1,6 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 
-import { classifyError } from '../api/errors';
+import { catchRefusal, classifyError } from '../api/errors';
 import type { SharedCrawl } from '../api/schemas';
 import {
   hasEnoughStops,
@@ -14,6 +14,7 @@ import {
   type SharedPlan,
 } from '../domain/crawls/sharing';
 import { RuleError } from '../domain/ruleError';
+import { getUkDate } from '../domain/ukTime';
 import {
   changeCrawlId,
   findCrawl,
@@ -80,15 +81,35 @@ export async function saveSharedCrawl(
   return savedCrawl;
 }
 
-/** Keeps a crawl that the server no longer has as the user's own copy. */
+/**
+ * The server gives the same 404 for a deleted crawl and for one that the user left on
+ * another phone. Only a deletion also ends the share code before its expiry.
+ */
+async function isDeletedByOrganiser(
+  { api, createTimestamp }: SyncContext,
+  { role, shareCode, codeValidUntil }: Crawl,
+): Promise<boolean> {
+  const isCodeUnexpired =
+    codeValidUntil !== null && getUkDate(createTimestamp()) <= codeValidUntil;
+  if (role !== 'member' || shareCode === null || !isCodeUnexpired) {
+    return false;
+  }
+  const { refusal } = await catchRefusal(api.previewCrawl(shareCode));
+  return refusal !== null;
+}
+
+/** Keeps a crawl that is no longer shared with the user as their own copy. */
 export async function saveDetachedCrawl(
-  { database, onDataChanged }: SyncContext,
-  crawlId: string,
+  context: SyncContext,
+  crawl: Crawl,
 ): Promise<void> {
-  await updateCrawl(database, crawlId, crawl =>
-    crawl.deletedAt === null ? detachCrawl(crawl) : crawl,
+  const isDetached = await isDeletedByOrganiser(context, crawl);
+  await updateCrawl(context.database, crawl.id, storedCrawl =>
+    storedCrawl.deletedAt === null
+      ? { ...detachCrawl(storedCrawl), isDetached }
+      : storedCrawl,
   );
-  onDataChanged(['Crawl']);
+  context.onDataChanged(['Crawl']);
 }
 
 /** A detached or imported copy has an id that belongs to another account, so it gets a new one. */
@@ -166,6 +187,6 @@ export async function refreshCrawl(
     if (classifyError(error).errorCode !== 'crawl_not_found') {
       throw error;
     }
-    await saveDetachedCrawl(context, crawlId);
+    await saveDetachedCrawl(context, crawl);
   }
 }
