@@ -121,6 +121,30 @@ test.describe('acceptance 12: deleting the account', () => {
   });
 });
 
+test('a deletion whose response is lost ends with an offer to clear the phone', async ({
+  device,
+  page,
+}) => {
+  await device.completeOnboarding();
+  await device.signIn();
+  await page.route('**/api/account', async route => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await device.pressButton('Delete my account and data');
+  await device.pressButton('Delete everything');
+
+  await expect(
+    page.getByText('Your account seems to be deleted'),
+  ).toBeVisible();
+  await expect(
+    page
+      .getByRole('dialog', { name: /seems to be deleted/ })
+      .getByRole('button', { name: 'Clear local data' }),
+  ).toBeVisible();
+});
+
 test('a second phone receives saved pubs and drinks', async ({
   device,
   secondDevice,

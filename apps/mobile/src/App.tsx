@@ -70,8 +70,9 @@ function AppContent() {
     case 'ready':
       return (
         <ErrorBoundary FallbackComponent={RenderErrorFallback}>
-          <RootNavigator incomingShareCode={incomingShareCode} />
+          {/* First, so that a dialog opened by the same event replaces its toast. */}
           <SyncNotices />
+          <RootNavigator incomingShareCode={incomingShareCode} />
           <CrawlMaintenance />
         </ErrorBoundary>
       );

@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { SAMPLE_PUBS } from '../../dev/fakeApi/sampleData';
-import { createPhone, syncPhones } from '../../testing/phone';
+import { createPhone, restartPhone, syncPhones } from '../../testing/phone';
 import { updateMark } from '../../testing/phoneActions';
 import { renderScreen } from '../../testing/render';
 import { addRejectedItem } from '../storage/sync/rejectedItems';
+import { deletionApi } from '../store/account/deletionApi';
 import { SyncNotices } from './SyncNotices';
 
 const email = 'sam@example.com';
@@ -37,4 +38,16 @@ it('says so when the server ends the session', async () => {
   await act(() => syncPhones(phone));
 
   expect(await screen.findByText(/You've been signed out/)).toBeOnTheScreen();
+});
+
+it('reports at the next launch a deletion whose response was lost', async () => {
+  const phone = await createPhone({ email });
+  phone.services.http.setFailure('droppedResponse', /DELETE/);
+  await phone.dispatch(deletionApi.endpoints.deleteAccount.initiate());
+
+  await renderScreen(await restartPhone(phone), { content: <SyncNotices /> });
+
+  expect(
+    await screen.findByText(/Your account seems to be deleted/),
+  ).toBeOnTheScreen();
 });

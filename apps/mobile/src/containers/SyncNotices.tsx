@@ -2,23 +2,27 @@ import { useEffect, useRef } from 'react';
 
 import { useToast } from '../components/ToastProvider';
 import { useAppSelector } from '../store/hooks';
-import { selectHasSessionExpired } from '../store/sessionSlice';
+import { selectSignOutCause } from '../store/sessionSlice';
 import { useListRejectedItemsQuery } from '../store/sync/syncApi';
+
+const SIGN_OUT_MESSAGES = {
+  tokenRefused: "You've been signed out. Everything is still on this phone.",
+  accountDeleted:
+    'Your account seems to be deleted. To empty this phone, use Clear local data in Settings.',
+};
 
 /** Tells the user, on whichever screen is open, what went wrong in the background. */
 export function SyncNotices() {
   const showToast = useToast();
-  const hasSessionExpired = useAppSelector(selectHasSessionExpired);
+  const signOutCause = useAppSelector(selectSignOutCause);
   const { data: rejectedItems } = useListRejectedItemsQuery();
   const knownItems = useRef(rejectedItems);
 
   useEffect(() => {
-    if (hasSessionExpired) {
-      showToast({
-        message: "You've been signed out. Everything is still on this phone.",
-      });
+    if (signOutCause) {
+      showToast({ message: SIGN_OUT_MESSAGES[signOutCause], isError: true });
     }
-  }, [hasSessionExpired, showToast]);
+  }, [signOutCause, showToast]);
 
   useEffect(() => {
     // The items found at launch were announced when they were rejected.

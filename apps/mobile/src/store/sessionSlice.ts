@@ -1,15 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { hasRecentDeletionRequest } from '../storage/deletionRequest';
 import type { Account, Credentials } from '../storage/session';
 import type { AppThunk } from './types';
 
+type SignOutCause = 'tokenRefused' | 'accountDeleted';
+
 interface SessionState {
   account: Account | null;
-  /** True when the server, not the user, ended the last session. */
-  hasExpired: boolean;
+  /** Null unless the server, not the user, ended the last session. */
+  signOutCause: SignOutCause | null;
 }
 
-const initialState: SessionState = { account: null, hasExpired: false };
+const initialState: SessionState = { account: null, signOutCause: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -17,21 +20,21 @@ export const sessionSlice = createSlice({
   reducers: {
     sessionChanged(state, action: PayloadAction<Account | null>) {
       state.account = action.payload;
-      state.hasExpired = false;
+      state.signOutCause = null;
     },
-    sessionExpired(state) {
-      state.hasExpired = true;
+    sessionExpired(state, action: PayloadAction<SignOutCause>) {
+      state.signOutCause = action.payload;
     },
   },
   selectors: {
     selectSession: state => state.account,
-    selectHasSessionExpired: state => state.hasExpired,
+    selectSignOutCause: state => state.signOutCause,
   },
 });
 
+const { sessionExpired } = sessionSlice.actions;
 export const { sessionChanged } = sessionSlice.actions;
-export const { selectSession, selectHasSessionExpired } =
-  sessionSlice.selectors;
+export const { selectSession, selectSignOutCause } = sessionSlice.selectors;
 
 export function startSession(
   credentials: Credentials,
@@ -51,9 +54,13 @@ export function endSession(): AppThunk<Promise<void>> {
   };
 }
 
+/** Handles a 401, which is also the only sign of a deletion whose response was lost. */
 export function expireSession(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(endSession());
-    dispatch(sessionSlice.actions.sessionExpired());
+  return async (dispatch, _getState, { documents, services }) => {
+    // A refused token that stays in the keychain is refused again at the next launch.
+    await Promise.allSettled([dispatch(endSession())]);
+    const now = services.clock.getNow();
+    const isDeleted = await hasRecentDeletionRequest(documents, now);
+    dispatch(sessionExpired(isDeleted ? 'accountDeleted' : 'tokenRefused'));
   };
 }

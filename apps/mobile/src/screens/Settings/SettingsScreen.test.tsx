@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import type { Failure } from '../../../dev/fakeApi/faultyHttp';
 import { FakeApiError } from '../../../dev/fakeApi/route';
 import { createPhoneWithDrinks } from '../../../testing/drinkPhone';
 import { createPhone, type Phone } from '../../../testing/phone';
@@ -140,17 +141,34 @@ describe('drink sync', () => {
 });
 
 describe('deleting the account', () => {
-  async function attemptDeletion(failure: 'timeout' | FakeApiError) {
+  async function attemptDeletion(failure: Failure, routePattern = /DELETE/) {
     const phone = await createPhone({ email: EMAIL });
-    phone.services.http.setFailure(failure, /DELETE \/account/);
     await renderSettings(phone);
     await pressButton('Delete my account and data');
+    phone.services.http.setFailure(failure, routePattern);
     await pressButton('Delete everything');
   }
 
   it('offers to clear local data when the server is unreachable', async () => {
     await attemptDeletion('timeout');
     await screen.findByText('Needs connection');
+
+    await pressButton('Clear local data');
+
+    expect(await screen.findByText('Clear local data?')).toBeOnTheScreen();
+  });
+
+  it('says that the outcome is unknown after a timeout', async () => {
+    await attemptDeletion('timeout');
+
+    expect(
+      await screen.findByText(/can't confirm whether your account was deleted/),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers to clear local data when only the response was lost', async () => {
+    await attemptDeletion('droppedResponse');
+    await screen.findByText('Your account seems to be deleted');
 
     await pressButton('Clear local data');
 
@@ -173,7 +191,7 @@ describe('deleting the account', () => {
   });
 
   it('says that nothing was deleted when the session has expired', async () => {
-    await attemptDeletion(new FakeApiError(401, 'unauthorized'));
+    await attemptDeletion(new FakeApiError(401, 'unauthorized'), /./);
 
     expect(
       await screen.findByText(/Your account hasn't been deleted/),

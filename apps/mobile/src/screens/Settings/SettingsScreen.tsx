@@ -6,10 +6,13 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { TabScreen } from '../../components/TabScreen';
 import { useSession } from '../../hooks/useSession';
+import { useAppSelector } from '../../store/hooks';
+import { selectSignOutCause } from '../../store/sessionSlice';
 import { spacing } from '../../theme/metrics';
 import { AccountRow } from './components/AccountRow';
 import { ClearDataRow } from './components/ClearDataRow';
 import { DeleteAccountButton } from './components/DeleteAccountButton';
+import { DeletedAccountDialog } from './components/DeletedAccountDialog';
 import { ExportRow } from './components/ExportRow';
 import { ImportRow } from './components/ImportRow';
 import { PreferenceRows } from './components/PreferenceRows';
@@ -21,6 +24,7 @@ export function SettingsScreen() {
   const navigation = useNavigation();
   const tabBarHeight = useBottomTabBarHeight();
   const { isSignedIn } = useSession();
+  const signOutCause = useAppSelector(selectSignOutCause);
 
   return (
     <TabScreen title="Settings">
@@ -53,6 +57,7 @@ export function SettingsScreen() {
         </RowGroup>
         {isSignedIn && <DeleteAccountButton />}
       </ScrollView>
+      {signOutCause === 'accountDeleted' && <DeletedAccountDialog />}
     </TabScreen>
   );
 }

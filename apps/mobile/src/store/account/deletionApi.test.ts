@@ -18,6 +18,7 @@ import type { Database } from '../../storage/database';
 import { listAllDrinks } from '../../storage/drinks/drinkRepository';
 import { listMarkedPubIds } from '../../storage/pubs/marks';
 import { pubsApi } from '../pubs/pubsApi';
+import { selectSignOutCause } from '../sessionSlice';
 import { selectStartupStatus } from '../startupSlice';
 import { deletionApi } from './deletionApi';
 
@@ -147,13 +148,25 @@ it.each(['timeout', 'captivePortal', 'serverError'] as const)(
   'keeps local data when deleting the account meets a %s',
   async failure => {
     const phone = await createPhoneWithData();
-    phone.services.http.setFailure(failure);
+    phone.services.http.setFailure(failure, /DELETE/);
 
     await phone.dispatch(deleteAccount.initiate());
 
     expect(await listAllDrinks(phone.database)).toHaveLength(1);
   },
 );
+
+it('does not infer a deletion from a 401 a month after a dropped request', async () => {
+  const phone = await createPhone({ email: 'sam@example.com' });
+  phone.services.http.setFailure('droppedRequest', /DELETE/);
+  await phone.dispatch(deleteAccount.initiate());
+  phone.services.clock.setNow('2027-02-16T20:00Z');
+  phone.fakeApi.state.usersByToken.clear();
+
+  await syncPhones(phone);
+
+  expect(selectSignOutCause(phone.store.getState())).toBe('tokenRefused');
+});
 
 it('gives an empty app when the deleted address signs in again', async () => {
   const phone = await createPhoneWithData();

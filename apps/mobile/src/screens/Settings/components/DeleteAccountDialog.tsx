@@ -4,6 +4,8 @@ import { ErrorBanner } from '../../../components/ErrorBanner';
 import { useToast } from '../../../components/ToastProvider';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useDeleteAccountMutation } from '../../../store/account/deletionApi';
+import { useAppStore } from '../../../store/hooks';
+import { selectSignOutCause } from '../../../store/sessionSlice';
 
 /** These failures sign the user out and so close the dialog, which would look like success. */
 const SIGNED_OUT_FAILURE_MESSAGES: Partial<Record<AppError['kind'], string>> = {
@@ -22,24 +24,30 @@ export function DeleteAccountDialog({
   onClose,
 }: DeleteAccountDialogProps) {
   const isOnline = useIsOnline();
+  const store = useAppStore();
   const showToast = useToast();
-  const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();
+  const [deleteAccount, { isUninitialized, isLoading, error }] =
+    useDeleteAccountMutation();
 
   async function handleDelete() {
     const result = await deleteAccount();
     const message =
       result.error &&
       SIGNED_OUT_FAILURE_MESSAGES[classifyError(result.error).kind];
-    if (message) {
+    // After an earlier attempt that succeeded unseen, `DeletedAccountDialog` explains the 401.
+    if (message && selectSignOutCause(store.getState()) !== 'accountDeleted') {
       showToast({ message, isError: true });
     }
   }
 
   if (!isOnline || (error && classifyError(error).kind === 'network')) {
+    const explanation = isUninitialized
+      ? "Deleting your account needs our server to confirm it, and we can't reach it."
+      : "Our server didn't answer, so we can't confirm whether your account was deleted.";
     return (
       <Dialog
         title="Needs connection"
-        message="Deleting your account needs our server to confirm it, and we can't reach it. Try again later, or clear just this phone now."
+        message={`${explanation} Try again later, or clear just this phone now.`}
         actions={[{ label: 'Clear local data', onPress: onClearInstead }]}
         closeLabel="Not now"
         onClose={onClose}
@@ -61,7 +69,7 @@ export function DeleteAccountDialog({
       onClose={onClose}
     >
       {error && (
-        <ErrorBanner message="Couldn't delete your account. Try again." />
+        <ErrorBanner message="Couldn't confirm the deletion. Try again." />
       )}
     </Dialog>
   );
