@@ -114,6 +114,10 @@ CREATE TABLE `rejected_items` (
 	`message` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `rejected_records` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `sync_cursors` (
 	`collection` text PRIMARY KEY NOT NULL,
 	`cursor` text
