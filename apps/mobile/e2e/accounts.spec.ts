@@ -135,12 +135,10 @@ test('a deletion whose response is lost ends with an offer to clear the phone', 
   await device.pressButton('Delete my account and data');
   await device.pressButton('Delete everything');
 
-  await expect(
-    page.getByText('Your account seems to be deleted'),
-  ).toBeVisible();
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
   await expect(
     page
-      .getByRole('dialog', { name: /seems to be deleted/ })
+      .getByRole('dialog', { name: /has been deleted/ })
       .getByRole('button', { name: 'Clear local data' }),
   ).toBeVisible();
 });

@@ -12,6 +12,7 @@ function createUser(email: string): FakeUser {
   return {
     id: createUuid(),
     email,
+    isDeleted: false,
     marks: new Map(),
     drinks: new Map(),
     quizPubIds: new Set(),
@@ -41,12 +42,13 @@ export const accountRoutes = [
   defineRoute('post', '/auth/sign-out', ({ state, token }) => {
     state.usersByToken.delete(token);
   }),
-  defineRoute('delete', '/account', ({ state, getUser }) => {
+  defineRoute('delete', '/account', ({ state, token, getUser }) => {
+    if (state.usersByToken.get(token)?.isDeleted) {
+      return;
+    }
     const user = getUser();
     state.usersByEmail.delete(user.email);
-    state.usersByToken = new Map(
-      [...state.usersByToken].filter(([, tokenUser]) => tokenUser !== user),
-    );
+    user.isDeleted = true;
     for (const crawl of state.crawlsByCode.values()) {
       crawl.members.delete(user);
       if (crawl.owner === user) {

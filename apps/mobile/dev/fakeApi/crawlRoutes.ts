@@ -46,7 +46,11 @@ function getJoinedCrawl({
   const user = getUser();
   const crawl = findCrawl(state, pathParameter);
   if (!crawl?.members.has(user)) {
-    throw new FakeApiError(404, 'crawl_not_found');
+    const hasLeft = crawl?.formerMembers.has(user);
+    throw new FakeApiError(
+      404,
+      hasLeft ? 'not_crawl_member' : 'crawl_not_found',
+    );
   }
   return crawl;
 }
@@ -113,6 +117,7 @@ export const crawlRoutes = [
       shareCode: createRandomCode(CODE_ALPHABET),
       owner: getUser(),
       members: new Set([getUser()]),
+      formerMembers: new Set(),
       ownerStopId: null,
       ownerStopUpdatedAt: null,
       eventListeners: new Set(),
@@ -135,6 +140,7 @@ export const crawlRoutes = [
   defineRoute('delete', '/crawls/{id}/membership', context => {
     const crawl = getJoinedCrawl(context);
     crawl.members.delete(context.getUser());
+    crawl.formerMembers.add(context.getUser());
     notifyMembers(crawl);
   }),
   defineRoute('put', '/crawls/{id}/progress', context => {

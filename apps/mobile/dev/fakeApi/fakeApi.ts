@@ -44,6 +44,9 @@ function handleRequest(
       if (!user) {
         throw new FakeApiError(401, 'unauthorized');
       }
+      if (user.isDeleted) {
+        throw new FakeApiError(401, 'account_deleted');
+      }
       return user;
     },
   });

@@ -14,6 +14,7 @@ export interface StoredChange<Change> {
 export interface FakeUser {
   id: string;
   email: string;
+  isDeleted: boolean;
   marks: Map<string, StoredChange<Schemas['MarkChange']>>;
   drinks: Map<string, StoredChange<Schemas['DrinkChange']>>;
   quizPubIds: Set<string>;
@@ -25,6 +26,7 @@ export interface FakeCrawl {
   owner: FakeUser;
   /** Includes the owner. */
   members: Set<FakeUser>;
+  formerMembers: Set<FakeUser>;
   ownerStopId: string | null;
   ownerStopUpdatedAt: string | null;
   eventListeners: Set<() => void>;

@@ -2,7 +2,7 @@ import axios from 'axios';
 import type { z } from 'zod';
 
 import type { HttpService } from '../services/http';
-import { classifyError, MalformedResponseError } from './errors';
+import { classifyError, MalformedResponseError, type AppError } from './errors';
 import type {
   ApiPath,
   HttpMethod,
@@ -18,7 +18,7 @@ export interface ClientOptions {
   http: HttpService;
   getToken: () => string | null;
   /** Called when the server refuses the current token. */
-  onUnauthorized: () => Promise<void>;
+  onUnauthorized: (error: AppError) => Promise<void>;
 }
 
 interface RequestOptions<
@@ -95,8 +95,9 @@ export function createClient({
     } catch (error) {
       // A late 401 for an earlier token must not end a newer session.
       const isCurrentToken = token !== null && token === getToken();
-      if (isCurrentToken && classifyError(error).kind === 'unauthorized') {
-        await onUnauthorized();
+      const appError = classifyError(error);
+      if (isCurrentToken && appError.kind === 'unauthorized') {
+        await onUnauthorized(appError);
       }
       throw error;
     }

@@ -48,6 +48,6 @@ it('reports at the next launch a deletion whose response was lost', async () => 
   await renderScreen(await restartPhone(phone), { content: <SyncNotices /> });
 
   expect(
-    await screen.findByText(/Your account seems to be deleted/),
+    await screen.findByText(/Your account has been deleted/),
   ).toBeOnTheScreen();
 });

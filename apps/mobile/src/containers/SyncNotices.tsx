@@ -8,7 +8,7 @@ import { useListRejectedItemsQuery } from '../store/sync/syncApi';
 const SIGN_OUT_MESSAGES = {
   tokenRefused: "You've been signed out. Everything is still on this phone.",
   accountDeleted:
-    'Your account seems to be deleted. To empty this phone, use Clear local data in Settings.',
+    'Your account has been deleted. To empty this phone, use Clear local data in Settings.',
 };
 
 /** Tells the user, on whichever screen is open, what went wrong in the background. */

@@ -6,7 +6,7 @@ import {
 import { selectSyncActivity } from '../store/sync/syncSlice';
 import { useSettings } from './useSettings';
 
-const ZERO_COUNTS = { marks: 0, drinks: 0, crawls: 0, reports: 0 };
+const ZERO_COUNTS = { marks: 0, drinks: 0, crawls: 0, reports: 0, rejected: 0 };
 
 /** `pendingCount` leaves out a collection whose sync is off. `unsyncedCounts` does not. */
 export function useSyncStatus() {

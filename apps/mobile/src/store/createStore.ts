@@ -26,7 +26,7 @@ function createDependencies(
   const api = createApi({
     http: services.http,
     getToken: () => sessionStore.token,
-    onUnauthorized: () => getDispatch()(expireSession()),
+    onUnauthorized: error => getDispatch()(expireSession(error)),
   });
   const syncEngine = new SyncEngine(
     {

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { hasRecentDeletionRequest } from '../storage/deletionRequest';
+import type { AppError } from '../api/errors';
 import type { Account, Credentials } from '../storage/session';
 import type { AppThunk } from './types';
 
@@ -54,13 +54,12 @@ export function endSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Handles a 401, which is also the only sign of a deletion whose response was lost. */
-export function expireSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { documents, services }) => {
+/** Handles a 401. */
+export function expireSession(error: AppError): AppThunk<Promise<void>> {
+  return async dispatch => {
     // A refused token that stays in the keychain is refused again at the next launch.
     await Promise.allSettled([dispatch(endSession())]);
-    const now = services.clock.getNow();
-    const isDeleted = await hasRecentDeletionRequest(documents, now);
+    const isDeleted = error.errorCode === 'account_deleted';
     dispatch(sessionExpired(isDeleted ? 'accountDeleted' : 'tokenRefused'));
   };
 }

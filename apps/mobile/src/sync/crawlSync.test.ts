@@ -165,7 +165,7 @@ describe('deletion', () => {
     },
   );
 
-  it('is not attributed to the organiser once the code has expired', async () => {
+  it('is reported to a member after the code has expired', async () => {
     const { owner, member, crawl } = await createCrawlGroup();
     await removeCrawl(owner, crawl);
     member.services.clock.setNow('2027-01-24T00:00Z');
@@ -173,7 +173,7 @@ describe('deletion', () => {
     await syncPhones(owner, member);
 
     expect(await findCrawl(member.database, crawl.id)).toMatchObject({
-      isDetached: false,
+      isDetached: true,
       shareCode: null,
     });
   });

@@ -7,7 +7,12 @@ import {
   updateCrawl,
 } from '../storage/crawls/crawlRepository';
 import { addRejectedItem } from '../storage/sync/rejectedItems';
-import { encodePlan, saveDetachedCrawl, saveSharedCrawl } from './sharedCrawls';
+import {
+  encodePlan,
+  refreshCrawl,
+  saveDetachedCrawl,
+  saveSharedCrawl,
+} from './sharedCrawls';
 import type { SyncContext, SyncStep } from './syncContext';
 
 async function pushDeletion(context: SyncContext, { id, role }: Crawl) {
@@ -36,7 +41,7 @@ async function pushPlan(context: SyncContext, crawl: Crawl) {
       database,
       `${crawl.name} is no longer shared. Your changes are still on this phone.`,
     );
-    await saveDetachedCrawl(context, crawl);
+    await saveDetachedCrawl(context, crawl.id, 'deleted');
   } else {
     await addRejectedItem(
       database,
@@ -96,7 +101,8 @@ export const pullCrawls: SyncStep = async (context, mode) => {
   const sharedIds = new Set(sharedCrawls.map(crawl => crawl.id));
   for (const crawl of await listCrawls(context.database)) {
     if (crawl.shareCode !== null && !sharedIds.has(crawl.id)) {
-      await saveDetachedCrawl(context, crawl);
+      // The crawl's own 404 says whether it was deleted or left.
+      await refreshCrawl(context, crawl.id);
     }
   }
   return { hasMore: false };

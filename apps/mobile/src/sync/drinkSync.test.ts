@@ -17,6 +17,7 @@ import { listAllDrinks, saveDrinks } from '../storage/drinks/drinkRepository';
 import { getPub } from '../storage/pubs/pubRepository';
 import { countUnsyncedDrinks } from '../storage/sync/drinkOutbox';
 import { listRejectedItems } from '../storage/sync/rejectedItems';
+import { countRejectedRecords } from '../storage/sync/rejectedRecords';
 import { syncDrinks } from './drinkSync';
 
 async function createPairWithDrink() {
@@ -139,6 +140,19 @@ describe('a drink that the server rejects', () => {
     expect(await listRejectedItems(first.database)).toMatchObject([
       { message: expect.stringContaining('your account is full') },
     ]);
+  });
+
+  it('stops counting as rejected once a later upload is accepted', async () => {
+    const { first } = await createPhonePair();
+    first.fakeApi.state.recordQuota = 0;
+    const drink = await addDrink(first);
+    await syncPhones(first);
+    first.fakeApi.state.recordQuota = Infinity;
+    await updateDrink(first, drink, { rating: 5 });
+
+    await syncPhones(first);
+
+    expect(await countRejectedRecords(first.database)).toBe(0);
   });
 
   it('is reported once', async () => {

@@ -13,6 +13,10 @@ import {
 } from '../storage/sync/drinkOutbox';
 import { addRejectedItem } from '../storage/sync/rejectedItems';
 import {
+  addRejectedRecord,
+  deleteRejectedRecords,
+} from '../storage/sync/rejectedRecords';
+import {
   selectRejectedChanges,
   UPLOAD_BATCH_SIZE,
   type SyncStep,
@@ -94,7 +98,12 @@ export const syncDrinks: SyncStep = async (context, mode) => {
   });
 
   await database.transaction(async transaction => {
+    await deleteRejectedRecords(
+      transaction,
+      changes.map(change => change.id),
+    );
     for (const { change, errorCode } of selectRejectedChanges(changes, page)) {
+      await addRejectedRecord(transaction, change.id);
       await addRejectedItem(transaction, describeRejection(change, errorCode));
     }
     await markDrinksSynced(transaction, changes);

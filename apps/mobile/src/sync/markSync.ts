@@ -7,6 +7,10 @@ import {
 } from '../storage/sync/markOutbox';
 import { addRejectedItem } from '../storage/sync/rejectedItems';
 import {
+  addRejectedRecord,
+  deleteRejectedRecords,
+} from '../storage/sync/rejectedRecords';
+import {
   selectRejectedChanges,
   UPLOAD_BATCH_SIZE,
   type SyncStep,
@@ -34,7 +38,12 @@ export const syncMarks: SyncStep = async (context, mode) => {
 
   // No transaction spans both stores. In this order, an interruption only repeats the page.
   await savePubs(database, page.pubs, createTimestamp());
+  await deleteRejectedRecords(
+    database,
+    changes.map(change => change.pubId),
+  );
   for (const { change } of selectRejectedChanges(changes, page)) {
+    await addRejectedRecord(database, change.pubId);
     const pub = await getPub(database, change.pubId);
     await addRejectedItem(
       database,

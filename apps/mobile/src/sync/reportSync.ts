@@ -2,7 +2,7 @@ import type { Api } from '../api/api';
 import { catchRefusal, type AppError } from '../api/errors';
 import type { Pub } from '../domain/pubs/pub';
 import type { PubReport } from '../domain/pubs/reports';
-import { getPub, savePubs } from '../storage/pubs/pubRepository';
+import { getPub, saveRequestedPub } from '../storage/pubs/pubRepository';
 import { addRejectedItem } from '../storage/sync/rejectedItems';
 import {
   deleteReport,
@@ -45,7 +45,12 @@ export const pushReport: SyncStep = async context => {
     await deleteReport(database, report);
     onDataChanged(['Report']);
   } else {
-    await savePubs(database, [result.body], createTimestamp());
+    await saveRequestedPub(
+      database,
+      report.pubId,
+      result.body,
+      createTimestamp(),
+    );
     await markReportSynced(database, report);
     onDataChanged(['Report', 'Pub', 'PubList']);
   }

@@ -1,6 +1,6 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 
-import { catchRefusal, classifyError } from '../api/errors';
+import { classifyError } from '../api/errors';
 import type { SharedCrawl } from '../api/schemas';
 import {
   hasEnoughStops,
@@ -14,7 +14,6 @@ import {
   type SharedPlan,
 } from '../domain/crawls/sharing';
 import { RuleError } from '../domain/ruleError';
-import { getUkDate } from '../domain/ukTime';
 import {
   changeCrawlId,
   findCrawl,
@@ -81,35 +80,20 @@ export async function saveSharedCrawl(
   return savedCrawl;
 }
 
-/**
- * The server gives the same 404 for a deleted crawl and for one that the user left on
- * another phone. Only a deletion also ends the share code before its expiry.
- */
-async function isDeletedByOrganiser(
-  { api, createTimestamp }: SyncContext,
-  { role, shareCode, codeValidUntil }: Crawl,
-): Promise<boolean> {
-  const isCodeUnexpired =
-    codeValidUntil !== null && getUkDate(createTimestamp()) <= codeValidUntil;
-  if (role !== 'member' || shareCode === null || !isCodeUnexpired) {
-    return false;
-  }
-  const { refusal } = await catchRefusal(api.previewCrawl(shareCode));
-  return refusal !== null;
-}
-
 /** Keeps a crawl that is no longer shared with the user as their own copy. */
 export async function saveDetachedCrawl(
-  context: SyncContext,
-  crawl: Crawl,
+  { database, onDataChanged }: SyncContext,
+  crawlId: string,
+  cause: 'deleted' | 'left',
 ): Promise<void> {
-  const isDetached = await isDeletedByOrganiser(context, crawl);
-  await updateCrawl(context.database, crawl.id, storedCrawl =>
-    storedCrawl.deletedAt === null
-      ? { ...detachCrawl(storedCrawl), isDetached }
-      : storedCrawl,
-  );
-  context.onDataChanged(['Crawl']);
+  await updateCrawl(database, crawlId, crawl => {
+    // Only the organiser's deletion needs a notice: anything else was the user's own action.
+    const isDetached = cause === 'deleted' && crawl.role === 'member';
+    return crawl.deletedAt === null
+      ? { ...detachCrawl(crawl), isDetached }
+      : crawl;
+  });
+  onDataChanged(['Crawl']);
 }
 
 /** A detached or imported copy has an id that belongs to another account, so it gets a new one. */
@@ -184,9 +168,13 @@ export async function refreshCrawl(
   try {
     await saveSharedCrawl(context, await context.api.getCrawl(crawlId));
   } catch (error) {
-    if (classifyError(error).errorCode !== 'crawl_not_found') {
+    const { errorCode } = classifyError(error);
+    if (errorCode === 'crawl_not_found') {
+      await saveDetachedCrawl(context, crawlId, 'deleted');
+    } else if (errorCode === 'not_crawl_member') {
+      await saveDetachedCrawl(context, crawlId, 'left');
+    } else {
       throw error;
     }
-    await saveDetachedCrawl(context, crawl);
   }
 }

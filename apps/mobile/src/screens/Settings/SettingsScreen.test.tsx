@@ -168,7 +168,7 @@ describe('deleting the account', () => {
 
   it('offers to clear local data when only the response was lost', async () => {
     await attemptDeletion('droppedResponse');
-    await screen.findByText('Your account seems to be deleted');
+    await screen.findByText('Your account has been deleted');
 
     await pressButton('Clear local data');
 

@@ -10,6 +10,7 @@ import {
   listPubsByIds,
   listPubsInArea,
   savePubs,
+  saveRequestedPub,
   searchCachedPubs,
 } from './pubRepository';
 
@@ -32,6 +33,36 @@ describe('savePubs', () => {
     expect(await getPub(database, 'node/1')).toEqual(
       buildPub({ name: expectedName }),
     );
+  });
+});
+
+describe('saveRequestedPub for a merged id', () => {
+  async function saveMergedPub() {
+    const { database } = await createPhone();
+    await savePubs(database, [buildPub({ id: 'node/2' })], EARLIER);
+    await saveRequestedPub(
+      database,
+      'node/2',
+      buildPub({ name: 'Renamed' }),
+      LATER,
+    );
+    return { database };
+  }
+
+  it('refreshes the copy under that id', async () => {
+    const { database } = await saveMergedPub();
+
+    expect(await getPub(database, 'node/2')).toEqual(
+      buildPub({ id: 'node/2', name: 'Renamed' }),
+    );
+  });
+
+  it('lists the pub once', async () => {
+    const { database } = await saveMergedPub();
+
+    expect(await listPubsInArea(database, AREA)).toMatchObject([
+      { id: 'node/1' },
+    ]);
   });
 });
 

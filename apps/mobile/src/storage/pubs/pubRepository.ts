@@ -84,6 +84,28 @@ export async function savePubs(
     });
 }
 
+/**
+ * Stores the response for `requestedId`. If an import has merged that id into `pub`, its
+ * row is refreshed too, but unlisted so that lists show the pub once.
+ */
+export function saveRequestedPub(
+  database: Database,
+  requestedId: string,
+  pub: Pub,
+  cachedAt: string,
+): Promise<void> {
+  return database.transaction(async transaction => {
+    await savePubs(transaction, [pub], cachedAt);
+    if (requestedId !== pub.id) {
+      await savePubs(transaction, [{ ...pub, id: requestedId }], cachedAt);
+      await transaction
+        .update(pubs)
+        .set({ isListed: false })
+        .where(eq(pubs.id, requestedId));
+    }
+  });
+}
+
 export async function getPub(
   database: Database,
   id: string,

@@ -13,8 +13,14 @@ export const syncCursors = sqliteTable('sync_cursors', {
   cursor: text(),
 });
 
-/** Changes that the server refused, kept until the user dismisses them. */
+/** Notices of changes that the server refused, kept until the user dismisses them. */
 export const rejectedItems = sqliteTable('rejected_items', {
   id: integer().primaryKey({ autoIncrement: true }),
   message: text().notNull(),
+});
+
+/** Drinks and saves whose latest upload was refused, so that only this phone has them. */
+export const rejectedRecords = sqliteTable('rejected_records', {
+  /** A drink's id, or a save's pub id. */
+  id: text().primaryKey(),
 });

@@ -15,6 +15,7 @@ import {
   getPub,
   listPubsInArea,
   savePubs,
+  saveRequestedPub,
 } from '../../storage/pubs/pubRepository';
 import { baseApi, createQueryFn } from '../baseApi';
 
@@ -45,7 +46,7 @@ export const pubsApi = baseApi.injectEndpoints({
         async (pubId, { api, database, createTimestamp }, { dispatch }) => {
           const requestedAt = createTimestamp();
           const pub = await api.getPub(pubId);
-          await savePubs(database, [pub], requestedAt);
+          await saveRequestedPub(database, pubId, pub, requestedAt);
           dispatch(baseApi.util.invalidateTags(['Pub']));
           return pub;
         },

@@ -15,12 +15,11 @@ interface ClearDataDialogProps {
 
 export function ClearDataDialog({ onClose }: ClearDataDialogProps) {
   const { isSignedIn } = useSession();
-  const { unsyncedCounts, rejectedItems } = useSyncStatus();
+  const { unsyncedCounts } = useSyncStatus();
   const { exportData, isExporting } = useExportData();
   const [clearLocalData, { isLoading, isError }] = useClearLocalDataMutation();
-  const { drinks, crawls, marks, reports } = unsyncedCounts;
-  const unsyncedCount =
-    drinks + crawls + marks + reports + rejectedItems.length;
+  const { drinks, crawls, marks, reports, rejected } = unsyncedCounts;
+  const unsyncedCount = drinks + crawls + marks + reports + rejected;
   const signOutText = isSignedIn ? ', and signs you out' : '';
 
   return (

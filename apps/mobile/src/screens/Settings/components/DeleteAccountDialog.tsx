@@ -4,8 +4,6 @@ import { ErrorBanner } from '../../../components/ErrorBanner';
 import { useToast } from '../../../components/ToastProvider';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useDeleteAccountMutation } from '../../../store/account/deletionApi';
-import { useAppStore } from '../../../store/hooks';
-import { selectSignOutCause } from '../../../store/sessionSlice';
 
 /** These failures sign the user out and so close the dialog, which would look like success. */
 const SIGNED_OUT_FAILURE_MESSAGES: Partial<Record<AppError['kind'], string>> = {
@@ -24,7 +22,6 @@ export function DeleteAccountDialog({
   onClose,
 }: DeleteAccountDialogProps) {
   const isOnline = useIsOnline();
-  const store = useAppStore();
   const showToast = useToast();
   const [deleteAccount, { isUninitialized, isLoading, error }] =
     useDeleteAccountMutation();
@@ -34,8 +31,7 @@ export function DeleteAccountDialog({
     const message =
       result.error &&
       SIGNED_OUT_FAILURE_MESSAGES[classifyError(result.error).kind];
-    // After an earlier attempt that succeeded unseen, `DeletedAccountDialog` explains the 401.
-    if (message && selectSignOutCause(store.getState()) !== 'accountDeleted') {
+    if (message) {
       showToast({ message, isError: true });
     }
   }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Dialog } from '../../../components/Dialog';
 import { ClearDataDialog } from './ClearDataDialog';
 
-/** Follows a deletion whose response was lost, which left the local data in place. */
+/** Follows a deletion that was made elsewhere, or whose response was lost. */
 export function DeletedAccountDialog() {
   const [openDialog, setOpenDialog] = useState<'notice' | 'clear' | null>(
     'notice',
@@ -14,8 +14,8 @@ export function DeletedAccountDialog() {
     <>
       {openDialog === 'notice' && (
         <Dialog
-          title="Your account seems to be deleted"
-          message="Our server stopped recognising it after you asked to delete it. Your drinks, crawls and pubs are still on this phone."
+          title="Your account has been deleted"
+          message="Your drinks, crawls and pubs are still on this phone, but they can't be restored from our server."
           actions={[
             {
               label: 'Clear local data',
