@@ -7,6 +7,7 @@ from pathlib import Path
 from typing import Annotated
 
 from pydantic import Field, SecretStr
+from pydantic_settings import SettingsConfigDict
 from sqlalchemy import make_url
 
 from dev.errors import StartupError
@@ -17,6 +18,9 @@ PROJECT_DIRECTORY = Path(__file__).parents[1]
 
 
 class DevSettings(Settings):
+    # `.env` names the production database, which must never be seeded with sample data.
+    model_config = SettingsConfigDict(env_file=None)
+
     # Redeclaring a field drops its constraints, so they are copied from `Settings`.
     database_url: Annotated[str, Settings.model_fields["database_url"]] = "postgresql:///ginnel_dev"
     redis_url: Annotated[str, Settings.model_fields["redis_url"]] = "redis://127.0.0.1:6379/0"

@@ -41,6 +41,14 @@ def test_malformed_url_names_the_setting(name: str) -> None:
         load_dev_settings(8000, throwaway_name=None)
 
 
+def test_the_production_env_file_is_ignored() -> None:
+    Path(".env").write_text("DATABASE_URL=postgresql:///production")
+
+    settings = load_dev_settings(8000, throwaway_name=None)
+
+    assert settings.database_url == "postgresql:///ginnel_dev"
+
+
 def test_missing_extract_names_the_setting(tmp_path: Path) -> None:
     with pytest.raises(StartupError, match="DEV_OSM_FILE"):
         get_database_url(tmp_path / "missing.osm.pbf")
