@@ -1,3 +1,4 @@
+import re
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
@@ -32,7 +33,7 @@ class Settings(DataSettings):
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     redis_key_prefix: str = "ginnel"
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
-    public_url: str = Field(pattern=r"^https?://[^/]")
+    public_url: str
     trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode] = []
     account_requests_per_minute: PositiveInt = 1000
 
@@ -45,7 +46,10 @@ class Settings(DataSettings):
 
     @field_validator("public_url")
     @classmethod
-    def remove_trailing_slash(cls, public_url: str) -> str:
+    def normalize_public_url(cls, public_url: str) -> str:
+        # The web pages link to absolute paths, so they cannot be served under a prefix.
+        if not re.fullmatch(r"https?://[^/?#\s]+/*", public_url):
+            raise ValueError("must be an http:// or https:// URL with no path")
         return public_url.rstrip("/")
 
     @field_validator("trusted_proxies", mode="before")

@@ -44,6 +44,7 @@ def test_there_is_no_default_database() -> None:
         ("DATABASE_URL", "mysql://user:password@localhost/ginnel"),
         ("REDIS_URL", "localhost:6379"),
         ("PUBLIC_URL", "www.ginnel.test"),
+        ("PUBLIC_URL", "https://ginnel.test/api"),
         ("SMTP_SECURITY", "ssl3"),
         ("SMTP_PASSWORD", "password-without-username"),
         ("TRUSTED_PROXIES", "proxy.internal"),
