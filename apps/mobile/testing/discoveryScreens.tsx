@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { calculateAreaBounds, type Coordinate } from '../src/domain/geo';
 import { discoveryRoutes } from '../src/navigation/discoveryRoutes';
@@ -11,10 +11,6 @@ export function renderDiscover(phone: Phone) {
     content: <DiscoverScreen />,
     routes: discoveryRoutes,
   });
-}
-
-export async function pressByLabel(label: string | RegExp) {
-  await userEvent.press(await screen.findByLabelText(label));
 }
 
 /** Reports that the user has moved the map. */

@@ -1,6 +1,7 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import type { Coordinate } from '../src/domain/geo';
 import { createEmptyMark, type PubMark } from '../src/domain/pubs/marks';
-import { MINUTES_PER_DAY } from '../src/domain/pubs/openingState';
 import {
   PUB_FEATURES,
   WEEKDAYS,
@@ -64,7 +65,7 @@ export function buildOpeningPeriod(
   startHour: number,
   endHour: number,
 ): OpeningPeriod {
-  const dayStartMinute = WEEKDAYS.indexOf(day) * MINUTES_PER_DAY;
+  const dayStartMinute = WEEKDAYS.indexOf(day) * minutesInDay;
   return {
     startMinute: dayStartMinute + startHour * 60,
     endMinute: dayStartMinute + endHour * 60,

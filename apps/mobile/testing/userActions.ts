@@ -1,10 +1,36 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEventAsync,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { RefreshControl, type Role } from 'react-native';
 
-export function findButton(name: string | RegExp) {
+type Name = string | RegExp;
+
+export function findButton(name: Name) {
   return screen.findByRole('button', { name });
 }
 
-/** Waits for the button to appear, then presses it. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await findButton(name));
+/** Waits for the control to appear, then presses it. */
+export async function pressControl(role: Role, name: Name): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name: Name): Promise<void> {
+  return pressControl('button', name);
+}
+
+/** Chooses `actionName` from a screen reader's actions for a button. */
+export async function runAccessibilityAction(
+  buttonName: Name,
+  actionName: string,
+): Promise<void> {
+  await fireEventAsync(await findButton(buttonName), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+/** `RefreshControl` has no role or label to query by. */
+export async function pullToRefresh(): Promise<void> {
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 }

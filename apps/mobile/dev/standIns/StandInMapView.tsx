@@ -18,6 +18,7 @@ export function StandInMapView({
         <Pressable
           key={marker.id}
           testID={`map-marker-${marker.kind}`}
+          role="button"
           aria-label={marker.accessibilityLabel}
           onPress={() => onPressMarker?.(marker.id)}
         />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { DrinkTemplate } from '../domain/drinks/drink';
-import { formatDrinkTitle, formatServing } from '../domain/drinks/drinkLabels';
+import { formatDrinkTitle, formatServing } from '../domain/drinks/drinkText';
 import {
   calculateUnitTenths,
   formatUnits,
@@ -39,7 +39,7 @@ export function DrinkRow({
   const title = formatDrinkTitle(drink);
   const details = [formatServing(drink), pubName].filter(Boolean).join(' · ');
   const unitTenths = calculateUnitTenths(drink.volumeMl, drink.abv);
-  const spokenParts = [
+  const labelParts = [
     title,
     formatUnits(unitTenths),
     details,
@@ -50,7 +50,7 @@ export function DrinkRow({
 
   return (
     <Touchable
-      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       {...touchableProps}
       style={[styles.container, { borderBottomColor: colors.divider }]}
     >

@@ -6,7 +6,7 @@ import { faWhiskeyGlass } from '@fortawesome/free-solid-svg-icons/faWhiskeyGlass
 import { faWineGlass } from '@fortawesome/free-solid-svg-icons/faWineGlass';
 
 import type { DrinkTemplate, DrinkType } from '../domain/drinks/drink';
-import { isWater } from '../domain/drinks/drinkLabels';
+import { isWater } from '../domain/drinks/drinkText';
 import { ALCOHOL_FREE_MAX_ABV } from '../domain/drinks/units';
 import type { IconDefinition } from './Icon';
 import { IconTile } from './IconTile';

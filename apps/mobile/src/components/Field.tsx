@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radii, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldProps {
   label: string;
@@ -13,6 +14,8 @@ interface FieldProps {
 
 /** A form control with its label above and its error below. */
 export function Field({ label, error, style, ref, children }: FieldProps) {
+  useAnnouncement(error);
+
   return (
     <View ref={ref} collapsable={false} style={[fieldStyles.field, style]}>
       <AppText variant="small" weight="medium">
@@ -20,12 +23,7 @@ export function Field({ label, error, style, ref, children }: FieldProps) {
       </AppText>
       {children}
       {error !== undefined && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="metadata"
-          color="dangerText"
-        >
+        <AppText role="alert" variant="metadata" color="dangerText">
           {error}
         </AppText>
       )}

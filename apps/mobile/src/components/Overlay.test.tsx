@@ -2,6 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { Text, TextInput } from 'react-native';
 import { createStandInServices } from '../../dev/standIns/createStandInServices';
+import { pressButton } from '../../testing/userActions';
 import { ServicesContext } from '../services/ServicesContext';
 import { Overlay } from './Overlay';
 import { OverlayProvider } from './OverlayProvider';
@@ -44,7 +45,7 @@ function buildOverlays(names: string[]) {
 it('closes on a backdrop press', async () => {
   render(buildOverlays(['sheet']));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 
   expect(onClose).toHaveBeenCalledWith('sheet');
 });

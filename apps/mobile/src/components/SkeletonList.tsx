@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../theme/metrics';
 import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
 interface SkeletonListProps {
   rowCount?: number;
@@ -8,12 +9,7 @@ interface SkeletonListProps {
 
 export function SkeletonList({ rowCount = 5 }: SkeletonListProps) {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={styles.list}
-    >
+    <SkeletonGroup style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={48} height={48} borderRadius={radii.card} />
@@ -23,7 +19,7 @@ export function SkeletonList({ rowCount = 5 }: SkeletonListProps) {
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -14,29 +14,40 @@ import { Touchable } from './Touchable';
 interface SwipeRowProps {
   /** Names the row in the action's accessibility label. */
   itemName: string;
+  isDisabled?: boolean;
   onRemove: () => void;
   children: ReactNode;
 }
 
 /** Reveals a Remove button on a left swipe. */
-export function SwipeRow({ itemName, onRemove, children }: SwipeRowProps) {
+export function SwipeRow({
+  itemName,
+  isDisabled = false,
+  onRemove,
+  children,
+}: SwipeRowProps) {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   // FlashList recycles this instance, and the next item must not appear swiped.
   useEffect(() => swipeableRef.current?.reset(), [itemName]);
 
+  function handleRemove() {
+    swipeableRef.current?.reset();
+    onRemove();
+  }
+
   return (
     <Swipeable
       ref={swipeableRef}
+      enabled={!isDisabled}
       overshootRight={false}
       renderRightActions={() => (
         <Touchable
           accessibilityLabel={`Remove ${itemName}`}
-          onPress={() => {
-            swipeableRef.current?.reset();
-            onRemove();
-          }}
+          onPress={handleRemove}
+          // Without this, VoiceOver taps the row that covers the button.
+          onAccessibilityTap={handleRemove}
           style={[styles.action, { backgroundColor: colors.dangerFill }]}
         >
           <Icon icon={faTrashCan} size={18} color="onFill" />

@@ -28,6 +28,7 @@ export function Toast({
   return (
     <Animated.View
       role="status"
+      testID="toast"
       entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
       exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
       style={[styles.toast, shadows.card, { backgroundColor: colors.toast }]}

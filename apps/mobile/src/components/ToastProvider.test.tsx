@@ -1,10 +1,6 @@
-import {
-  act,
-  renderHook,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import { act, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { pressButton } from '../../testing/userActions';
 import type { ToastOptions } from './Toast';
 import { ToastProvider, useToast } from './ToastProvider';
 
@@ -64,7 +60,7 @@ it('runs the action and closes when its button is pressed', async () => {
   const showToast = renderToasts();
   showToast({ message: 'Removed', action: undoAction });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(undoAction.onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Removed')).not.toBeOnTheScreen();

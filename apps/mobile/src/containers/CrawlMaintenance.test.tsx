@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { buildCrawl, walkCrawl } from '../../testing/crawlFactory';
-import { createCrawlPhone } from '../../testing/crawlScreens';
+import { createPhoneWithCrawls } from '../../testing/crawlPhone';
 import { createPhone } from '../../testing/phone';
 import { listRequestedRoutes } from '../../testing/phoneActions';
 import { buildPubs } from '../../testing/pubFactory';
@@ -34,7 +34,7 @@ it('saves the legs of an upcoming crawl', async () => {
 });
 
 it('repeats a failed download on return to the foreground', async () => {
-  const phone = await createCrawlPhone([buildCrawl()]);
+  const phone = await createPhoneWithCrawls([buildCrawl()]);
   const { appLifecycle, http } = phone.services;
   http.setFailure('timeout');
   await renderScreen(phone, { content: <CrawlMaintenance /> });

@@ -2,9 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 
 import type { CrawlWithPubs } from '../domain/crawls/crawl';
-import { getCoordinate } from '../domain/crawls/leg';
 import { isUpcoming } from '../domain/crawls/lifecycle';
 import { isIdle } from '../domain/crawls/progress';
+import { getCoordinate } from '../domain/geo';
 import { getUkDate } from '../domain/ukTime';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useNow } from '../hooks/useNow';

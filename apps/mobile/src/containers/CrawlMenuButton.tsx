@@ -9,6 +9,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { CrawlNameDialog } from '../components/CrawlNameDialog';
 import { Dialog } from '../components/Dialog';
 import { IconButton } from '../components/IconButton';
 import { MenuSheet, type MenuItem } from '../components/MenuSheet';
@@ -22,7 +23,6 @@ import { canShareProgress } from '../domain/crawls/progress';
 import { getUkDate } from '../domain/ukTime';
 import { useCrawlActions } from '../hooks/useCrawlActions';
 import { useServices } from '../services/ServicesContext';
-import { CrawlNameDialog } from './CrawlNameDialog';
 
 function describeRemoval(crawl: Crawl): string {
   if (crawl.role === 'member') {

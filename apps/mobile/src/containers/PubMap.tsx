@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Coordinate } from '../domain/geo';
+import { getCoordinate, type Coordinate } from '../domain/geo';
 import {
   createClusterIndex,
   listMapItems,
@@ -53,7 +53,7 @@ function buildMarker(
   return {
     kind: 'pub',
     id,
-    coordinate: { lat: item.pub.lat, lon: item.pub.lon },
+    coordinate: getCoordinate(item.pub),
     accessibilityLabel: `Map pin: ${item.pub.name}`,
     isFavourite: marks?.[id]?.favourite ?? false,
     isSelected: id === selectedPubId,

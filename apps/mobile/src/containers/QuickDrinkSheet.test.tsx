@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCrawl, walkCrawl } from '../../testing/crawlFactory';
 import { createPhoneWithDrinks } from '../../testing/drinkPhone';
 import { renderScreen } from '../../testing/render';
+import { pressButton } from '../../testing/userActions';
 import { saveCrawl } from '../storage/crawls/crawlRepository';
 import { listAllDrinks } from '../storage/drinks/drinkRepository';
 import { QuickDrinkSheet } from './QuickDrinkSheet';
@@ -16,9 +17,7 @@ it('logs a recent drink at the current stop in one tap', async () => {
   });
   await screen.findByText('At Pub 2');
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Log Pale ale, pint' }),
-  );
+  await pressButton('Log Pale ale, pint');
 
   await screen.findByText('Pale ale logged');
   expect((await listAllDrinks(phone.database)).at(-1)).toMatchObject({

@@ -6,7 +6,7 @@ import { DrinkRow } from '../components/DrinkRow';
 import { Sheet } from '../components/Sheet';
 import { SkeletonList } from '../components/SkeletonList';
 import type { DrinkTemplate } from '../domain/drinks/drink';
-import { formatTemplateLabel } from '../domain/drinks/drinkLabels';
+import { formatTemplateLabel } from '../domain/drinks/drinkText';
 import { WATER } from '../domain/drinks/measures';
 import { useDefaultDrinkPub } from '../hooks/useDefaultDrinkPub';
 import { useDrinkActions } from '../hooks/useDrinkActions';

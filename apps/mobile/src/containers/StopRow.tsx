@@ -12,7 +12,7 @@ import type { Leg } from '../domain/crawls/leg';
 import {
   checkVisitOpening,
   describeVisitOpening,
-  isKnownShut,
+  isClosedDuringVisit,
   type Visit,
 } from '../domain/crawls/schedule';
 import type { Pub } from '../domain/pubs/pub';
@@ -72,7 +72,7 @@ export function StopRow({
           >
             {detailText}
             {detailText && openingText && ' · '}
-            {isKnownShut(opening) ? (
+            {isClosedDuringVisit(opening) ? (
               <AppText variant="label" color="warningText">
                 {openingText}
               </AppText>

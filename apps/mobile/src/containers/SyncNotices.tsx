@@ -16,7 +16,7 @@ export function SyncNotices() {
   const showToast = useToast();
   const signOutCause = useAppSelector(selectSignOutCause);
   const { data: rejectedItems } = useListRejectedItemsQuery();
-  const knownItems = useRef(rejectedItems);
+  const knownItemsRef = useRef(rejectedItems);
 
   useEffect(() => {
     if (signOutCause) {
@@ -27,9 +27,9 @@ export function SyncNotices() {
   useEffect(() => {
     // The items found at launch were announced when they were rejected.
     const newItem = rejectedItems
-      ?.slice(knownItems.current?.length ?? rejectedItems.length)
+      ?.slice(knownItemsRef.current?.length ?? rejectedItems.length)
       .at(-1);
-    knownItems.current = rejectedItems;
+    knownItemsRef.current = rejectedItems;
     if (newItem) {
       showToast({ message: newItem.message, isError: true });
     }

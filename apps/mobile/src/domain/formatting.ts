@@ -43,9 +43,14 @@ export function formatDistance(distanceM: number, unit: DistanceUnit): string {
     : `${formatLongDistance(distanceM / 1000)} km`;
 }
 
-/** "2 min", "1 h", "1 h 5 min". The minimum is "1 min". */
+/** The minimum is 1. */
+export function roundToMinutes(durationS: number): number {
+  return Math.max(1, Math.round(durationS / 60));
+}
+
+/** "2 min", "1 h", "1 h 5 min". */
 export function formatDuration(durationS: number): string {
-  const totalMinuteCount = Math.max(1, Math.round(durationS / 60));
+  const totalMinuteCount = roundToMinutes(durationS);
   const hourCount = Math.floor(totalMinuteCount / 60);
   const minuteCount = totalMinuteCount % 60;
   if (hourCount === 0) {

@@ -14,6 +14,9 @@ export interface Area extends Coordinate {
   radiusM: number;
 }
 
+/** The width of the whole map at zoom 0. */
+export const TILE_SIZE_POINTS = 256;
+
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
@@ -55,4 +58,9 @@ export function sortByDistance<Item extends Coordinate>(
     .map(item => ({ item, distanceM: calculateDistanceM(origin, item) }))
     .sort((first, second) => first.distanceM - second.distanceM)
     .map(({ item }) => item);
+}
+
+/** Drops the other fields of a pub or a fix, which would otherwise become part of a cache key. */
+export function getCoordinate({ lat, lon }: Coordinate): Coordinate {
+  return { lat, lon };
 }

@@ -3,7 +3,7 @@ import { useStore } from 'react-redux';
 
 import { useToast } from '../components/ToastProvider';
 import type { DrinkEntry, DrinkTemplate } from '../domain/drinks/drink';
-import { formatDrinkTitle } from '../domain/drinks/drinkLabels';
+import { formatDrinkTitle } from '../domain/drinks/drinkText';
 import { useServices } from '../services/ServicesContext';
 import {
   useDeleteDrinkMutation,

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { getCoordinate, resolveLegs, type Leg } from '../domain/crawls/leg';
-import type { Coordinate } from '../domain/geo';
+import { resolveLegs, type Leg } from '../domain/crawls/leg';
+import { getCoordinate, type Coordinate } from '../domain/geo';
 import {
   useDownloadLegsQuery,
   useListSavedLegsQuery,

@@ -15,7 +15,7 @@ export const POSITION_FAILURE_MESSAGES: Record<PositionFailure, string> = {
 };
 
 /** The returned function gives the "Open settings" action for a failure that only the system settings resolve. */
-export function useSettingsAction() {
+export function useSystemSettingsAction() {
   const { location } = useServices();
   const showToast = useToast();
 
@@ -39,7 +39,7 @@ export function useSettingsAction() {
 /** The returned function prompts for a fix. On failure it tells the user why and resolves to false. */
 export function useLocateUser() {
   const dispatch = useAppDispatch();
-  const getSettingsAction = useSettingsAction();
+  const getSystemSettingsAction = useSystemSettingsAction();
   const showToast = useToast();
 
   return async (): Promise<boolean> => {
@@ -47,7 +47,7 @@ export function useLocateUser() {
     if (status !== 'located') {
       showToast({
         message: POSITION_FAILURE_MESSAGES[status],
-        action: getSettingsAction(status),
+        action: getSystemSettingsAction(status),
       });
     }
     return status === 'located';

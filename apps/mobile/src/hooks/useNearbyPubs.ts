@@ -15,6 +15,8 @@ import {
 import { useIsOnline } from './useIsOnline';
 import { useNow } from './useNow';
 
+const NO_FILTERS: PubFilter[] = [];
+
 export interface NearbyPubs extends NearbyList {
   /** `unavailable` means that nothing is cached and nothing could be fetched. */
   status: 'loading' | 'ready' | 'unavailable';
@@ -43,7 +45,7 @@ function useAreaFetch(area: PubArea | null, filters: readonly PubFilter[]) {
 /** Lists the cached pubs in `area` at once, nearest first, and refreshes them from the server. */
 export function useNearbyPubs(
   area: PubArea | null,
-  filters: readonly PubFilter[],
+  filters: readonly PubFilter[] = NO_FILTERS,
 ): NearbyPubs {
   const now = useNow();
   const isOnline = useIsOnline();

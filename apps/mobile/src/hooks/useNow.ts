@@ -1,8 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../services/ServicesContext';
-
-const MINUTE_MS = 60_000;
 
 /** The current time, updated at the start of each minute and on return to the foreground. */
 export function useNow(): Date {
@@ -13,7 +12,7 @@ export function useNow(): Date {
     const updateNow = () => setNow(new Date(clock.getNow()));
     const timer = setTimeout(
       updateNow,
-      MINUTE_MS - (now.getTime() % MINUTE_MS),
+      millisecondsInMinute - (now.getTime() % millisecondsInMinute),
     );
     const unsubscribe = appLifecycle.watchForegroundState(updateNow);
     return () => {

@@ -1,5 +1,5 @@
-import { getSavedPubIds } from '../domain/crawls/suggestions';
 import { sortByDistance, type Coordinate } from '../domain/geo';
+import { getSavedPubIds } from '../domain/pubs/marks';
 import type { Pub } from '../domain/pubs/pub';
 import {
   useGetMarksQuery,

@@ -1,4 +1,4 @@
-import type { Coordinate } from '../../domain/geo';
+import { TILE_SIZE_POINTS, type Coordinate } from '../../domain/geo';
 import type { MapCamera, MapRegion } from '../../services/map';
 
 export interface MapSize {
@@ -11,7 +11,6 @@ export interface CameraPosition {
   zoom: number;
 }
 
-const TILE_SIZE = 256;
 const EQUATOR_LENGTH_M = 40_075_017;
 /** Keeps the outermost markers of a fitted camera fully visible. */
 const FIT_MARGIN = 28;
@@ -27,16 +26,16 @@ const UK_OVERVIEW: CameraPosition = {
 function projectCoordinate({ lat, lon }: Coordinate) {
   const mercatorLat = Math.asinh(Math.tan((lat * Math.PI) / 180));
   return {
-    x: (lon / 360) * TILE_SIZE,
-    y: (mercatorLat / (2 * Math.PI)) * TILE_SIZE,
+    x: (lon / 360) * TILE_SIZE_POINTS,
+    y: (mercatorLat / (2 * Math.PI)) * TILE_SIZE_POINTS,
   };
 }
 
 function unprojectPoint(x: number, y: number): Coordinate {
-  const mercatorLat = (y / TILE_SIZE) * 2 * Math.PI;
+  const mercatorLat = (y / TILE_SIZE_POINTS) * 2 * Math.PI;
   return {
     lat: (Math.atan(Math.sinh(mercatorLat)) * 180) / Math.PI,
-    lon: (x / TILE_SIZE) * 360,
+    lon: (x / TILE_SIZE_POINTS) * 360,
   };
 }
 
@@ -99,5 +98,5 @@ export function calculateRegion(
 export function calculateMetresPerPoint({ center, zoom }: CameraPosition) {
   const parallelLengthM =
     EQUATOR_LENGTH_M * Math.cos((center.lat * Math.PI) / 180);
-  return parallelLengthM / (TILE_SIZE * 2 ** zoom);
+  return parallelLengthM / (TILE_SIZE_POINTS * 2 ** zoom);
 }

@@ -23,12 +23,12 @@ export function useMapCamera(
   };
   const position = calculateCameraPosition(camera, viewport);
   const cameraKey = JSON.stringify(camera);
-  const overriddenCameraKey = useRef<string | null>(null);
+  const overriddenCameraKeyRef = useRef<string | null>(null);
   const isMapReady = moveCamera !== null;
 
   const applyCamera = useEffectEvent(() => {
-    if (overriddenCameraKey.current !== cameraKey) {
-      overriddenCameraKey.current = null;
+    if (overriddenCameraKeyRef.current !== cameraKey) {
+      overriddenCameraKeyRef.current = null;
       moveCamera?.(position);
     }
   });
@@ -41,7 +41,7 @@ export function useMapCamera(
     isUserGesture: boolean,
   ) {
     if (isUserGesture) {
-      overriddenCameraKey.current = cameraKey;
+      overriddenCameraKeyRef.current = cameraKey;
     }
     onRegionChange?.(calculateRegion(currentPosition, viewport), isUserGesture);
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Pub } from '../pubs/pub';
+import { countCodePoints } from '../strings';
 
 export const MIN_STOP_COUNT = 2;
 export const MAX_STOP_COUNT = 15;
@@ -10,17 +11,16 @@ export const DEFAULT_START_TIME = '19:00';
 
 const timestampSchema = z.iso.datetime();
 
-/** The length is counted in code points, as the server counts it. */
 export const crawlNameSchema = z
   .string()
   .trim()
   .min(1, 'Give your crawl a name')
   .refine(
-    name => Array.from(name).length <= MAX_CRAWL_NAME_LENGTH,
+    name => countCodePoints(name) <= MAX_CRAWL_NAME_LENGTH,
     `Keep the name to ${MAX_CRAWL_NAME_LENGTH} characters`,
   );
 
-export const crawlStopSchema = z.object({
+const crawlStopSchema = z.object({
   id: z.uuid(),
   pubId: z.string().min(1),
   position: z.int().nonnegative(),

@@ -5,7 +5,7 @@ import { finishIdleCrawl } from './progress';
 
 const FINAL_PUB_HOUR_COUNT = 3;
 
-export interface DrinkContext {
+interface DrinkContext {
   crawlId: string;
   /** The last stop reached by the drink's time; null before the first arrival. */
   pubId: string | null;

@@ -11,7 +11,7 @@ import {
   addWalkDuration,
   checkVisitOpening,
   createVisit,
-  isKnownShut,
+  isClosedDuringVisit,
   listVisits,
   type Visit,
 } from './schedule';
@@ -49,8 +49,8 @@ interface Plan {
   costM: number;
 }
 
-function isShutDuring(pub: Pub, visit: Visit): boolean {
-  return isKnownShut(checkVisitOpening(pub, visit));
+function isPubClosedDuring(pub: Pub, visit: Visit): boolean {
+  return isClosedDuringVisit(checkVisitOpening(pub, visit));
 }
 
 /** The nearest pubs that could be open for at least one of the visits. */
@@ -70,7 +70,7 @@ function listCandidates(
   for (const pub of sortByDistance(pubs, request.origin)) {
     if (
       candidates.length < MAX_CANDIDATE_COUNT &&
-      visits.some(visit => !isShutDuring(pub, visit))
+      visits.some(visit => !isPubClosedDuring(pub, visit))
     ) {
       const repeatCount = request.rejectedPlans.filter(pubIds =>
         pubIds.includes(pub.id),
@@ -106,7 +106,7 @@ function listExtensions(
         )
       : request.firstArrival;
     const lastVisit = createVisit(arrival, request.minutesPerStop);
-    if (!isShutDuring(pub, lastVisit)) {
+    if (!isPubClosedDuring(pub, lastVisit)) {
       extensions.push({ pubs: [...plan.pubs, pub], lastVisit, costM });
     }
     if (extensions.length === limit) {
@@ -136,10 +136,11 @@ function shortenWalk(pubs: Pub[], request: CrawlRequest): Pub[] {
     request.minutesPerStop,
     resolveLegs(orderedPubs, {}),
   );
-  const hasShutPub = orderedPubs.some(
-    (pub, index) => index > 0 && isShutDuring(pub, getElement(visits, index)),
+  const hasClosedPub = orderedPubs.some(
+    (pub, index) =>
+      index > 0 && isPubClosedDuring(pub, getElement(visits, index)),
   );
-  return hasShutPub ? pubs : orderedPubs;
+  return hasClosedPub ? pubs : orderedPubs;
 }
 
 /**

@@ -35,11 +35,6 @@ interface LegEndpoints {
   to: Coordinate;
 }
 
-/** Drops the other fields of a pub or a fix, which would otherwise become part of a cache key. */
-export function getCoordinate({ lat, lon }: Coordinate): Coordinate {
-  return { lat, lon };
-}
-
 /** Keys are built from coordinates, so a pub that has moved gets new legs. */
 export function listLegEndpoints(
   waypoints: readonly Coordinate[],

@@ -5,7 +5,7 @@ import { decodePath, type Leg, type LegStep, type Walk } from './leg';
 const ARRIVAL_RADIUS_M = 40;
 const MAX_ROUTE_OFFSET_M = 40;
 
-export interface RemainingLeg extends Walk {
+interface RemainingLeg extends Walk {
   /** Starts with the step being walked, whose distance is what is left of it. */
   steps: LegStep[];
 }

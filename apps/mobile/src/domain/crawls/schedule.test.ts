@@ -84,9 +84,9 @@ describe('checkVisitOpening', () => {
   it.each([
     ['2027-01-16T16:30Z', 'opensLate 17:00'],
     ['2027-01-16T22:00Z', 'open'],
-    ['2027-01-16T22:01Z', 'shutsEarly 23:00'],
-    ['2027-01-16T23:00Z', 'shut'],
-    ['2027-07-17T21:30Z', 'shutsEarly 23:00'],
+    ['2027-01-16T22:01Z', 'closesEarly 23:00'],
+    ['2027-01-16T23:00Z', 'closed'],
+    ['2027-07-17T21:30Z', 'closesEarly 23:00'],
   ])('reports a 17:00-23:00 pub reached at %s as %s', (arrival, expected) => {
     expect(checkHourLongVisit(arrival)).toBe(expected);
   });
@@ -95,7 +95,7 @@ describe('checkVisitOpening', () => {
     const pub = buildPub({ openingPeriods: buildDailyPeriods(17, 26) });
 
     expect(checkHourLongVisit('2027-03-28T00:30Z', pub)).toBe(
-      'shutsEarly 02:00',
+      'closesEarly 02:00',
     );
   });
 

@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import { getElement } from '../arrays';
+import { roundToMinutes } from '../formatting';
 import { getOpeningState } from '../pubs/openingState';
 import type { Pub } from '../pubs/pub';
 import {
@@ -20,8 +21,8 @@ export interface Visit {
 
 /** `minute` counts from Monday 00:00 on the UK wall clock. */
 export type VisitOpening =
-  | { status: 'open' | 'unknown' | 'closedDown' | 'shut' }
-  | { status: 'opensLate' | 'shutsEarly'; minute: number };
+  | { status: 'open' | 'unknown' | 'closedDown' | 'closed' }
+  | { status: 'opensLate' | 'closesEarly'; minute: number };
 
 /** A later opening is reported as shut, since nobody would wait for it. */
 const MAX_WAIT_MINUTE_COUNT = 6 * 60;
@@ -32,7 +33,7 @@ export function createVisit(arrival: Date, minutesPerStop: number): Visit {
 
 /** Rounds as `formatDuration` does, so that the times on screen add up. */
 export function addWalkDuration(departure: Date, durationS: number): Date {
-  return addMinutes(departure, Math.max(1, Math.round(durationS / 60)));
+  return addMinutes(departure, roundToMinutes(durationS));
 }
 
 /** Returns one more visit than there are `legs`. */
@@ -128,20 +129,20 @@ export function checkVisitOpening(
     case 'closed':
       return state.minutesUntilOpening <= MAX_WAIT_MINUTE_COUNT
         ? { status: 'opensLate', minute: state.openingMinute }
-        : { status: 'shut' };
+        : { status: 'closed' };
     case 'open': {
       // Evaluating the last minute, instead of counting minutes, holds across a clock change.
       const finalState = getOpeningState(pub, addMinutes(departure, -1));
       return finalState.status === 'open' &&
         finalState.closingMinute === state.closingMinute
         ? { status: 'open' }
-        : { status: 'shutsEarly', minute: state.closingMinute };
+        : { status: 'closesEarly', minute: state.closingMinute };
     }
   }
 }
 
 /** Unknown hours never count as shut. */
-export function isKnownShut({ status }: VisitOpening): boolean {
+export function isClosedDuringVisit({ status }: VisitOpening): boolean {
   return status !== 'open' && status !== 'unknown';
 }
 
@@ -154,11 +155,11 @@ export function describeVisitOpening(opening: VisitOpening): string | null {
       return 'Hours unknown';
     case 'closedDown':
       return 'Closed down';
-    case 'shut':
+    case 'closed':
       return 'Shut on arrival';
     case 'opensLate':
       return `Shut until ${formatClockMinute(opening.minute)}`;
-    case 'shutsEarly':
+    case 'closesEarly':
       return `Shuts at ${formatClockMinute(opening.minute)}`;
   }
 }

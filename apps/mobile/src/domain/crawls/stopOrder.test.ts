@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import type { DistanceMatrix, Order } from './localSearch';
-import { calculateOrderDistanceM, optimiseOrder } from './stopOrder';
+import { calculateOrderDistanceM, optimizeOrder } from './stopOrder';
 
 function buildLineMatrix(offsetsM: number[]): DistanceMatrix {
   return offsetsM.map(fromM => offsetsM.map(toM => Math.abs(toM - fromM)));
@@ -14,11 +14,11 @@ const matrices = fc.integer({ min: 2, max: 15 }).chain(stopCount => {
 });
 
 /** Passes the current, applied and offered orders of each generated matrix. */
-function checkEveryOptimisation(
+function checkEveryOptimization(
   checkOrders: (orders: Order[], distancesM: DistanceMatrix) => void,
 ): void {
   const property = fc.property(matrices, distancesM => {
-    const { applied, offered } = optimiseOrder(distancesM);
+    const { applied, offered } = optimizeOrder(distancesM);
     const orders = [[...distancesM.keys()], applied?.order, offered?.order];
     checkOrders(
       orders.filter(order => order !== undefined),
@@ -28,34 +28,34 @@ function checkEveryOptimisation(
   fc.assert(property, { seed: 20270116 });
 }
 
-describe('optimiseOrder', () => {
+describe('optimizeOrder', () => {
   it('applies the nearest-neighbour order', () => {
-    const { applied } = optimiseOrder(buildLineMatrix([0, 400, -150, 100]));
+    const { applied } = optimizeOrder(buildLineMatrix([0, 400, -150, 100]));
 
     expect(applied).toEqual({ order: [0, 3, 2, 1], savedDistanceM: 300 });
   });
 
   it('offers an order that is shorter still', () => {
-    const { offered } = optimiseOrder(buildLineMatrix([0, 400, -150, 100]));
+    const { offered } = optimizeOrder(buildLineMatrix([0, 400, -150, 100]));
 
     expect(offered).toEqual({ order: [0, 2, 3, 1], savedDistanceM: 200 });
   });
 
   it('changes nothing when the nearest neighbour would lengthen the walk', () => {
-    expect(optimiseOrder(buildLineMatrix([0, -150, 100, 400]))).toEqual({
+    expect(optimizeOrder(buildLineMatrix([0, -150, 100, 400]))).toEqual({
       applied: null,
       offered: null,
     });
   });
 
   it('always keeps the first stop first', () => {
-    checkEveryOptimisation(orders => {
+    checkEveryOptimization(orders => {
       expect(orders.filter(order => order[0] !== 0)).toEqual([]);
     });
   });
 
   it('always visits each stop once', () => {
-    checkEveryOptimisation((orders, distancesM) => {
+    checkEveryOptimization((orders, distancesM) => {
       for (const order of orders) {
         expect([...order].sort((first, second) => first - second)).toEqual([
           ...distancesM.keys(),
@@ -65,7 +65,7 @@ describe('optimiseOrder', () => {
   });
 
   it('never lengthens the walk', () => {
-    checkEveryOptimisation((orders, distancesM) => {
+    checkEveryOptimization((orders, distancesM) => {
       const walksM = orders.map(order =>
         calculateOrderDistanceM(order, distancesM),
       );

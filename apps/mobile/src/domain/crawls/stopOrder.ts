@@ -15,7 +15,7 @@ export interface OrderChange {
   savedDistanceM: number;
 }
 
-export interface OrderOptimisation {
+interface OrderOptimization {
   /** The nearest-neighbour order; null unless it is shorter than the current one. */
   applied: OrderChange | null;
   /** An order that is shorter still, with its saving on top of `applied`. */
@@ -41,7 +41,7 @@ export function calculateOrderDistanceM(
   );
 }
 
-function completeByNearestNeighbour(
+function completeByNearestNeighbor(
   prefix: Order,
   distancesM: DistanceMatrix,
 ): Order {
@@ -72,7 +72,7 @@ function findShortOrder(order: Order, distancesM: DistanceMatrix): Order {
   const initialOrders = order
     .slice(1)
     .map(secondIndex =>
-      completeByNearestNeighbour([0, secondIndex], distancesM),
+      completeByNearestNeighbor([0, secondIndex], distancesM),
     );
   return [order, ...initialOrders]
     .map(initialOrder => improveOrder(initialOrder, symmetricDistancesM))
@@ -87,7 +87,7 @@ function findShortOrder(order: Order, distancesM: DistanceMatrix): Order {
 }
 
 /** The rows of `distancesM` are the stops in their current order. The first stop stays first. */
-export function optimiseOrder(distancesM: DistanceMatrix): OrderOptimisation {
+export function optimizeOrder(distancesM: DistanceMatrix): OrderOptimization {
   const compareOrders = (previousOrder: Order, order: Order): OrderChange => ({
     order,
     savedDistanceM:
@@ -97,7 +97,7 @@ export function optimiseOrder(distancesM: DistanceMatrix): OrderOptimisation {
   const currentOrder = distancesM.map((_, index) => index);
   const nearestChange = compareOrders(
     currentOrder,
-    completeByNearestNeighbour([0], distancesM),
+    completeByNearestNeighbor([0], distancesM),
   );
   const applied = nearestChange.savedDistanceM > 0 ? nearestChange : null;
   const appliedOrder = applied?.order ?? currentOrder;

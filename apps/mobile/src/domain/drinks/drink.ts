@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { countCodePoints } from '../strings';
 import { calculateUnitTenths } from './units';
 
 export const DRINK_TYPES = [
@@ -28,11 +29,6 @@ const MAX_ABV = 80;
 
 const VOLUME_MESSAGE = `Enter 1 to ${MAX_VOLUME_ML} ml`;
 const ABV_MESSAGE = `Enter 0 to ${MAX_ABV}%`;
-
-/** Counts as the server does. `text.length` counts most emoji twice. */
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}
 
 function createTextSchema(maxLength: number) {
   return z

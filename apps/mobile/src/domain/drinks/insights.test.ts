@@ -7,7 +7,7 @@ import {
 } from './insights';
 import type { DayTotals } from './totals';
 
-function createDay(date: string, maxAbv = 4.5): DayTotals {
+function buildDay(date: string, maxAbv = 4.5): DayTotals {
   return { date, maxAbv, drinkCount: 1, unitTenths: 26, pintVolumeMl: 568 };
 }
 
@@ -30,7 +30,7 @@ describe('groupDaysByWeek', () => {
   });
 
   it('keeps the days around New Year in one week', () => {
-    const days = [createDay('2026-12-31'), createDay('2027-01-03')];
+    const days = [buildDay('2026-12-31'), buildDay('2027-01-03')];
 
     const weeks = groupDaysByWeek(fillDays(days, range));
 
@@ -47,7 +47,7 @@ describe('isDrinkFreeDay', () => {
     ['a day before the log began', '2027-01-11', 0, false],
     ['today', '2027-01-16', 0, false],
   ])('classifies %s', (_, date, maxAbv, expected) => {
-    const day = createDay(date, maxAbv);
+    const day = buildDay(date, maxAbv);
 
     expect(isDrinkFreeDay(day, '2027-01-12', '2027-01-16')).toBe(expected);
   });

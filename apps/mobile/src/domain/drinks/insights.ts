@@ -13,7 +13,7 @@ import {
 } from './totals';
 import { ALCOHOL_FREE_MAX_ABV, isOverLimit } from './units';
 
-export const WEEKS_PER_PERIOD = 12;
+const WEEKS_PER_PERIOD = 12;
 
 /** Both dates are included. */
 export interface DateRange {

@@ -1,5 +1,5 @@
 import { buildDrink } from '../../../testing/drinkFactory';
-import { formatTemplateLabel } from './drinkLabels';
+import { formatTemplateLabel } from './drinkText';
 import { WATER } from './measures';
 import { selectRepeatTemplates, suggestTemplates } from './templates';
 

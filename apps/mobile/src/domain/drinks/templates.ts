@@ -1,6 +1,6 @@
 import { normaliseSearchText } from '../pubs/search';
 import type { DrinkTemplate } from './drink';
-import { formatTemplateLabel, isWater } from './drinkLabels';
+import { formatTemplateLabel, isWater } from './drinkText';
 import { WATER } from './measures';
 
 const MAX_REPEAT_COUNT = 3;

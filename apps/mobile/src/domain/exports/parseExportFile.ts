@@ -38,7 +38,7 @@ export function assertImportableSize(sizeBytes: number): void {
 }
 
 /** Some JSON tools rewrite timestamps with an offset. The app compares them as UTC strings. */
-function normaliseTimestamp(key: string, value: unknown): unknown {
+function normalizeTimestamp(key: string, value: unknown): unknown {
   const timestamp = key.endsWith('At') && timestampSchema.safeParse(value).data;
   return timestamp ? new Date(timestamp).toISOString() : value;
 }
@@ -46,7 +46,7 @@ function normaliseTimestamp(key: string, value: unknown): unknown {
 function parseJson(text: string): unknown {
   try {
     // trim() also removes a byte order mark.
-    return JSON.parse(text.trim(), normaliseTimestamp);
+    return JSON.parse(text.trim(), normalizeTimestamp);
   } catch (cause) {
     throw new RuleError(
       "This file is damaged or isn't a Ginnel export: it can't be read as JSON.",

@@ -1,15 +1,14 @@
 import Supercluster from 'supercluster';
 
-import type { Bounds, Coordinate } from '../geo';
+import { TILE_SIZE_POINTS, type Bounds, type Coordinate } from '../geo';
 import type { Pub } from './pub';
 
-const TILE_SIZE_POINTS = 256;
 const CLUSTER_RADIUS_POINTS = 44;
 
 /** Above this zoom level every pub has its own marker. */
 const MAX_CLUSTER_ZOOM = 18;
 
-export type ClusterIndex = Supercluster<{ pub: Pub }, object>;
+type ClusterIndex = Supercluster<{ pub: Pub }, object>;
 
 export type MapItem =
   | { kind: 'pub'; pub: Pub }

@@ -1,4 +1,4 @@
-export interface ContactLink {
+interface ContactLink {
   label: string;
   url: string;
 }

@@ -20,7 +20,7 @@ export const PUB_FILTERS: readonly PubFilter[] = [
 
 const SUBSTITUTABLE_FILTERS: PubFilter[] = ['beerGarden', 'dogFriendly'];
 
-export interface FilterResult {
+interface FilterResult {
   pubs: Pub[];
   /** Pubs that fail no filter but lack the data for at least one. */
   unknownCount: number;

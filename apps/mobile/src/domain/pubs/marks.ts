@@ -67,3 +67,11 @@ export function applyMarkChanges(
 export function hasAnyMark(mark: PubMark): boolean {
   return MARK_KINDS.some(kind => mark[kind]);
 }
+
+/** A save is Favourite or Want to visit. */
+export function getSavedPubIds(marks: MarksByPubId): Set<string> {
+  const savedMarks = Object.values(marks).filter(
+    mark => mark.favourite || mark.wantToVisit,
+  );
+  return new Set(savedMarks.map(mark => mark.pubId));
+}

@@ -1,11 +1,19 @@
-import { calculateDistanceM, type Area } from '../geo';
+import { formatDistance, type DistanceUnit } from '../formatting';
+import {
+  calculateDistanceM,
+  getCoordinate,
+  type Area,
+  type Coordinate,
+} from '../geo';
 import { filterPubs, getFeatureFilters, type PubFilter } from './filters';
 import type { Pub } from './pub';
 
-export const RADIUS_OPTIONS_M = [500, 1000, 1500, 3000, 5000, 10_000, 20_000];
+const RADIUS_OPTIONS_M = [500, 1000, 1500, 3000, 5000, 10_000, 20_000];
 
 /** The API's maximum `limit`. */
 export const MAX_LISTED_PUB_COUNT = 500;
+
+const SURROUNDING_RADIUS_M = 1000;
 
 export interface PubArea extends Area {
   includeBars: boolean;
@@ -35,6 +43,13 @@ export function getCoveredArea(area: PubArea, page: PubPage): PubArea {
     : area;
 }
 
+export function listRadiusOptions(unit: DistanceUnit) {
+  return RADIUS_OPTIONS_M.map(value => ({
+    value,
+    label: formatDistance(value, unit),
+  }));
+}
+
 export function getWiderRadiusM(radiusM: number): number | null {
   return RADIUS_OPTIONS_M.find(optionM => optionM > radiusM) ?? null;
 }
@@ -57,5 +72,14 @@ export function buildNearbyList(
     pubs: listed.pubs,
     totalCount: serverCounts?.totalCount ?? matches.pubs.length,
     unknownCount: (serverCounts ?? matches).unknownCount + listed.unknownCount,
+  };
+}
+
+/** The area from which a stop or a drink's pub is suggested. */
+export function getSurroundingArea(center: Coordinate): PubArea {
+  return {
+    ...getCoordinate(center),
+    radiusM: SURROUNDING_RADIUS_M,
+    includeBars: true,
   };
 }

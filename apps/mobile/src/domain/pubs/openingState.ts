@@ -1,8 +1,9 @@
-import { getUkMinuteOfWeek } from '../ukTime';
+import { minutesInDay } from 'date-fns/constants';
+
+import { DAYS_PER_WEEK, getUkMinuteOfWeek } from '../ukTime';
 import type { OpeningPeriod, Pub } from './pub';
 
-export const MINUTES_PER_DAY = 24 * 60;
-export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+export const MINUTES_PER_WEEK = DAYS_PER_WEEK * minutesInDay;
 
 /** `closingMinute` and `openingMinute` count from Monday 00:00 on the UK wall clock. */
 export type OpeningState =

@@ -15,7 +15,10 @@ const LATE_FRIDAY = [buildOpeningPeriod('Fri', 8, 25)];
 const FRIDAY_TO_SUNDAY = [buildOpeningPeriod('Fri', 12, 50)];
 const ALWAYS = [buildOpeningPeriod('Mon', 0, 168)];
 
-function describeAt(openingPeriods: OpeningPeriod[] | null, instant: string) {
+function describeOpeningAt(
+  openingPeriods: OpeningPeriod[] | null,
+  instant: string,
+) {
   const pub = buildPub({ openingPeriods });
   const text = describeOpeningState(getOpeningState(pub, new Date(instant)));
   return text && text.headline + text.detail;
@@ -32,11 +35,11 @@ describe('describeOpeningState', () => {
     ['Opens Sat 12:00', '2027-01-11T09:00Z', WEEKEND],
     ['Open', '2027-01-10T23:59Z', ALWAYS],
   ])('shows "%s" at %s', (expected, instant, periods) => {
-    expect(describeAt(periods, instant)).toBe(expected);
+    expect(describeOpeningAt(periods, instant)).toBe(expected);
   });
 
   it('returns null for unknown hours', () => {
-    expect(describeAt(null, '2027-01-11T09:00Z')).toBeNull();
+    expect(describeOpeningAt(null, '2027-01-11T09:00Z')).toBeNull();
   });
 });
 

@@ -1,9 +1,7 @@
+import { minutesInDay } from 'date-fns/constants';
+
 import { formatClockMinute } from '../ukTime';
-import {
-  MINUTES_PER_DAY,
-  MINUTES_PER_WEEK,
-  type OpeningState,
-} from './openingState';
+import { MINUTES_PER_WEEK, type OpeningState } from './openingState';
 import { WEEKDAYS, type OpeningPeriod, type Weekday } from './pub';
 
 const CLOSING_SOON_MINUTE_COUNT = 30;
@@ -16,15 +14,13 @@ export interface OpeningText {
   detail: string;
 }
 
-export interface DayHours {
+interface DayHours {
   day: Weekday;
   text: string;
 }
 
 export function getWeekday(minuteOfWeek: number): Weekday {
-  const dayIndex = Math.floor(
-    (minuteOfWeek % MINUTES_PER_WEEK) / MINUTES_PER_DAY,
-  );
+  const dayIndex = Math.floor((minuteOfWeek % MINUTES_PER_WEEK) / minutesInDay);
   const day = WEEKDAYS[dayIndex];
   if (day === undefined) {
     throw new RangeError(`minuteOfWeek must be 0 or more, got ${minuteOfWeek}`);
@@ -47,7 +43,7 @@ export function describeOpeningState(state: OpeningState): OpeningText | null {
       return { tone: 'success', headline: 'Open', detail: '' };
     case 'open': {
       const time =
-        state.minutesUntilClosing < MINUTES_PER_DAY
+        state.minutesUntilClosing < minutesInDay
           ? formatClockMinute(state.closingMinute)
           : formatDayAndTime(state.closingMinute);
       return state.minutesUntilClosing < CLOSING_SOON_MINUTE_COUNT
@@ -56,7 +52,7 @@ export function describeOpeningState(state: OpeningState): OpeningText | null {
     }
     case 'closed': {
       const detail =
-        state.minutesUntilOpening < MINUTES_PER_DAY
+        state.minutesUntilOpening < minutesInDay
           ? ` at ${formatClockMinute(state.openingMinute)}`
           : ` ${formatDayAndTime(state.openingMinute)}`;
       return { tone: 'neutral', headline: 'Opens', detail };
@@ -68,8 +64,8 @@ export function describeOpeningState(state: OpeningState): OpeningText | null {
 function splitLongPeriod(period: OpeningPeriod): OpeningPeriod[] {
   const { startMinute, endMinute } = period;
   const nextMidnight =
-    startMinute - (startMinute % MINUTES_PER_DAY) + MINUTES_PER_DAY;
-  if (endMinute - startMinute < MINUTES_PER_DAY || endMinute === nextMidnight) {
+    startMinute - (startMinute % minutesInDay) + minutesInDay;
+  if (endMinute - startMinute < minutesInDay || endMinute === nextMidnight) {
     return [period];
   }
   return [
@@ -79,7 +75,7 @@ function splitLongPeriod(period: OpeningPeriod): OpeningPeriod[] {
 }
 
 function formatPeriod({ startMinute, endMinute }: OpeningPeriod): string {
-  return endMinute - startMinute === MINUTES_PER_DAY
+  return endMinute - startMinute === minutesInDay
     ? 'Open 24 hours'
     : `${formatClockMinute(startMinute)}–${formatClockMinute(endMinute)}`;
 }

@@ -3,7 +3,7 @@ import type { Pub } from './pub';
 
 export type RankingKind = 'trending' | 'gems' | 'popular';
 
-export interface RankingEntry {
+interface RankingEntry {
   pub: Pub;
   weekSaves: number;
   weekCrawlAdds: number;

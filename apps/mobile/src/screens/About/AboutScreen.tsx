@@ -2,10 +2,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
+import { LinkRow } from '../../components/LinkRow';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/StackScreen';
-import { LinkRow } from '../../containers/LinkRow';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme/metrics';
 

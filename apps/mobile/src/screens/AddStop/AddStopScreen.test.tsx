@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCrawl } from '../../../testing/crawlFactory';
-import {
-  createCrawlPhone,
-  renderCrawlScreen,
-} from '../../../testing/crawlScreens';
-import { buildMark, buildPubs } from '../../../testing/pubFactory';
+import { createPhoneWithCrawls } from '../../../testing/crawlPhone';
+import { renderCrawlScreen } from '../../../testing/crawlScreens';
+import { updateMark } from '../../../testing/phoneActions';
+import { buildPubs } from '../../../testing/pubFactory';
 import { pressButton } from '../../../testing/userActions';
-import { marksDocument } from '../../storage/pubs/marks';
 
 it('suggests the pub nearest to the last stop first', async () => {
-  await renderCrawlScreen(await createCrawlPhone([buildCrawl()]), 'AddStop');
+  await renderCrawlScreen(
+    await createPhoneWithCrawls([buildCrawl()]),
+    'AddStop',
+  );
 
   const [firstRow] = await screen.findAllByTestId('pub-row');
 
@@ -18,10 +19,8 @@ it('suggests the pub nearest to the last stop first', async () => {
 });
 
 it('suggests a saved pub however far away it is', async () => {
-  const phone = await createCrawlPhone([buildCrawl()], buildPubs(4, 5000));
-  await phone.documents.update(marksDocument, () => ({
-    'node/4': buildMark({ pubId: 'node/4', wantToVisit: true }),
-  }));
+  const phone = await createPhoneWithCrawls([buildCrawl()], buildPubs(4, 5000));
+  await updateMark(phone, { wantToVisit: true }, 'node/4');
 
   await renderCrawlScreen(phone, 'AddStop');
 
@@ -29,7 +28,10 @@ it('suggests a saved pub however far away it is', async () => {
 });
 
 it('moves on to pubs near the stop just added', async () => {
-  await renderCrawlScreen(await createCrawlPhone([buildCrawl()]), 'AddStop');
+  await renderCrawlScreen(
+    await createPhoneWithCrawls([buildCrawl()]),
+    'AddStop',
+  );
 
   await pressButton(/^Pub 6,/);
 
@@ -38,7 +40,7 @@ it('moves on to pubs near the stop just added', async () => {
 
 it('refuses a sixteenth stop', async () => {
   await renderCrawlScreen(
-    await createCrawlPhone([buildCrawl({ stopCount: 15 })], buildPubs(16)),
+    await createPhoneWithCrawls([buildCrawl({ stopCount: 15 })], buildPubs(16)),
     'AddStop',
   );
 

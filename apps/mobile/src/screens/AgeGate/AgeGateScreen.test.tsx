@@ -1,20 +1,16 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createStandInServices } from '../../../dev/standIns/createStandInServices';
-import { UiProviders } from '../../components/UiProviders';
-import { ServicesContext } from '../../services/ServicesContext';
+import { createPhone } from '../../../testing/phone';
+import { renderScreen } from '../../../testing/render';
+import { pressButton } from '../../../testing/userActions';
 import { AgeGateScreen } from './AgeGateScreen';
 
 async function answerAgeGate(answer: string) {
   const onConfirm = jest.fn();
-  render(
-    <ServicesContext value={createStandInServices()}>
-      <UiProviders appearance="light">
-        <AgeGateScreen onConfirm={onConfirm} />
-      </UiProviders>
-    </ServicesContext>,
-  );
-  await userEvent.press(screen.getByRole('button', { name: answer }));
+  await renderScreen(await createPhone(), {
+    content: <AgeGateScreen onConfirm={onConfirm} />,
+  });
+  await pressButton(answer);
   return onConfirm;
 }
 

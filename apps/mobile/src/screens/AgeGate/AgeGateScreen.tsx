@@ -18,7 +18,11 @@ export function AgeGateScreen({ onConfirm }: AgeGateScreenProps) {
   if (isBlocked) {
     return (
       <OnboardingScreen illustration={<TownIllustration overlay="none" />}>
-        <AppText role="heading" aria-live="polite" variant="pageTitle">
+        <AppText
+          role="heading"
+          accessibilityLiveRegion="polite"
+          variant="pageTitle"
+        >
           Sorry, it's adults only
         </AppText>
         <AppText variant="input" color="textMuted">

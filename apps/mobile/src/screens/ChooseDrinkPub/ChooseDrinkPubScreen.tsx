@@ -10,29 +10,18 @@ import { SkeletonList } from '../../components/SkeletonList';
 import { StackScreen } from '../../components/StackScreen';
 import { PubRow } from '../../containers/PubRow';
 import { PubSearch } from '../../containers/PubSearch';
-import type { PubFilter } from '../../domain/pubs/filters';
+import { getSurroundingArea } from '../../domain/pubs/nearby';
 import type { Pub } from '../../domain/pubs/pub';
 import { useDistanceOrigin } from '../../hooks/useDistanceOrigin';
 import { useNearbyPubs } from '../../hooks/useNearbyPubs';
 import type { RootScreenProps } from '../../navigation/types';
-
-const NEARBY_RADIUS_M = 1000;
-const NO_FILTERS: PubFilter[] = [];
 
 export function ChooseDrinkPubScreen({
   navigation,
 }: RootScreenProps<'ChooseDrinkPub'>) {
   // A position update must not reorder the rows under the user's finger.
   const [{ origin, townName }] = useState(useDistanceOrigin());
-  const nearby = useNearbyPubs(
-    origin && {
-      lat: origin.lat,
-      lon: origin.lon,
-      radiusM: NEARBY_RADIUS_M,
-      includeBars: true,
-    },
-    NO_FILTERS,
-  );
+  const nearby = useNearbyPubs(origin && getSurroundingArea(origin));
 
   function choosePub(pub: Pub | null) {
     navigation.popTo('DrinkForm', { pubId: pub?.id ?? null }, { merge: true });

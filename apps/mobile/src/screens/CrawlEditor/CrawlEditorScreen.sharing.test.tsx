@@ -1,20 +1,24 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { SAMPLE_PUBS } from '../../../dev/fakeApi/sampleData';
 import { buildCrawl, buildSharedCrawl } from '../../../testing/crawlFactory';
 import {
-  createCrawlPhone,
+  createPhoneWithCrawls,
   createOwnerPhone,
-  pullToRefresh,
-  renderCrawlScreen,
-} from '../../../testing/crawlScreens';
+} from '../../../testing/crawlPhone';
+import { renderCrawlScreen } from '../../../testing/crawlScreens';
 import { createPhone } from '../../../testing/phone';
 import { saveAndShareCrawl } from '../../../testing/phoneActions';
-import { pressButton } from '../../../testing/userActions';
+import {
+  findButton,
+  pressButton,
+  pullToRefresh,
+} from '../../../testing/userActions';
 import { saveCrawl } from '../../storage/crawls/crawlRepository';
 
 it('shows an existing code to a signed-out user', async () => {
-  const phone = await createCrawlPhone([buildSharedCrawl()]);
+  const phone = await createPhoneWithCrawls([buildSharedCrawl()]);
   await renderCrawlScreen(phone, 'CrawlEditor');
 
   await pressButton('Share');
@@ -48,4 +52,17 @@ it('reports a pull to refresh that fails', async () => {
   await pullToRefresh();
 
   expect(await screen.findByText("Couldn't refresh")).toBeOnTheScreen();
+});
+
+it('disables pull to refresh while a stop is dragged', async () => {
+  const owner = await createOwnerPhone();
+  await saveAndShareCrawl(owner, buildCrawl());
+  await renderCrawlScreen(owner, 'CrawlEditor');
+
+  await fireEventAsync(
+    await findButton('Drag to reorder The Crown'),
+    'pressIn',
+  );
+
+  expect(screen.UNSAFE_getByType(RefreshControl).props.enabled).toBe(false);
 });

@@ -1,4 +1,11 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  fireEventAsync,
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import {
   buildCrawl,
@@ -6,8 +13,8 @@ import {
   buildSharedCrawl,
   walkCrawl,
 } from '../../../testing/crawlFactory';
+import { createPhoneWithCrawls } from '../../../testing/crawlPhone';
 import {
-  createCrawlPhone,
   listStopNames,
   renderCrawlScreen,
 } from '../../../testing/crawlScreens';
@@ -17,7 +24,11 @@ import {
   buildPub,
   buildPubs,
 } from '../../../testing/pubFactory';
-import { pressButton } from '../../../testing/userActions';
+import {
+  findButton,
+  pressButton,
+  runAccessibilityAction,
+} from '../../../testing/userActions';
 import type { Crawl } from '../../domain/crawls/crawl';
 import type { Pub } from '../../domain/pubs/pub';
 import {
@@ -26,18 +37,16 @@ import {
 } from '../../storage/crawls/crawlRepository';
 
 async function renderEditor(crawl: Crawl, pubs?: Pub[]) {
-  const phone = await createCrawlPhone([crawl], pubs);
+  const phone = await createPhoneWithCrawls([crawl], pubs);
   await renderCrawlScreen(phone, 'CrawlEditor');
   return phone;
 }
 
-async function runStopAction(pubName: string, actionName: string) {
-  const row = await screen.findByLabelText(
+function runStopAction(pubName: string, actionName: string) {
+  return runAccessibilityAction(
     new RegExp(`^Stop \\d+, ${pubName}`),
+    actionName,
   );
-  await fireEventAsync(row, 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
 }
 
 describe('stops', () => {
@@ -48,7 +57,7 @@ describe('stops', () => {
   });
 
   it('labels straight lines when no route can be had', async () => {
-    const phone = await createCrawlPhone([buildCrawl()]);
+    const phone = await createPhoneWithCrawls([buildCrawl()]);
     phone.services.http.setFailure('timeout');
 
     await renderCrawlScreen(phone, 'CrawlEditor');
@@ -78,6 +87,23 @@ describe('stops', () => {
     await waitFor(() =>
       expect(listStopNames()).toEqual(['Pub 1', 'Pub 2', 'Pub 3']),
     );
+  });
+
+  it('removes a stop when VoiceOver activates its covered button', async () => {
+    await renderEditor(buildCrawl());
+
+    await fireEventAsync(await findButton('Remove Pub 2'), 'accessibilityTap');
+
+    expect(await screen.findByText('2 stops')).toBeOnTheScreen();
+  });
+
+  it("disables a row's swipe while it is dragged", async () => {
+    await renderEditor(buildCrawl());
+
+    await fireEventAsync(await findButton('Drag to reorder Pub 2'), 'pressIn');
+
+    const row = within(await screen.findByTestId('dragged-stop'));
+    expect(row.UNSAFE_getByType(Swipeable).props.enabled).toBe(false);
   });
 
   it('gives a member no way to edit', async () => {
@@ -157,7 +183,7 @@ describe('a pub that shuts during the stay', () => {
     await renderEditor(crawl, pubs);
     await pressButton('Swap Pub 2');
 
-    await fireEventAsync.press(await screen.findByTestId('pub-row'));
+    await userEvent.press(await screen.findByTestId('pub-row'));
 
     await waitFor(() => expect(listStopNames()).toEqual(['Pub 1', 'Pub 4']));
   });
@@ -167,7 +193,7 @@ describe('starting', () => {
   it.each(['Share', 'Start'])('disables %s with one stop', async name => {
     await renderEditor(buildCrawl({ stopCount: 1 }));
 
-    expect(await screen.findByRole('button', { name })).toBeDisabled();
+    expect(await findButton(name)).toBeDisabled();
   });
 
   it.each([
@@ -193,12 +219,14 @@ describe('starting', () => {
     await pressButton('Start');
 
     await screen.findByText('Stop 1 of 2');
-    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: 'Undo' }),
+    ).not.toBeOnTheScreen();
   });
 
   it('ends the active crawl after asking', async () => {
     const activeCrawl = walkCrawl(buildCrawl({ id: buildCrawlId(2) }));
-    const phone = await createCrawlPhone([buildCrawl(), activeCrawl]);
+    const phone = await createPhoneWithCrawls([buildCrawl(), activeCrawl]);
     await renderCrawlScreen(phone, 'CrawlEditor');
 
     await pressButton('Start');

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RouteMap } from '../../components/map/RouteMap';
 import { OsmCredit } from '../../components/OsmCredit';
 import { StackScreen } from '../../components/StackScreen';
 import { CrawlLoader } from '../../containers/CrawlLoader';
 import { CrawlMenuButton } from '../../containers/CrawlMenuButton';
 import { DetachedCrawlNotice } from '../../containers/DetachedCrawlNotice';
 import { GroupStatus } from '../../containers/GroupStatus';
-import { RouteMap } from '../../containers/RouteMap';
-import { ShareCrawlSheet } from '../../containers/ShareCrawlSheet';
 import {
   listStopStatuses,
   type CrawlWithPubs,
@@ -20,6 +19,7 @@ import { spacing } from '../../theme/metrics';
 import { AddStopPrompt } from './components/AddStopPrompt';
 import { EditorActions } from './components/EditorActions';
 import { ScheduleChips } from './components/ScheduleChips';
+import { ShareCrawlSheet } from './components/ShareCrawlSheet';
 import { StopList } from './components/StopList';
 import { WalkOverview } from './components/WalkOverview';
 

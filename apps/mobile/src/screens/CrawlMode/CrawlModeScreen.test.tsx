@@ -1,7 +1,7 @@
 import {
   act,
-  fireEventAsync,
   screen,
+  userEvent,
   waitFor,
   within,
 } from '@testing-library/react-native';
@@ -13,10 +13,8 @@ import {
   CRAWL_START,
   walkCrawl,
 } from '../../../testing/crawlFactory';
-import {
-  createCrawlPhone,
-  renderCrawlScreen,
-} from '../../../testing/crawlScreens';
+import { createPhoneWithCrawls } from '../../../testing/crawlPhone';
+import { renderCrawlScreen } from '../../../testing/crawlScreens';
 import type { Phone } from '../../../testing/phone';
 import {
   buildCoordinate,
@@ -32,7 +30,7 @@ const WALKING_TO_SECOND_PUB = advanceCrawl(IN_FIRST_PUB, CRAWL_START);
 
 /** The pubs are 400 m apart, and the user starts at the first. */
 async function renderCrawlMode(crawl: Crawl, pubs = buildPubs(3, 400)) {
-  const phone = await createCrawlPhone([crawl], pubs);
+  const phone = await createPhoneWithCrawls([crawl], pubs);
   await renderCrawlScreen(phone, 'CrawlMode');
   await screen.findByText(/^Stop \d of 3$/);
   return phone;
@@ -77,7 +75,7 @@ describe('progress', () => {
     await renderCrawlMode(IN_FIRST_PUB);
     await pressButton('End crawl');
 
-    await fireEventAsync.press(
+    await userEvent.press(
       within(screen.getByLabelText('Call it a night?')).getByText('End crawl'),
     );
 
@@ -200,7 +198,9 @@ describe('a pub that shuts during the stay', () => {
 
     await screen.findByText(/^Shuts at 20:30/);
 
-    expect(screen.queryByRole('button', { name: 'Swap' })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: 'Swap' }),
+    ).not.toBeOnTheScreen();
   });
 });
 
@@ -226,7 +226,7 @@ describe('All stops', () => {
   });
 
   it('closes Crawl Mode too when the crawl is deleted', async () => {
-    const phone = await createCrawlPhone([IN_FIRST_PUB]);
+    const phone = await createPhoneWithCrawls([IN_FIRST_PUB]);
     const { navigation } = await renderCrawlScreen(phone, 'CrawlMode');
     await pressButton('All stops');
 

@@ -5,13 +5,10 @@ import {
   CRAWL_START,
   walkCrawl,
 } from '../../../testing/crawlFactory';
-import {
-  createCrawlPhone,
-  renderCrawlScreen,
-} from '../../../testing/crawlScreens';
-import { buildDrink } from '../../../testing/drinkFactory';
+import { createPhoneWithCrawls } from '../../../testing/crawlPhone';
+import { renderCrawlScreen } from '../../../testing/crawlScreens';
+import { addDrink } from '../../../testing/phoneActions';
 import { endCrawl } from '../../domain/crawls/progress';
-import { drinksApi } from '../../store/drinks/drinksApi';
 
 it('measures the walk between the stops that were reached', async () => {
   const crawl = endCrawl(
@@ -19,25 +16,23 @@ it('measures the walk between the stops that were reached', async () => {
     CRAWL_START,
   );
 
-  await renderCrawlScreen(await createCrawlPhone([crawl]), 'CrawlSummary');
+  await renderCrawlScreen(await createPhoneWithCrawls([crawl]), 'CrawlSummary');
 
   expect(await screen.findByLabelText('Walked, 200 m')).toBeOnTheScreen();
 });
 
 it('adds up pints on both sides of midnight', async () => {
-  const phone = await createCrawlPhone([
+  const phone = await createPhoneWithCrawls([
     walkCrawl(buildCrawl(), 3, new Date('2027-01-15T23:00Z')),
   ]);
-  for (const loggedAt of [
-    '2027-01-15T23:30:00.000Z',
-    '2027-01-16T00:40:00.000Z',
-  ]) {
-    await phone.dispatch(
-      drinksApi.endpoints.addDrink.initiate(
-        buildDrink({ volumeMl: 568, abv: 4.5, pubId: 'node/3', loggedAt }),
-      ),
-    );
-  }
+  await addDrink(phone, {
+    pubId: 'node/3',
+    loggedAt: '2027-01-15T23:30:00.000Z',
+  });
+  await addDrink(phone, {
+    pubId: 'node/3',
+    loggedAt: '2027-01-16T00:40:00.000Z',
+  });
 
   await renderCrawlScreen(phone, 'CrawlSummary');
 
@@ -46,7 +41,7 @@ it('adds up pints on both sides of midnight', async () => {
 
 it('says until when drinks at the final pub are included', async () => {
   await renderCrawlScreen(
-    await createCrawlPhone([walkCrawl(buildCrawl(), 3)]),
+    await createPhoneWithCrawls([walkCrawl(buildCrawl(), 3)]),
     'CrawlSummary',
   );
 

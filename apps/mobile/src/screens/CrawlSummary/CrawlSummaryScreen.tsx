@@ -4,11 +4,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { RouteMap } from '../../components/map/RouteMap';
 import { OsmCredit } from '../../components/OsmCredit';
 import { StackScreen } from '../../components/StackScreen';
 import { CrawlLoader } from '../../containers/CrawlLoader';
 import { CrawlMenuButton } from '../../containers/CrawlMenuButton';
-import { RouteMap } from '../../containers/RouteMap';
 import { StopRow } from '../../containers/StopRow';
 import {
   listArrivedStops,
@@ -21,6 +21,7 @@ import {
 import { sumWalks } from '../../domain/crawls/leg';
 import { isPending } from '../../domain/crawls/stops';
 import { useLegs } from '../../hooks/useLegs';
+import { useOpenPub } from '../../hooks/useOpenPub';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme/metrics';
 import { FinalPubBanner } from './components/FinalPubBanner';
@@ -34,6 +35,7 @@ function CrawlSummary({ crawl }: CrawlSummaryProps) {
   const navigation =
     useNavigation<RootScreenProps<'CrawlSummary'>['navigation']>();
   const isFocused = useIsFocused();
+  const openPub = useOpenPub();
   const reachedPubs = useMemo(
     () => listArrivedStops(crawl).map(stop => stop.pub),
     [crawl],
@@ -82,9 +84,7 @@ function CrawlSummary({ crawl }: CrawlSummaryProps) {
               stopNumber={stop.position + 1}
               status={statuses[stop.position]}
               outcomeText={formatStopOutcome(crawl, stop)}
-              onPress={() =>
-                navigation.navigate('PubDetail', { pubId: stop.pubId })
-              }
+              onPress={() => openPub(stop.pub)}
             />
           ))}
         </View>

@@ -6,14 +6,17 @@ import {
   walkCrawl,
 } from '../../../testing/crawlFactory';
 import {
-  createCrawlPhone,
+  createPhoneWithCrawls,
   createOwnerPhone,
-  pullToRefresh,
-} from '../../../testing/crawlScreens';
+} from '../../../testing/crawlPhone';
 import { createPhone, syncPhones } from '../../../testing/phone';
 import { joinCrawl, saveAndShareCrawl } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
-import { pressButton } from '../../../testing/userActions';
+import {
+  findButton,
+  pressButton,
+  pullToRefresh,
+} from '../../../testing/userActions';
 import type { Crawl } from '../../domain/crawls/crawl';
 import { crawlRoutes } from '../../navigation/crawlRoutes';
 import {
@@ -23,7 +26,7 @@ import {
 import { CrawlsScreen } from './CrawlsScreen';
 
 async function renderCrawls(crawls: Crawl[]) {
-  const phone = await createCrawlPhone(crawls);
+  const phone = await createPhoneWithCrawls(crawls);
   await renderScreen(phone, {
     tab: 'Crawls',
     content: <CrawlsScreen />,
@@ -113,7 +116,7 @@ it('duplicates a finished crawl into a draft that can start', async () => {
   await pressButton('Options for Birthday crawl');
   await pressButton('Duplicate');
 
-  expect(await screen.findByRole('button', { name: 'Start' })).toBeEnabled();
+  expect(await findButton('Start')).toBeEnabled();
 });
 
 it('tells a member that the organiser deleted the crawl', async () => {

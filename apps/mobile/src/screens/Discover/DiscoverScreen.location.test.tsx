@@ -1,11 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import {
-  pressByLabel,
-  renderDiscover,
-} from '../../../testing/discoveryScreens';
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  within,
+} from '@testing-library/react-native';
+
+import { renderDiscover } from '../../../testing/discoveryScreens';
 import { createPhone } from '../../../testing/phone';
 import { LEEDS } from '../../../testing/pubFactory';
+import { pressButton } from '../../../testing/userActions';
 
 const LEEDS_PLACE = { name: 'Leeds', label: 'City', ...LEEDS };
 
@@ -15,9 +19,9 @@ describe('Discover without a position', () => {
     phone.services.location.setPermission('denied');
     await renderDiscover(phone);
 
-    await pressByLabel('Choose a town');
+    await pressButton('Choose a town');
     fireEvent.changeText(screen.getByRole('searchbox'), 'lee');
-    await pressByLabel('Leeds, City');
+    await pressButton('Leeds, City');
 
     expect(await screen.findByText('5 pubs near Leeds')).toBeOnTheScreen();
     expect(screen.getByText(/from the centre/)).toBeOnTheScreen();
@@ -41,10 +45,12 @@ describe('Discover without a position', () => {
       location.setPermission(permission);
       await renderDiscover(phone);
 
-      await pressByLabel('Show pubs near me');
-      screen
-        .getAllByLabelText('Open settings')
-        .forEach(button => fireEvent.press(button));
+      await pressButton('Show pubs near me');
+      await userEvent.press(
+        within(screen.getByTestId('toast')).getByRole('button', {
+          name: 'Open settings',
+        }),
+      );
 
       expect(openSettings).toHaveBeenCalledWith(permission);
     },
@@ -69,7 +75,7 @@ describe('Discover without a position', () => {
     await renderDiscover(phone);
     phone.services.location.setPosition(LEEDS);
 
-    await pressByLabel('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('5 pubs near you')).toBeOnTheScreen();
   });
@@ -101,7 +107,7 @@ describe('Discover with a poor position', () => {
     const phone = await renderWithFixAge(300);
     phone.services.location.setPosition(LEEDS);
 
-    await pressByLabel('Refresh');
+    await pressButton('Refresh');
 
     expect(screen.queryByText(/out of date/)).not.toBeOnTheScreen();
   });

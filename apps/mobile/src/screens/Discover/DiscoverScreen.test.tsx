@@ -1,11 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 
 import { SAMPLE_PUBS } from '../../../dev/fakeApi/sampleData';
-import {
-  moveMap,
-  pressByLabel,
-  renderDiscover,
-} from '../../../testing/discoveryScreens';
+import { moveMap, renderDiscover } from '../../../testing/discoveryScreens';
 import { createPhone } from '../../../testing/phone';
 import {
   buildCoordinate,
@@ -13,6 +9,7 @@ import {
   buildPubs,
   LEEDS,
 } from '../../../testing/pubFactory';
+import { pressButton, pressControl } from '../../../testing/userActions';
 
 describe('the list', () => {
   it('shows the pubs around the user with their distances', async () => {
@@ -25,7 +22,7 @@ describe('the list', () => {
   it('opens a pub', async () => {
     const { navigation } = await renderDiscover(await createPhone());
 
-    await pressByLabel(/^The Anchor/);
+    await pressButton(/^The Anchor/);
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'PubDetail',
@@ -44,7 +41,7 @@ describe('the list', () => {
       await createPhone({ pubs: [buildPub(buildCoordinate(2000))] }),
     );
 
-    await pressByLabel('Widen to 3 km');
+    await pressButton('Widen to 3 km');
 
     expect(await screen.findByText('1 pub near you')).toBeOnTheScreen();
   });
@@ -52,8 +49,8 @@ describe('the list', () => {
   it('applies a chosen radius', async () => {
     await renderDiscover(await createPhone({ pubs: buildPubs(4, 400) }));
 
-    await pressByLabel('Search radius, 1.5 km');
-    await pressByLabel('500 m');
+    await pressButton('Search radius, 1.5 km');
+    await pressControl('radio', '500 m');
 
     expect(await screen.findByText('2 pubs near you')).toBeOnTheScreen();
   });
@@ -63,7 +60,7 @@ describe('filters', () => {
   it('says how many pubs were left out as unknown', async () => {
     await renderDiscover(await createPhone());
 
-    await pressByLabel('Beer garden');
+    await pressControl('checkbox', 'Beer garden');
 
     expect(await screen.findByText('1 pub near you')).toBeOnTheScreen();
     expect(screen.getByText(/^3 pubs left out/)).toBeOnTheScreen();
@@ -75,9 +72,9 @@ describe('filters', () => {
       await renderDiscover(
         await createPhone({ pubs: [buildPub({ outdoorSeating: true })] }),
       );
-      await pressByLabel(filterLabel);
+      await pressControl('checkbox', filterLabel);
 
-      await pressByLabel('Try outdoor seating');
+      await pressButton('Try outdoor seating');
 
       expect(await screen.findByText('The Crown')).toBeOnTheScreen();
     },
@@ -91,7 +88,7 @@ describe('filters', () => {
     });
     await renderDiscover(await createPhone({ pubs: [pub] }));
 
-    await pressByLabel('Dog friendly');
+    await pressControl('checkbox', 'Dog friendly');
 
     expect(await screen.findByTestId('pub-row')).toHaveTextContent(
       /Dog friendly/,
@@ -108,7 +105,7 @@ describe('filters', () => {
       await createPhone({ pubs: [...buildPubs(600, 1), match] }),
     );
 
-    await pressByLabel('Food');
+    await pressControl('checkbox', 'Food');
 
     expect(await screen.findByText('The Crown')).toBeOnTheScreen();
   });
@@ -116,7 +113,7 @@ describe('filters', () => {
   it('adds bars with their chip', async () => {
     await renderDiscover(await createPhone());
 
-    await pressByLabel('Include bars');
+    await pressControl('checkbox', 'Include bars');
 
     expect(await screen.findByText('Velvet')).toBeOnTheScreen();
   });
@@ -127,7 +124,7 @@ describe('the map', () => {
     await renderDiscover(await createPhone());
     moveMap(LEEDS, 17);
 
-    await pressByLabel('Map pin: The Railway');
+    await pressButton('Map pin: The Railway');
 
     expect(
       within(screen.getByTestId('selected-pub')).getByText('The Railway'),
@@ -138,7 +135,7 @@ describe('the map', () => {
     await renderDiscover(await createPhone());
     moveMap(LEEDS, 17);
 
-    await pressByLabel('Dog friendly');
+    await pressControl('checkbox', 'Dog friendly');
 
     expect(await screen.findByTestId('map-marker-pub')).toHaveAccessibleName(
       'Map pin: The Anchor',
@@ -151,7 +148,7 @@ describe('the map', () => {
     await renderDiscover(phone);
     moveMap(LEEDS, 12);
 
-    await pressByLabel('Zoom in on 2 pubs');
+    await pressButton('Zoom in on 2 pubs');
 
     expect(renderMap.mock.lastCall?.[0].camera).toMatchObject({ zoom: 17 });
   });
@@ -161,7 +158,7 @@ describe('the map', () => {
     await renderDiscover(await createPhone({ pubs: [buildPub(farAway)] }));
     moveMap(farAway, 15);
 
-    await pressByLabel('Search this area');
+    await pressButton('Search this area');
 
     expect(await screen.findByText('1 pub in this area')).toBeOnTheScreen();
   });
@@ -223,7 +220,7 @@ describe('connection problems', () => {
     await screen.findByText("Couldn't load pubs");
     phone.services.http.clearFailure();
 
-    await pressByLabel('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('The Crown')).toBeOnTheScreen();
   });
@@ -272,7 +269,7 @@ describe('rankings', () => {
     phone.fakeApi.state.rankings.gems.pubs = [rankedPub];
     await renderDiscover(phone);
 
-    await pressByLabel('Hidden gems');
+    await pressControl('tab', 'Hidden gems');
 
     expect(await screen.findByText('Saved by just 2 people')).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildDrink } from '../../../testing/drinkFactory';
 import { createPhoneWithDrinks } from '../../../testing/drinkPhone';
@@ -6,12 +7,10 @@ import { simulateFullDisk } from '../../../testing/fullDisk';
 import type { Phone } from '../../../testing/phone';
 import { buildCoordinate } from '../../../testing/pubFactory';
 import { renderScreen } from '../../../testing/render';
-import { pressButton } from '../../../testing/userActions';
+import { pressButton, pressControl } from '../../../testing/userActions';
 import type { DrinkEntry } from '../../domain/drinks/drink';
 import { drinkRoutes, type DrinkParamList } from '../../navigation/drinkRoutes';
 import { listAllDrinks } from '../../storage/drinks/drinkRepository';
-
-const user = userEvent.setup();
 
 async function renderForm(phone: Phone, params?: DrinkParamList['DrinkForm']) {
   await renderScreen(phone, {
@@ -27,6 +26,11 @@ async function renderEditForm(overrides: Partial<DrinkEntry>) {
   phone.services.clock.setNow('2027-04-10T12:00:00.000Z');
   await renderForm(phone, { drinkId: drink.id });
   return phone;
+}
+
+/** Queries by label, because a type and a measure can have the same role and text. */
+async function pressChip(label: string) {
+  await userEvent.press(screen.getByLabelText(label));
 }
 
 async function saveForm() {
@@ -46,7 +50,7 @@ describe('adding a drink', () => {
   });
 
   it('shows the units while the ABV is typed', async () => {
-    await user.type(screen.getByLabelText('ABV'), '4,5');
+    await userEvent.type(screen.getByLabelText('ABV'), '4,5');
 
     expect(screen.getByRole('status')).toHaveTextContent('2.6 units');
   });
@@ -59,32 +63,32 @@ describe('adding a drink', () => {
     ['Spirit', '25'],
     ['Two-thirds measure', '379'],
   ])('prefills %s as %s ml', async (name, expected) => {
-    await user.clear(screen.getByLabelText('Volume'));
+    await userEvent.clear(screen.getByLabelText('Volume'));
 
-    await user.press(screen.getByLabelText(name));
+    await pressChip(name);
 
     expect(screen.getByLabelText('Volume')).toHaveDisplayValue(expected);
   });
 
   it('keeps a typed volume when the selected type is pressed again', async () => {
-    await user.paste(screen.getByLabelText('Volume'), '440');
+    await userEvent.paste(screen.getByLabelText('Volume'), '440');
 
-    await user.press(screen.getByLabelText('Pint'));
+    await pressChip('Pint');
 
     expect(screen.getByLabelText('Volume')).toHaveDisplayValue('440');
   });
 
   it("clears water's name and ABV when another type is chosen", async () => {
-    await user.press(screen.getByLabelText('Water'));
+    await pressChip('Water');
 
-    await user.press(screen.getByLabelText('Cider'));
+    await pressChip('Cider');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
     expect(screen.getByLabelText('ABV')).toHaveDisplayValue('');
   });
 
   it('changes only the ABV for an alcohol-free drink', async () => {
-    await user.press(screen.getByLabelText('Alcohol-free'));
+    await pressControl('checkbox', 'Alcohol-free');
 
     await saveForm();
 
@@ -95,10 +99,10 @@ describe('adding a drink', () => {
 
   it('saves every field, at the nearest pub', async () => {
     await screen.findByText('Nearest pub');
-    await user.paste(screen.getByLabelText('Name'), ' Stout ');
-    await user.paste(screen.getByLabelText('ABV'), '4.5%');
-    await user.press(screen.getByRole('radio', { name: '4 stars' }));
-    await user.paste(screen.getByLabelText('Tasting notes'), 'Coffee');
+    await userEvent.paste(screen.getByLabelText('Name'), ' Stout ');
+    await userEvent.paste(screen.getByLabelText('ABV'), '4.5%');
+    await pressControl('radio', '4 stars');
+    await userEvent.paste(screen.getByLabelText('Tasting notes'), 'Coffee');
 
     await saveForm();
 
@@ -116,7 +120,7 @@ describe('adding a drink', () => {
   });
 
   it('keeps typed text when a field is refused', async () => {
-    await user.paste(screen.getByLabelText('Name'), 'Stout');
+    await userEvent.paste(screen.getByLabelText('Name'), 'Stout');
 
     await pressButton('Save drink');
 
@@ -124,9 +128,30 @@ describe('adding a drink', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Stout');
   });
 
+  it('announces a refused field to screen readers', async () => {
+    await pressButton('Save drink');
+
+    await screen.findByRole('alert');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Enter the ABV',
+    );
+  });
+
+  it('announces a failed save to screen readers', async () => {
+    await simulateFullDisk(phone.database, 'drinks');
+    await pressChip('Water');
+
+    await pressButton('Save drink');
+
+    await screen.findByText(/Couldn't save this drink/);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining("Couldn't save this drink"),
+    );
+  });
+
   it('refuses a future time as soon as it is picked', async () => {
     await pressButton(/^Time/);
-    await user.paste(screen.getByLabelText('HH:MM'), '23:00');
+    await userEvent.paste(screen.getByLabelText('HH:MM'), '23:00');
 
     await pressButton('Done');
 
@@ -137,7 +162,7 @@ describe('adding a drink', () => {
 
   it('shows an error and keeps the form when the disk is full', async () => {
     await simulateFullDisk(phone.database, 'drinks');
-    await user.paste(screen.getByLabelText('ABV'), '4.5');
+    await userEvent.paste(screen.getByLabelText('ABV'), '4.5');
 
     await pressButton('Save drink');
 
@@ -154,7 +179,7 @@ describe('adding a drink', () => {
   });
 
   it('keeps typed text when the user declines to discard it', async () => {
-    await user.paste(screen.getByLabelText('Name'), 'Stout');
+    await userEvent.paste(screen.getByLabelText('Name'), 'Stout');
     await pressButton('Cancel');
 
     await pressButton('Keep editing');
@@ -163,7 +188,7 @@ describe('adding a drink', () => {
   });
 
   it('closes when the user agrees to discard typed text', async () => {
-    await user.paste(screen.getByLabelText('Name'), 'Stout');
+    await userEvent.paste(screen.getByLabelText('Name'), 'Stout');
     await pressButton('Cancel');
 
     await pressButton('Discard');
@@ -178,7 +203,7 @@ it('suggests a name from the history with its ABV', async () => {
   await renderForm(
     await createPhoneWithDrinks([{ name: 'Oatmeal stout', abv: 5.2 }]),
   );
-  await user.type(screen.getByLabelText('Name'), 'sto');
+  await userEvent.type(screen.getByLabelText('Name'), 'sto');
 
   await pressButton('Oatmeal stout, 5.2%');
 
@@ -189,7 +214,7 @@ describe('editing a drink', () => {
   it('keeps a March time when the notes change in April', async () => {
     const loggedAt = '2027-03-27T21:15:00.000Z';
     const { database } = await renderEditForm({ loggedAt });
-    await user.paste(screen.getByLabelText('Tasting notes'), 'Citrus');
+    await userEvent.paste(screen.getByLabelText('Tasting notes'), 'Citrus');
 
     await saveForm();
 
@@ -205,7 +230,7 @@ describe('editing a drink', () => {
     'changes the pub through %s and keeps other edits',
     async (choice, pubId) => {
       const { database } = await renderEditForm({ pubId: 'node/1' });
-      await user.paste(screen.getByLabelText('Name'), 'Stout');
+      await userEvent.paste(screen.getByLabelText('Name'), 'Stout');
       await pressButton('Pub, Pub 1');
       await pressButton(choice);
 

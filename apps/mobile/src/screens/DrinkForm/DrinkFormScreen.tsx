@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 
-import { EmptyDrinkList } from '../../components/EmptyDrinkList';
+import { DrinksPlaceholder } from '../../components/DrinksPlaceholder';
 import { StackScreen } from '../../components/StackScreen';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetDrinkQuery } from '../../store/drinks/drinksApi';
@@ -18,7 +18,7 @@ export function DrinkFormScreen({ route }: RootScreenProps<'DrinkForm'>) {
   }
   return (
     <StackScreen title="Edit drink" backLabel="Cancel">
-      <EmptyDrinkList
+      <DrinksPlaceholder
         query={drinkQuery}
         title="This drink has been deleted"
         hint="It may have been removed on another phone."

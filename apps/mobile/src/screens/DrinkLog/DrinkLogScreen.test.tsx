@@ -1,11 +1,5 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { pullToRefresh } from '../../../testing/crawlScreens';
 import { createPhoneWithDrinks } from '../../../testing/drinkPhone';
 import {
   createPhonePair,
@@ -15,12 +9,14 @@ import {
 import { addDrink } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
 import sample from '../../../testing/samples/export-v1.json';
-import { pressButton } from '../../../testing/userActions';
+import {
+  pressButton,
+  pullToRefresh,
+  runAccessibilityAction,
+} from '../../../testing/userActions';
 import { drinkRoutes } from '../../navigation/drinkRoutes';
 import { listAllDrinks } from '../../storage/drinks/drinkRepository';
 import { DrinkLogScreen } from './DrinkLogScreen';
-
-const user = userEvent.setup();
 
 function renderLog(phone: Phone) {
   return renderScreen(phone, {
@@ -139,7 +135,7 @@ it('undoes a repeat', async () => {
 it('deletes a drink on a long press', async () => {
   await renderLog(await createPhoneWithDrinks([{}]));
 
-  await user.longPress(await findPaleAleRow());
+  await userEvent.longPress(await findPaleAleRow());
 
   expect(await screen.findByText('No drinks logged yet')).toBeOnTheScreen();
 });
@@ -149,9 +145,7 @@ it('restores a drink that a screen reader deleted', async () => {
     { notes: 'Citrus', pubId: 'node/1' },
   ]);
   await renderLog(phone);
-  fireEvent(await findPaleAleRow(), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Delete' },
-  });
+  await runAccessibilityAction(/^Pale ale, 2.6 units/, 'Delete');
   await screen.findByText('No drinks logged yet');
 
   await pressButton('Undo');

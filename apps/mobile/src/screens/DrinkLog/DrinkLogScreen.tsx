@@ -8,7 +8,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { EmptyDrinkList } from '../../components/EmptyDrinkList';
+import { DrinksPlaceholder } from '../../components/DrinksPlaceholder';
 import { TabScreen } from '../../components/TabScreen';
 import { TextButton } from '../../components/TextButton';
 import { DrinkEntryRow } from '../../containers/DrinkEntryRow';
@@ -61,7 +61,7 @@ export function DrinkLogScreen() {
   const items = useMemo(() => buildHistoryItems(pages ?? []), [pages]);
 
   // The totals and chips above the history have queries of their own.
-  const reloadDrinks = () => dispatch(baseApi.util.invalidateTags(['Drink']));
+  const refetchDrinks = () => dispatch(baseApi.util.invalidateTags(['Drink']));
 
   return (
     <TabScreen
@@ -102,8 +102,8 @@ export function DrinkLogScreen() {
           </>
         }
         ListEmptyComponent={
-          <EmptyDrinkList
-            query={{ ...history, refetch: reloadDrinks }}
+          <DrinksPlaceholder
+            query={{ ...history, refetch: refetchDrinks }}
             title="No drinks logged yet"
             hint="Only you can see your log."
           >
@@ -116,7 +116,7 @@ export function DrinkLogScreen() {
               isDisabled={importState.isLoading}
               onPress={() => importData()}
             />
-          </EmptyDrinkList>
+          </DrinksPlaceholder>
         }
       />
       <ImportOutcomeDialog importState={importState} />

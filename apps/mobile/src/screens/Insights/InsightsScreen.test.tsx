@@ -1,14 +1,17 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildDrink } from '../../../testing/drinkFactory';
 import { createPhoneWithDrinks } from '../../../testing/drinkPhone';
 import type { Phone } from '../../../testing/phone';
 import { updateDrink } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
-import { findButton, pressButton } from '../../../testing/userActions';
+import {
+  findButton,
+  pressButton,
+  pressControl,
+} from '../../../testing/userActions';
 import { drinkRoutes } from '../../navigation/drinkRoutes';
 
-const user = userEvent.setup();
 const FIFTEEN_UNITS = { volumeMl: 1500, abv: 10 };
 
 function renderInsights(phone: Phone) {
@@ -64,7 +67,7 @@ it('changes both weeks when a drink moves from Monday to the Sunday before', asy
 it('switches the chart to pints', async () => {
   await renderInsights(await createPhoneWithDrinks([{}]));
 
-  await user.press(await screen.findByRole('radio', { name: 'Pints' }));
+  await pressControl('radio', 'Pints');
 
   expect(await findButton('11 to 17 January. 1 pint')).toBeOnTheScreen();
 });
@@ -104,7 +107,7 @@ it('counts the weeks over a personal limit', async () => {
   await renderInsights(await createPhoneWithDrinks([{}, {}]));
   await pressButton('Your weekly limit, None');
 
-  await user.press(screen.getByRole('radio', { name: '5 units' }));
+  await pressControl('radio', '5 units');
 
   expect(
     await screen.findByLabelText('Over your 5-unit limit: 1 week'),

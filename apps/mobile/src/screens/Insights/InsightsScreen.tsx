@@ -3,11 +3,11 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { EmptyDrinkList } from '../../components/EmptyDrinkList';
+import { DrinksPlaceholder } from '../../components/DrinksPlaceholder';
 import { Icon } from '../../components/Icon';
+import { LinkRow } from '../../components/LinkRow';
 import { RowGroup } from '../../components/RowGroup';
 import { StackScreen } from '../../components/StackScreen';
-import { LinkRow } from '../../containers/LinkRow';
 import { SettingRow } from '../../containers/SettingRow';
 import { GUIDELINE_UNITS } from '../../domain/drinks/units';
 import { formatCount } from '../../domain/formatting';
@@ -45,7 +45,7 @@ export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>) {
           </>
         )}
         {!statistics && !statisticsQuery.isLoading && (
-          <EmptyDrinkList
+          <DrinksPlaceholder
             query={statisticsQuery}
             icon={faChartSimple}
             title="Nothing to chart yet"

@@ -1,10 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildCrawl } from '../../../testing/crawlFactory';
-import { createOwnerPhone } from '../../../testing/crawlScreens';
+import { createOwnerPhone } from '../../../testing/crawlPhone';
 import { createPhone, type Phone } from '../../../testing/phone';
 import { saveAndShareCrawl } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
+import { findButton, pressButton } from '../../../testing/userActions';
 import { RootStack } from '../../navigation/RootStack';
 import { JoinCrawlScreen } from './JoinCrawlScreen';
 
@@ -39,7 +41,7 @@ it('previews a pasted link', async () => {
   guest.services.clipboard.setText(crawl.shareUrl!);
   await renderJoinCrawl(guest);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Paste code or link' }));
+  await pressButton('Paste code or link');
 
   expect(await screen.findByText('Birthday crawl')).toBeOnTheScreen();
 });
@@ -47,7 +49,7 @@ it('previews a pasted link', async () => {
 it('explains a clipboard that holds no code', async () => {
   await renderJoinCrawl(await createPhone());
 
-  fireEvent.press(screen.getByRole('button', { name: 'Paste code or link' }));
+  await pressButton('Paste code or link');
 
   expect(
     await screen.findByText('Copy the code or the link first'),
@@ -72,14 +74,23 @@ it.each(['droppedRequest', 'timeout', 'captivePortal'] as const)(
   },
 );
 
+it('announces an unknown code to screen readers', async () => {
+  await renderJoinCrawl(await createPhone(), 'ZZZZZZ');
+
+  await screen.findByText('Code not found');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Code not found',
+  );
+});
+
 it('retries with the same code', async () => {
   const { guest, code } = await createInvitation();
   guest.services.http.setFailure('timeout');
   await renderJoinCrawl(guest, code);
-  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  await screen.findByText('Needs connection');
   guest.services.http.clearFailure();
 
-  fireEvent.press(retryButton);
+  await pressButton('Try again');
 
   expect(await screen.findByText('Birthday crawl')).toBeOnTheScreen();
 });
@@ -88,7 +99,7 @@ it('asks a signed-out guest to sign in before joining', async () => {
   const { guest, code } = await createInvitation();
   const { unhandledRoutes } = await renderJoinCrawl(guest, code);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Join' }));
+  await pressButton('Join');
 
   expect(unhandledRoutes).toMatchObject([{ name: 'SignIn' }]);
 });
@@ -97,7 +108,7 @@ it('opens the crawl after joining', async () => {
   const { guest, crawl, code } = await createInvitation('guest@example.com');
   const { unhandledRoutes } = await renderJoinCrawl(guest, code);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Join' }));
+  await pressButton('Join');
 
   await waitFor(() =>
     expect(unhandledRoutes).toMatchObject([
@@ -111,7 +122,5 @@ it('offers to open a crawl that the user already has', async () => {
 
   await renderJoinCrawl(owner, code);
 
-  expect(
-    await screen.findByRole('button', { name: 'Open crawl' }),
-  ).toBeOnTheScreen();
+  expect(await findButton('Open crawl')).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { createPhone } from '../../../testing/phone';
 import { renderScreen } from '../../../testing/render';
+import { pressButton } from '../../../testing/userActions';
 import { LocationExplainerScreen } from './LocationExplainerScreen';
 
 describe('LocationExplainerScreen', () => {
@@ -19,7 +18,7 @@ describe('LocationExplainerScreen', () => {
         .mockResolvedValue('denied');
       await renderScreen(phone, { content: <LocationExplainerScreen /> });
 
-      await userEvent.press(screen.getByRole('button', { name }));
+      await pressButton(name);
 
       expect(requestPermission).toHaveBeenCalledTimes(expectedPromptCount);
       expect(phone.store.getState().settings.locationExplained).toBe(true);

@@ -1,10 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { moveMap, pressByLabel } from '../../../testing/discoveryScreens';
+import { moveMap } from '../../../testing/discoveryScreens';
 import { createPhone } from '../../../testing/phone';
 import { updateMark } from '../../../testing/phoneActions';
 import { buildPub, buildPubs, LEEDS } from '../../../testing/pubFactory';
 import { renderScreen } from '../../../testing/render';
+import {
+  findButton,
+  pressButton,
+  pressControl,
+  runAccessibilityAction,
+} from '../../../testing/userActions';
 import type { MarkChanges } from '../../domain/pubs/marks';
 import type { Pub } from '../../domain/pubs/pub';
 import { listCrawls } from '../../storage/crawls/crawlRepository';
@@ -19,14 +25,15 @@ async function renderMyPubs(
   for (const pub of pubs) {
     await updateMark(phone, changes, pub.id);
   }
-  await renderScreen(phone, { tab: 'MyPubs', content: <MyPubsScreen /> });
-  return phone;
+  const { unhandledRoutes } = await renderScreen(phone, {
+    tab: 'MyPubs',
+    content: <MyPubsScreen />,
+  });
+  return { ...phone, unhandledRoutes };
 }
 
 async function removeRow(label: RegExp) {
-  fireEvent(await screen.findByLabelText(label), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Remove' },
-  });
+  await runAccessibilityAction(label, 'Remove');
   await screen.findByText('Save pubs from Discover');
 }
 
@@ -52,10 +59,10 @@ describe('MyPubsScreen', () => {
   it('restores the date of the visit on Undo', async () => {
     const visit = { visited: true, visitedAt: '2026-06-01T18:00:00.000Z' };
     const { documents } = await renderMyPubs([buildPub()], visit);
-    await pressByLabel('Visited (1)');
+    await pressControl('tab', 'Visited (1)');
     await removeRow(/^The Crown/);
 
-    await pressByLabel('Undo');
+    await pressButton('Undo');
     await screen.findByText('The Crown');
 
     expect(await documents.read(marksDocument)).toMatchObject({
@@ -72,7 +79,7 @@ describe('MyPubsScreen', () => {
   it('shows the segment on a map', async () => {
     await renderMyPubs(buildPubs(2));
 
-    await pressByLabel('Map');
+    await pressButton('Map');
     moveMap(LEEDS, 17);
 
     expect(screen.getAllByTestId('map-marker-pub')).toHaveLength(2);
@@ -88,28 +95,27 @@ describe('MyPubsScreen', () => {
     await screen.findByText("Couldn't load your pubs");
     getItem.mockRestore();
 
-    await pressByLabel('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('The Crown')).toBeOnTheScreen();
   });
 
   it('makes one crawl on a double tap', async () => {
-    const { database } = await renderMyPubs(buildPubs(2));
-    const button = await screen.findByLabelText('Make a crawl from these');
+    const { database, unhandledRoutes } = await renderMyPubs(buildPubs(2));
+    const button = await findButton('Make a crawl from these');
 
     fireEvent.press(button);
     fireEvent.press(button);
 
-    await waitFor(async () =>
-      expect(await listCrawls(database)).toHaveLength(1),
-    );
+    await waitFor(() => expect(unhandledRoutes).not.toEqual([]));
+    expect(await listCrawls(database)).toHaveLength(1);
   });
 
   it('makes a crawl from the pubs that are still trading', async () => {
     const closedPub = buildPub({ id: 'way/1', isClosed: true });
     const { database } = await renderMyPubs([...buildPubs(2), closedPub]);
 
-    await pressByLabel('Make a crawl from these');
+    await pressButton('Make a crawl from these');
 
     await waitFor(async () =>
       expect(await listCrawls(database)).toMatchObject([

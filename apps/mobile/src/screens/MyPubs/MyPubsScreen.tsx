@@ -10,7 +10,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { MARK_APPEARANCE } from '../../components/markAppearance';
 import { OfflineLabel } from '../../components/OfflineLabel';
-import { Segments } from '../../components/Segments';
 import { SkeletonList } from '../../components/SkeletonList';
 import { TabScreen } from '../../components/TabScreen';
 import { MARK_KINDS, type MarkKind } from '../../domain/pubs/marks';
@@ -18,6 +17,7 @@ import { useDistanceOrigin } from '../../hooks/useDistanceOrigin';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { MarkedPubList } from './components/MarkedPubList';
 import { MarkedPubMap } from './components/MarkedPubMap';
+import { Segments } from './components/Segments';
 import { useMarkedPubs } from './hooks/useMarkedPubs';
 
 const EMPTY_HINTS: Record<MarkKind, string> = {
@@ -32,7 +32,7 @@ export function MyPubsScreen() {
   const isOnline = useIsOnline();
   const tabBarHeight = useBottomTabBarHeight();
   const { origin } = useDistanceOrigin();
-  const { pubsByKind, isLoading, hasFailed, reloadPubs } =
+  const { pubsByKind, isLoading, hasFailed, refetchPubs } =
     useMarkedPubs(origin);
   const [kind, setKind] = useState<MarkKind>('favourite');
   const [isMapShown, setIsMapShown] = useState(false);
@@ -57,7 +57,7 @@ export function MyPubsScreen() {
         ]}
       >
         {hasFailed ? (
-          <ErrorState title="Couldn't load your pubs" onRetry={reloadPubs} />
+          <ErrorState title="Couldn't load your pubs" onRetry={refetchPubs} />
         ) : (
           <EmptyState
             icon={MARK_APPEARANCE[kind].icon}

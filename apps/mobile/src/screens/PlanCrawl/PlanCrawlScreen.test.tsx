@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createCrawlPhone, listStopNames } from '../../../testing/crawlScreens';
+import { createPhoneWithCrawls } from '../../../testing/crawlPhone';
+import { listStopNames } from '../../../testing/crawlScreens';
 import { createPhone, type Phone } from '../../../testing/phone';
-import { buildMark, buildPubs } from '../../../testing/pubFactory';
+import { updateMark } from '../../../testing/phoneActions';
+import { buildPubs } from '../../../testing/pubFactory';
 import { renderScreen } from '../../../testing/render';
-import { pressButton } from '../../../testing/userActions';
+import { findButton, pressButton } from '../../../testing/userActions';
 import type { Pub } from '../../domain/pubs/pub';
 import { crawlRoutes } from '../../navigation/crawlRoutes';
-import { marksDocument } from '../../storage/pubs/marks';
 import { filtersChanged } from '../../store/pubs/discoverSlice';
 
 function renderPlanner(phone: Phone, start?: Pub) {
@@ -18,7 +19,7 @@ function renderPlanner(phone: Phone, start?: Pub) {
 }
 
 it('plans four stops from the user by default', async () => {
-  await renderPlanner(await createCrawlPhone([]));
+  await renderPlanner(await createPhoneWithCrawls([]));
 
   await waitFor(() =>
     expect(listStopNames()).toEqual(['Pub 1', 'Pub 2', 'Pub 3', 'Pub 4']),
@@ -26,7 +27,7 @@ it('plans four stops from the user by default', async () => {
 });
 
 it('starts from a chosen pub', async () => {
-  await renderPlanner(await createCrawlPhone([]), buildPubs(10).at(-1));
+  await renderPlanner(await createPhoneWithCrawls([]), buildPubs(10).at(-1));
 
   await waitFor(() =>
     expect(listStopNames()).toEqual(['Pub 10', 'Pub 9', 'Pub 8', 'Pub 7']),
@@ -34,10 +35,8 @@ it('starts from a chosen pub', async () => {
 });
 
 it('offers a saved pub as the start', async () => {
-  const phone = await createCrawlPhone([]);
-  await phone.documents.update(marksDocument, () => ({
-    'node/9': buildMark({ pubId: 'node/9', favourite: true }),
-  }));
+  const phone = await createPhoneWithCrawls([]);
+  await updateMark(phone, { favourite: true }, 'node/9');
   await renderPlanner(phone);
 
   await pressButton('From here');
@@ -47,7 +46,7 @@ it('offers a saved pub as the start', async () => {
 });
 
 it('shuffles in another pub', async () => {
-  await renderPlanner(await createCrawlPhone([]));
+  await renderPlanner(await createPhoneWithCrawls([]));
 
   await pressButton('Shuffle');
 
@@ -55,7 +54,7 @@ it('shuffles in another pub', async () => {
 });
 
 it('saves an editable draft', async () => {
-  await renderPlanner(await createCrawlPhone([]));
+  await renderPlanner(await createPhoneWithCrawls([]));
   await screen.findByText('Pub 4');
 
   await pressButton('Save and edit');
@@ -66,13 +65,13 @@ it('saves an editable draft', async () => {
 });
 
 it('says when fewer pubs match than were asked for', async () => {
-  await renderPlanner(await createCrawlPhone([], buildPubs(3)));
+  await renderPlanner(await createPhoneWithCrawls([], buildPubs(3)));
 
   expect(await screen.findByText(/Only 3 pubs match/)).toBeOnTheScreen();
 });
 
 it('finds more pubs by looking further', async () => {
-  await renderPlanner(await createCrawlPhone([], buildPubs(4, 900)));
+  await renderPlanner(await createPhoneWithCrawls([], buildPubs(4, 900)));
 
   await pressButton('Look further');
 
@@ -80,7 +79,7 @@ it('finds more pubs by looking further', async () => {
 });
 
 it("starts with Discover's filters", async () => {
-  const phone = await createCrawlPhone([]);
+  const phone = await createPhoneWithCrawls([]);
   phone.dispatch(filtersChanged(['dogFriendly']));
 
   await renderPlanner(phone);
@@ -89,14 +88,12 @@ it("starts with Discover's filters", async () => {
 });
 
 it('asks for a start when there is no location', async () => {
-  const phone = await createCrawlPhone([]);
+  const phone = await createPhoneWithCrawls([]);
   phone.services.location.setPermission('denied');
 
   await renderPlanner(phone);
 
-  expect(
-    await screen.findByRole('button', { name: 'Choose a start' }),
-  ).toBeOnTheScreen();
+  expect(await findButton('Choose a start')).toBeOnTheScreen();
 });
 
 it('recovers from a failed download', async () => {

@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressByLabel } from '../../../testing/discoveryScreens';
 import { createPhone, type Phone } from '../../../testing/phone';
 import { updateMark } from '../../../testing/phoneActions';
 import {
@@ -10,6 +9,7 @@ import {
   LEEDS,
 } from '../../../testing/pubFactory';
 import { renderScreen } from '../../../testing/render';
+import { pressButton, pressControl } from '../../../testing/userActions';
 import type { Pub } from '../../domain/pubs/pub';
 import { discoveryRoutes } from '../../navigation/discoveryRoutes';
 
@@ -48,7 +48,7 @@ describe('details', () => {
   it("expands to the week's hours", async () => {
     await renderPub({ openingPeriods: [buildOpeningPeriod('Sat', 12, 26)] });
 
-    await pressByLabel(/^Opening hours/);
+    await pressButton(/^Opening hours/);
 
     expect(screen.getByText('12:00–02:00')).toBeOnTheScreen();
   });
@@ -73,7 +73,7 @@ describe('details', () => {
       website: 'https://crown.example',
     });
 
-    await pressByLabel(label);
+    await pressButton(label);
 
     expect(phone.services.links.openedUrls).toEqual([expectedUrl]);
   });
@@ -112,7 +112,7 @@ describe('details', () => {
     await screen.findByText("Couldn't load this pub");
     phone.services.http.clearFailure();
 
-    await pressByLabel('Try again');
+    await pressButton('Try again');
 
     expect(
       await screen.findByRole('heading', { name: 'The Crown' }),
@@ -132,7 +132,7 @@ describe('marks', () => {
     await updateMark(phone, { wantToVisit: true });
     await renderDetail(phone);
 
-    await pressByLabel('Visited');
+    await pressControl('checkbox', 'Visited');
 
     await waitFor(() =>
       expect(
@@ -147,7 +147,7 @@ describe('marks', () => {
       .spyOn(phone.services.keyValueStore, 'setItem')
       .mockRejectedValue(new Error('disk full'));
 
-    await pressByLabel('Favourite');
+    await pressControl('checkbox', 'Favourite');
 
     expect(await screen.findByText(/^Couldn't save that/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Favourite')).not.toBeChecked();
@@ -156,14 +156,14 @@ describe('marks', () => {
 
 describe('reports', () => {
   async function reportQuiz(dayName: string) {
-    await pressByLabel(/^Report quiz night/);
-    await pressByLabel(dayName);
+    await pressButton(/^Report quiz night/);
+    await pressControl('radio', dayName);
   }
 
   it('asks a signed-out user to sign in', async () => {
     const { unhandledRoutes } = await renderDetail(await createPhone());
 
-    await pressByLabel('Are dogs welcome? Yes');
+    await pressControl('radio', 'Are dogs welcome? Yes');
 
     expect(unhandledRoutes).toMatchObject([{ name: 'SignIn' }]);
   });
@@ -200,7 +200,7 @@ describe('reports', () => {
   it('sends an offline answer when the connection returns', async () => {
     const { services } = await renderPub();
     act(() => services.connectivity.setIsOnline(false));
-    await pressByLabel('Are dogs welcome? Yes');
+    await pressControl('radio', 'Are dogs welcome? Yes');
     await screen.findByText('Waiting to send');
 
     act(() => services.connectivity.setIsOnline(true));
@@ -211,7 +211,7 @@ describe('reports', () => {
   it('corrects a known feature', async () => {
     await renderPub({ beerGarden: true });
 
-    await pressByLabel('Is there a beer garden? No');
+    await pressControl('radio', 'Is there a beer garden? No');
 
     await waitFor(() =>
       expect(screen.queryByText('Beer garden')).not.toBeOnTheScreen(),

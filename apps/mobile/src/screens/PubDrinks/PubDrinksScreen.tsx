@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppList } from '../../components/AppList';
 import { Button } from '../../components/Button';
-import { EmptyDrinkList } from '../../components/EmptyDrinkList';
+import { DrinksPlaceholder } from '../../components/DrinksPlaceholder';
 import { PubSign } from '../../components/PubSign/PubSign';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StackScreen } from '../../components/StackScreen';
 import { DrinkEntryRow } from '../../containers/DrinkEntryRow';
-import { formatRating } from '../../domain/drinks/drinkLabels';
+import { formatRating } from '../../domain/drinks/drinkText';
 import type { RatedTotals } from '../../domain/drinks/totals';
 import { formatCount } from '../../domain/formatting';
 import { formatRelativeDate, getUkDate } from '../../domain/ukTime';
@@ -82,7 +82,7 @@ export function PubDrinksScreen({
           )
         }
         ListEmptyComponent={
-          <EmptyDrinkList
+          <DrinksPlaceholder
             query={history}
             title="No drinks logged here"
             hint="Your ratings and tasting notes for this pub will show here."

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SAMPLE_PUBS } from '../../../dev/fakeApi/sampleData';
-import { pressByLabel } from '../../../testing/discoveryScreens';
 import { createPhone, type Phone } from '../../../testing/phone';
 import { listRequestedRoutes } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
+import { pressButton } from '../../../testing/userActions';
 import { discoveryRoutes } from '../../navigation/discoveryRoutes';
 
 function renderSearch(phone: Phone) {
@@ -33,7 +33,7 @@ describe('SearchScreen', () => {
     const { navigation } = await renderSearch(await createPhone());
 
     typeQuery('cr');
-    await pressByLabel(/^The Crown/);
+    await pressButton(/^The Crown/);
 
     expect(navigation.getCurrentRoute()?.params).toEqual({ pubId: 'node/1' });
   });
@@ -120,7 +120,7 @@ describe('SearchScreen', () => {
     await screen.findByText("Couldn't search");
     phone.services.http.clearFailure();
 
-    await pressByLabel('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('The Crown')).toBeOnTheScreen();
   });
@@ -130,9 +130,9 @@ describe('recent searches', () => {
   async function renderAfterPickingPub() {
     await renderSearch(await createPhone());
     typeQuery('crown');
-    await pressByLabel(/^The Crown/);
-    await pressByLabel('Back');
-    await pressByLabel('Clear search');
+    await pressButton(/^The Crown/);
+    await pressButton('Back');
+    await pressButton('Clear search');
   }
 
   it('lists a picked pub under the empty field', async () => {
@@ -144,7 +144,7 @@ describe('recent searches', () => {
   it('can be cleared', async () => {
     await renderAfterPickingPub();
 
-    await pressByLabel('Clear recent searches');
+    await pressButton('Clear recent searches');
 
     expect(await screen.findByText('Where to?')).toBeOnTheScreen();
   });

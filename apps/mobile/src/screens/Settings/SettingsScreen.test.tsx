@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Failure } from '../../../dev/fakeApi/faultyHttp';
 import { FakeApiError } from '../../../dev/fakeApi/route';
@@ -6,7 +6,7 @@ import { createPhoneWithDrinks } from '../../../testing/drinkPhone';
 import { createPhone, type Phone } from '../../../testing/phone';
 import { listRequestedRoutes } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
-import { pressButton } from '../../../testing/userActions';
+import { pressButton, pressControl } from '../../../testing/userActions';
 import { settingsRoutes } from '../../navigation/settingsRoutes';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -22,16 +22,14 @@ function renderSettings(phone: Phone) {
 }
 
 function pressDrinkSwitch() {
-  return userEvent.press(
-    screen.getByRole('switch', { name: 'Sync drink log' }),
-  );
+  return pressControl('switch', 'Sync drink log');
 }
 
 it('shows the radius in the chosen distance unit', async () => {
   await renderSettings(await createPhone());
   await pressButton('Distances, Kilometres');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Miles' }));
+  await pressControl('radio', 'Miles');
 
   expect(
     await screen.findByLabelText('Default radius, 0.9 mi'),

@@ -5,6 +5,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { FakeApiError } from '../../../dev/fakeApi/route';
 import {
@@ -15,7 +16,7 @@ import {
 } from '../../../testing/phone';
 import { addDrink, listRequestedRoutes } from '../../../testing/phoneActions';
 import { renderScreen } from '../../../testing/render';
-import { pressButton } from '../../../testing/userActions';
+import { findButton, pressButton } from '../../../testing/userActions';
 import { Button } from '../../components/Button';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { settingsRoutes } from '../../navigation/settingsRoutes';
@@ -23,7 +24,6 @@ import { listAllDrinks } from '../../storage/drinks/drinkRepository';
 import { signInApi } from '../../store/account/signInApi';
 
 const EMAIL = 'sam@example.com';
-const user = userEvent.setup();
 const shareAction = jest.fn();
 let phone: Phone;
 
@@ -43,7 +43,7 @@ async function openSignIn() {
 }
 
 async function requestCode() {
-  await user.paste(screen.getByLabelText('Email'), EMAIL);
+  await userEvent.paste(screen.getByLabelText('Email'), EMAIL);
   await pressButton('Email me a code');
 }
 
@@ -64,7 +64,7 @@ describe('on a phone with no account', () => {
 
     await enterCode();
 
-    await screen.findByRole('button', { name: 'Share' });
+    await findButton('Share');
     expect(shareAction).toHaveBeenCalledTimes(1);
   });
 
@@ -133,6 +133,17 @@ describe('on a phone with no account', () => {
     await enterCode('000000');
 
     expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
+  });
+
+  it('announces a wrong code to screen readers', async () => {
+    await requestCode();
+
+    await enterCode('000000');
+
+    await screen.findByRole('alert');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "That code isn't right. Try again.",
+    );
   });
 
   it('says when a code has expired', async () => {

@@ -11,15 +11,15 @@ import { sizes, spacing } from '../../theme/metrics';
 import { CodeStep } from './components/CodeStep';
 import { EmailStep } from './components/EmailStep';
 
-/** Below this viewport height, as with the keyboard open, the picture would push the field out of view. */
-const MIN_PICTURE_VIEWPORT_HEIGHT = 480;
+/** Below this viewport height, as with the keyboard open, the icon would push the field out of view. */
+const MIN_ICON_VIEWPORT_HEIGHT = 480;
 
 export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
   const { isSignedIn } = useSession();
   const isOnline = useIsOnline();
   const [email, setEmail] = useState('');
   const [step, setStep] = useState<'email' | 'code'>('email');
-  const [hasPicture, setHasPicture] = useState(true);
+  const [hasIcon, setHasIcon] = useState(true);
 
   useEffect(() => {
     if (isSignedIn) {
@@ -47,21 +47,19 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         onLayout={({ nativeEvent }) =>
-          setHasPicture(
-            nativeEvent.layout.height >= MIN_PICTURE_VIEWPORT_HEIGHT,
-          )
+          setHasIcon(nativeEvent.layout.height >= MIN_ICON_VIEWPORT_HEIGHT)
         }
       >
         {step === 'email' ? (
           <EmailStep
-            hasPicture={hasPicture}
+            hasIcon={hasIcon}
             reason={route.params?.reason}
             initialEmail={email}
             onContinue={showCodeStep}
           />
         ) : (
           <CodeStep
-            hasPicture={hasPicture}
+            hasIcon={hasIcon}
             email={email}
             onChangeEmail={() => setStep('email')}
           />

@@ -68,7 +68,11 @@ export function WeekSummaryScreen({
     <StackScreen title="Week summary">
       <ScrollView contentContainerStyle={styles.content}>
         <Card>
-          <AppText variant="metadata" color="textMuted" aria-live="polite">
+          <AppText
+            variant="metadata"
+            color="textMuted"
+            accessibilityLiveRegion="polite"
+          >
             {formatWeekRange(weekStart, today)}
           </AppText>
           <DrinkFigure tenths={totals.unitTenths} metric="units" />

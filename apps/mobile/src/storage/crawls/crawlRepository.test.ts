@@ -3,7 +3,7 @@ import {
   buildCrawlId,
   walkCrawl,
 } from '../../../testing/crawlFactory';
-import { createCrawlPhone } from '../../../testing/crawlScreens';
+import { createPhoneWithCrawls } from '../../../testing/crawlPhone';
 import { addDrink } from '../../../testing/phoneActions';
 import { drinks } from '../drinks/tables';
 import { changeCrawlId, listCrawls } from './crawlRepository';
@@ -13,7 +13,7 @@ describe('changeCrawlId', () => {
   const newCrawlId = buildCrawlId(2);
 
   it('keeps the stops and the progress', async () => {
-    const { database } = await createCrawlPhone([crawl]);
+    const { database } = await createPhoneWithCrawls([crawl]);
 
     await changeCrawlId(database, crawl.id, newCrawlId);
 
@@ -21,7 +21,7 @@ describe('changeCrawlId', () => {
   });
 
   it("keeps the crawl's drinks", async () => {
-    const phone = await createCrawlPhone([crawl]);
+    const phone = await createPhoneWithCrawls([crawl]);
     await addDrink(phone, { loggedAt: '2027-01-16T19:45:00.000Z' });
 
     await changeCrawlId(phone.database, crawl.id, newCrawlId);

@@ -7,7 +7,7 @@ import {
   CRAWL_START,
   walkCrawl,
 } from '../../../testing/crawlFactory';
-import { createCrawlPhone } from '../../../testing/crawlScreens';
+import { createPhoneWithCrawls } from '../../../testing/crawlPhone';
 import { restartPhone, type Phone } from '../../../testing/phone';
 import type { CrawlAction } from '../../domain/crawls/crawlAction';
 import { markCrawlDeleted } from '../../domain/crawls/lifecycle';
@@ -27,7 +27,7 @@ function sendAction(phone: Phone, action: CrawlAction) {
 }
 
 it('refuses a second active crawl and stores nothing', async () => {
-  const phone = await createCrawlPhone([
+  const phone = await createPhoneWithCrawls([
     buildCrawl(),
     walkCrawl(buildCrawl({ id: buildCrawlId(2), name: 'Quiz circuit' })),
   ]);
@@ -44,7 +44,7 @@ it('refuses a second active crawl and stores nothing', async () => {
 });
 
 it('keeps both of two simultaneous additions', async () => {
-  const phone = await createCrawlPhone([buildCrawl()]);
+  const phone = await createPhoneWithCrawls([buildCrawl()]);
 
   await Promise.all(
     [4, 5].map(pubNumber =>
@@ -58,7 +58,7 @@ it('keeps both of two simultaneous additions', async () => {
 });
 
 it('keeps progress through a restart', async () => {
-  const phone = await createCrawlPhone([walkCrawl(buildCrawl())]);
+  const phone = await createPhoneWithCrawls([walkCrawl(buildCrawl())]);
   const { data: expected } = await sendAction(phone, {
     type: 'arrive',
     stopId: buildStopId(1),
@@ -70,7 +70,7 @@ it('keeps progress through a restart', async () => {
 });
 
 it('refuses a change to a crawl whose deletion is queued', async () => {
-  const phone = await createCrawlPhone([
+  const phone = await createPhoneWithCrawls([
     markCrawlDeleted(buildSharedCrawl(), CRAWL_START),
   ]);
 

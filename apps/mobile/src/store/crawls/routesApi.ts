@@ -6,8 +6,8 @@ import {
   type LegsByKey,
 } from '../../domain/crawls/leg';
 import type { DistanceMatrix } from '../../domain/crawls/localSearch';
-import { getSurroundingArea } from '../../domain/crawls/suggestions';
 import type { Coordinate } from '../../domain/geo';
+import { getSurroundingArea } from '../../domain/pubs/nearby';
 import { listLegs, saveLegs } from '../../storage/crawls/legRepository';
 import { isAreaFetched } from '../../storage/pubs/areaCache';
 import { baseApi, createQueryFn } from '../baseApi';

@@ -1,4 +1,5 @@
 import { findDrinkContext } from '../../domain/crawls/drinkContext';
+import { getCoordinate } from '../../domain/geo';
 import type { Pub } from '../../domain/pubs/pub';
 import type { LocationFix } from '../../services/location';
 import { listCrawls } from '../../storage/crawls/crawlRepository';
@@ -43,8 +44,7 @@ async function listNearbyPubs(
     return [];
   }
   return listPubsInArea(database, {
-    lat: fix.lat,
-    lon: fix.lon,
+    ...getCoordinate(fix),
     radiusM: NEAREST_PUB_RADIUS_M,
     includeBars: true,
   });

@@ -17,11 +17,11 @@ import { drinksApi } from './drinksApi';
 const NOW = new Date('2027-01-16T20:00:00.000Z');
 
 function buildFix(
-  metresNorth: number,
+  distanceM: number,
   overrides?: Partial<LocationFix>,
 ): LocationFix {
   return {
-    ...buildCoordinate(metresNorth),
+    ...buildCoordinate(distanceM),
     accuracyM: 10,
     isApproximate: false,
     timestampMs: NOW.getTime(),
@@ -58,7 +58,8 @@ describe('listDrinkHistory', () => {
     ).unwrap();
 
     const keys = buildHistoryItems(pages).map(item => item.key);
-    expect([keys.length, new Set(keys).size]).toEqual([61, 61]);
+    expect(keys).toHaveLength(61);
+    expect(new Set(keys).size).toBe(61);
   });
 });
 

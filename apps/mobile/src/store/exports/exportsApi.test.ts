@@ -77,7 +77,8 @@ it('keeps an edit made after the export', async () => {
 });
 
 it('takes a newer edit from the file', async () => {
-  const [oldPhone, newPhone] = [await createPhone(), await createPhone()];
+  const oldPhone = await createPhone();
+  const newPhone = await createPhone();
   const drink = await addDrink(oldPhone);
   await importText(newPhone, await exportText(oldPhone));
   await updateDrink(oldPhone, drink, { name: 'Stout' });

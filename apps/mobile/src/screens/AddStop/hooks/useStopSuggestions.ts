@@ -1,16 +1,11 @@
 import type { CrawlWithPubs, StopWithPub } from '../../../domain/crawls/crawl';
 import { createVisit } from '../../../domain/crawls/schedule';
-import {
-  getSurroundingArea,
-  selectSuggestions,
-} from '../../../domain/crawls/suggestions';
-import type { PubFilter } from '../../../domain/pubs/filters';
+import { selectSuggestions } from '../../../domain/crawls/suggestions';
+import { getSurroundingArea } from '../../../domain/pubs/nearby';
 import { useDistanceOrigin } from '../../../hooks/useDistanceOrigin';
 import { useItinerary } from '../../../hooks/useItinerary';
 import { useNearbyPubs } from '../../../hooks/useNearbyPubs';
 import { useSavedPubs } from '../../../hooks/useSavedPubs';
-
-const NO_FILTERS: PubFilter[] = [];
 
 /** Pubs near the last stop, or near the one being replaced, that are not shut at its time. */
 export function useStopSuggestions(
@@ -22,10 +17,7 @@ export function useStopSuggestions(
   const referencePub = (replacedStop ?? crawl.stops.at(-1))?.pub;
   const origin = referencePub ?? userOrigin;
   const savedPubs = useSavedPubs(origin);
-  const nearby = useNearbyPubs(
-    origin && getSurroundingArea(origin),
-    NO_FILTERS,
-  );
+  const nearby = useNearbyPubs(origin && getSurroundingArea(origin));
 
   const lastVisit = visits.at(-1);
   const visit = replacedStop

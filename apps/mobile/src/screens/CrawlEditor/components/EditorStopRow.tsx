@@ -14,7 +14,7 @@ import { formatStopOutcome } from '../../../domain/crawls/crawlText';
 import type { Leg } from '../../../domain/crawls/leg';
 import {
   checkVisitOpening,
-  isKnownShut,
+  isClosedDuringVisit,
   type Visit,
 } from '../../../domain/crawls/schedule';
 import { sizes } from '../../../theme/metrics';
@@ -60,7 +60,7 @@ export function EditorStopRow({
   };
   const editControls = (
     <>
-      {isKnownShut(checkVisitOpening(pub, visit)) && (
+      {isClosedDuringVisit(checkVisitOpening(pub, visit)) && (
         <TextButton
           label="Swap"
           accessibilityLabel={`Swap ${pub.name}`}
@@ -84,7 +84,12 @@ export function EditorStopRow({
       style={isDragged && shadows.floating}
     >
       {canEdit ? (
-        <SwipeRow itemName={pub.name} onRemove={removeStop}>
+        // A swipe would cancel the list's pan, which leaves its drag active.
+        <SwipeRow
+          itemName={pub.name}
+          isDisabled={isDragged}
+          onRemove={removeStop}
+        >
           <StopRow
             {...rowProps}
             onLongPress={onDragStart}

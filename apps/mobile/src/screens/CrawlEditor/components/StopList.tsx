@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
@@ -50,16 +50,16 @@ export function StopList({
   } | null>(null);
 
   // After a drag that moved nothing, the library reports the next pan as a drag of the same row.
-  const isDraggingRef = useRef(false);
+  const [isDragging, setIsDragging] = useState(false);
 
   function handleDragBegin() {
-    isDraggingRef.current = true;
+    setIsDragging(true);
     haptics.playFeedback('impact');
   }
 
   async function handleDragEnd({ data, from, to }: DragEndParams<StopWithPub>) {
-    const hasMoved = isDraggingRef.current && from !== to;
-    isDraggingRef.current = false;
+    const hasMoved = isDragging && from !== to;
+    setIsDragging(false);
     if (!hasMoved) {
       return;
     }
@@ -99,7 +99,8 @@ export function StopList({
       onDragEnd={handleDragEnd}
       refreshControl={
         isSignedIn && crawl.shareCode !== null ? (
-          <RefreshControl {...refreshProps} />
+          // On Android an enabled control takes over a downward drag of a row.
+          <RefreshControl {...refreshProps} enabled={!isDragging} />
         ) : undefined
       }
       containerStyle={styles.list}

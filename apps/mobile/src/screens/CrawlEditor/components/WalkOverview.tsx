@@ -2,23 +2,22 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faWandMagicSparkles } from '@fortawesome/free-solid-svg-icons/faWandMagicSparkles';
 
 import { Banner } from '../../../components/Banner';
-import { SectionHeader } from '../../../components/SectionHeader';
 import { Tag } from '../../../components/Tag';
 import { TextButton } from '../../../components/TextButton';
+import { StopListHeader } from '../../../containers/StopListHeader';
 import { isEditable, type CrawlWithPubs } from '../../../domain/crawls/crawl';
-import { formatTotalWalk } from '../../../domain/crawls/crawlText';
-import { sumWalks, type Leg } from '../../../domain/crawls/leg';
+import type { Leg } from '../../../domain/crawls/leg';
 import {
   checkVisitOpening,
-  isKnownShut,
+  isClosedDuringVisit,
   type Visit,
 } from '../../../domain/crawls/schedule';
 import { formatCount, formatDistance } from '../../../domain/formatting';
 import { useSettings } from '../../../hooks/useSettings';
-import { useOrderOptimisation } from '../hooks/useOrderOptimisation';
+import { useOrderOptimization } from '../hooks/useOrderOptimization';
 
 /** With the first stop fixed, two stops have only one order. */
-const MIN_OPTIMISED_STOP_COUNT = 3;
+const MIN_OPTIMIZED_STOP_COUNT = 3;
 
 interface WalkOverviewProps {
   crawl: CrawlWithPubs;
@@ -28,41 +27,37 @@ interface WalkOverviewProps {
 
 export function WalkOverview({ crawl, legs, visits }: WalkOverviewProps) {
   const { distanceUnit } = useSettings().settings;
-  const { isOptimising, optimiseStops, offer } = useOrderOptimisation(crawl);
-  const canOptimise =
+  const { isOptimizing, optimizeStops, offer } = useOrderOptimization(crawl);
+  const canOptimize =
     isEditable(crawl) &&
     crawl.state !== 'active' &&
-    crawl.stops.length >= MIN_OPTIMISED_STOP_COUNT;
+    crawl.stops.length >= MIN_OPTIMIZED_STOP_COUNT;
 
-  const shutStopCount = crawl.stops.filter(({ pub, position }) =>
-    isKnownShut(checkVisitOpening(pub, visits[position])),
+  const closedStopCount = crawl.stops.filter(({ pub, position }) =>
+    isClosedDuringVisit(checkVisitOpening(pub, visits[position])),
   ).length;
 
   return (
     <>
-      <SectionHeader
-        title={formatCount(crawl.stops.length, 'stop')}
-        subtitle={
-          legs.length > 0
-            ? formatTotalWalk(sumWalks(legs), distanceUnit)
-            : undefined
-        }
+      <StopListHeader
+        stopCount={crawl.stops.length}
+        legs={legs}
         trailing={
-          canOptimise && (
+          canOptimize && (
             <TextButton
-              label={isOptimising ? 'Optimising…' : 'Optimise order'}
+              label={isOptimizing ? 'Optimising…' : 'Optimise order'}
               icon={faWandMagicSparkles}
-              isDisabled={isOptimising}
-              onPress={optimiseStops}
+              isDisabled={isOptimizing}
+              onPress={optimizeStops}
             />
           )
         }
       />
-      {shutStopCount > 0 && (
+      {closedStopCount > 0 && (
         <Tag
           icon={faClock}
           tone="warning"
-          label={`${formatCount(shutStopCount, 'pub')} won't be open for your whole stay`}
+          label={`${formatCount(closedStopCount, 'pub')} won't be open for your whole stay`}
         />
       )}
       {offer && (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -8,6 +7,7 @@ import { OpeningStatus } from '../../../containers/OpeningStatus';
 import { formatLeg } from '../../../domain/crawls/crawlText';
 import type { Walk } from '../../../domain/crawls/leg';
 import type { Pub } from '../../../domain/pubs/pub';
+import { useOpenPub } from '../../../hooks/useOpenPub';
 import { useSettings } from '../../../hooks/useSettings';
 import { spacing } from '../../../theme/metrics';
 
@@ -27,7 +27,7 @@ export function Destination({
   isUpNext,
   showsOpeningStatus,
 }: DestinationProps) {
-  const navigation = useNavigation();
+  const openPub = useOpenPub();
   const { distanceUnit } = useSettings().settings;
   const walkText = walk
     ? formatLeg(walk, distanceUnit)
@@ -38,7 +38,7 @@ export function Destination({
   return (
     <Touchable
       accessibilityLabel={`${title}, ${detailText}`}
-      onPress={() => navigation.navigate('PubDetail', { pubId: pub.id })}
+      onPress={() => openPub(pub)}
       style={styles.row}
     >
       <PubSign pub={pub} size={isUpNext ? 44 : 52} />

@@ -14,8 +14,8 @@ import {
 import type { Pub } from '../../../domain/pubs/pub';
 import { useSettings } from '../../../hooks/useSettings';
 import { sizes, spacing } from '../../../theme/metrics';
+import { MANEUVER_ICONS } from '../maneuverIcons';
 import { DirectionsSheet } from './DirectionsSheet';
-import { MANEUVER_ICONS } from './maneuverIcons';
 
 interface DirectionsRowProps {
   pub: Pub;

@@ -17,7 +17,7 @@ import { useLocateUser } from '../../../hooks/useLocateUser';
 import { usePosition } from '../../../hooks/usePosition';
 import { useSettings } from '../../../hooks/useSettings';
 import { useServices } from '../../../services/ServicesContext';
-import { MANEUVER_ICONS } from './maneuverIcons';
+import { MANEUVER_ICONS } from '../maneuverIcons';
 
 interface DirectionsSheetProps {
   pub: Pub;

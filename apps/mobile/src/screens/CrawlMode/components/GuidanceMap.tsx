@@ -1,5 +1,4 @@
 import { faLocationArrow } from '@fortawesome/free-solid-svg-icons/faLocationArrow';
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import {
   createLegPolyline,
   createStopMarkers,
-} from '../../../containers/routeOverlays';
+} from '../../../components/map/routeOverlays';
 import { getElement } from '../../../domain/arrays';
 import {
   listArrivedStops,
@@ -15,8 +14,9 @@ import {
   type CrawlWithPubs,
 } from '../../../domain/crawls/crawl';
 import type { Guidance } from '../../../domain/crawls/guidance';
-import { getCoordinate, type Leg } from '../../../domain/crawls/leg';
-import type { Coordinate } from '../../../domain/geo';
+import type { Leg } from '../../../domain/crawls/leg';
+import { getCoordinate, type Coordinate } from '../../../domain/geo';
+import { useOpenPub } from '../../../hooks/useOpenPub';
 import type { MapCamera, MapPadding, MapPolyline } from '../../../services/map';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme/metrics';
@@ -37,7 +37,7 @@ export function GuidanceMap({
   padding,
 }: GuidanceMapProps) {
   const { MapView } = useServices();
-  const navigation = useNavigation();
+  const openPub = useOpenPub();
   const [revision, setRevision] = useState(0);
   // While the user explores the map, the camera is held at the value that it had when they began.
   const [heldCamera, setHeldCamera] = useState<{
@@ -97,7 +97,7 @@ export function GuidanceMap({
         markers={createStopMarkers(pubs, listStopStatuses(crawl))}
         polylines={[...upcomingPolylines, ...currentPolylines]}
         userPosition={userPosition}
-        onPressMarker={pubId => navigation.navigate('PubDetail', { pubId })}
+        onPressMarker={id => openPub({ id })}
         onRegionChange={(_region, isUserGesture) =>
           isUserGesture && setHeldCamera({ pubId: destination.id, camera })
         }

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { CrawlProgressBar } from '../../../components/CrawlProgressBar';
 import { Dialog } from '../../../components/Dialog';
 import { IconButton } from '../../../components/IconButton';
 import { TextButton } from '../../../components/TextButton';
-import { CrawlProgressBar } from '../../../containers/CrawlProgressBar';
 import { GroupStatus } from '../../../containers/GroupStatus';
 import type { CrawlWithPubs } from '../../../domain/crawls/crawl';
 import {
@@ -44,7 +44,7 @@ export function ProgressCard({ crawl }: ProgressCardProps) {
         />
         <AppText
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="section"
           maxFontSizeMultiplier={maxFontScale.compact}
           style={styles.title}

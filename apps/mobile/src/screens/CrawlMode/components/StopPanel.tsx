@@ -10,7 +10,7 @@ import {
 import type { Guidance } from '../../../domain/crawls/guidance';
 import {
   checkVisitOpening,
-  isKnownShut,
+  isClosedDuringVisit,
   type Visit,
 } from '../../../domain/crawls/schedule';
 import { ANIMATION_DURATION_MS, radii, spacing } from '../../../theme/metrics';
@@ -40,7 +40,7 @@ export function StopPanel({
   const insets = useSafeAreaInsets();
   const presentStop = findStop(crawl, crawl.presentStopId);
   const opening = checkVisitOpening(stop.pub, visit);
-  const hasWarning = isKnownShut(opening);
+  const hasWarning = isClosedDuringVisit(opening);
 
   return (
     <View

@@ -8,9 +8,12 @@ import {
   type StopWithPub,
 } from '../../../domain/crawls/crawl';
 import { getGuidance } from '../../../domain/crawls/guidance';
-import { getCoordinate } from '../../../domain/crawls/leg';
 import { isWithinArrivalRadius } from '../../../domain/crawls/legProgress';
-import { calculateDistanceM, type Coordinate } from '../../../domain/geo';
+import {
+  calculateDistanceM,
+  getCoordinate,
+  type Coordinate,
+} from '../../../domain/geo';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLegs } from '../../../hooks/useLegs';
 import { usePosition } from '../../../hooks/usePosition';

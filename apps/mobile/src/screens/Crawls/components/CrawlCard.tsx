@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { CrawlProgressBar } from '../../../components/CrawlProgressBar';
 import { PubSign } from '../../../components/PubSign/PubSign';
 import { Tag } from '../../../components/Tag';
 import { Touchable } from '../../../components/Touchable';
 import { CrawlMenuButton } from '../../../containers/CrawlMenuButton';
-import { CrawlProgressBar } from '../../../containers/CrawlProgressBar';
 import { DetachedCrawlNotice } from '../../../containers/DetachedCrawlNotice';
 import type { CrawlWithPubs } from '../../../domain/crawls/crawl';
 import { formatCrawlOverview } from '../../../domain/crawls/crawlText';

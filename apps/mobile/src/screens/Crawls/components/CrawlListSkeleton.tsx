@@ -1,21 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonGroup } from '../../../components/SkeletonGroup';
 import { radii, spacing } from '../../../theme/metrics';
 
 const CARD_HEIGHT = 116;
 
 export function CrawlListSkeleton() {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={styles.container}
-    >
+    <SkeletonGroup style={styles.container}>
       <Skeleton height={CARD_HEIGHT} borderRadius={radii.tile} />
       <Skeleton height={CARD_HEIGHT} borderRadius={radii.tile} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

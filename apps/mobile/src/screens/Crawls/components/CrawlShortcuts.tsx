@@ -7,9 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { CrawlNameDialog } from '../../../components/CrawlNameDialog';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { CrawlNameDialog } from '../../../containers/CrawlNameDialog';
 import { getDefaultCrawlName } from '../../../domain/crawls/lifecycle';
 import type { UkDate } from '../../../domain/ukTime';
 import { useCrawlActions } from '../../../hooks/useCrawlActions';

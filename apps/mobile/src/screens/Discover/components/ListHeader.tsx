@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { formatDistance } from '../../../domain/formatting';
-import { RADIUS_OPTIONS_M } from '../../../domain/pubs/nearby';
+import { listRadiusOptions } from '../../../domain/pubs/nearby';
 import type { NearbyPubs } from '../../../hooks/useNearbyPubs';
 import { useSettings } from '../../../hooks/useSettings';
 import { useAppDispatch } from '../../../store/hooks';
@@ -77,10 +77,7 @@ export function ListHeader({
       {isChoosingRadius && (
         <OptionSheet
           title="Search radius"
-          options={RADIUS_OPTIONS_M.map(value => ({
-            value,
-            label: formatDistance(value, distanceUnit),
-          }))}
+          options={listRadiusOptions(distanceUnit)}
           selectedValue={radiusM}
           onSelect={value => dispatch(radiusChosen(value))}
           onClose={() => setIsChoosingRadius(false)}

@@ -6,7 +6,7 @@ import { Banner } from '../../../components/Banner';
 import {
   POSITION_FAILURE_MESSAGES,
   useLocateUser,
-  useSettingsAction,
+  useSystemSettingsAction,
 } from '../../../hooks/useLocateUser';
 import { usePosition } from '../../../hooks/usePosition';
 import { useAppSelector } from '../../../store/hooks';
@@ -18,7 +18,7 @@ export function LocationNotice() {
   const { chosenCenter } = useAppSelector(selectDiscover);
   const { fix, failure, isStale, isLocating } = usePosition();
   const locateUser = useLocateUser();
-  const getSettingsAction = useSettingsAction();
+  const getSystemSettingsAction = useSystemSettingsAction();
 
   if (chosenCenter || (isLocating && !fix?.isApproximate)) {
     return null;
@@ -38,7 +38,7 @@ export function LocationNotice() {
       <Banner
         icon={faLocationCrosshairs}
         message="Your location is approximate."
-        action={getSettingsAction('blocked')}
+        action={getSystemSettingsAction('blocked')}
         style={styles.banner}
       />
     );
@@ -58,7 +58,7 @@ export function LocationNotice() {
       tone="warning"
       message={POSITION_FAILURE_MESSAGES[failure]}
       action={
-        getSettingsAction(failure) ?? {
+        getSystemSettingsAction(failure) ?? {
           label: 'Try again',
           onPress: locateUser,
         }

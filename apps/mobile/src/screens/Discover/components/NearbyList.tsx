@@ -16,7 +16,7 @@ import { useOpenPub } from '../../../hooks/useOpenPub';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDiscover } from '../../../store/pubs/discoverSlice';
 import type { DiscoverArea } from '../hooks/useDiscoverArea';
-import { useRefresh } from '../hooks/useRefresh';
+import { useRefreshDiscover } from '../hooks/useRefreshDiscover';
 import { ListFooter } from './ListFooter';
 import { ListHeader } from './ListHeader';
 import { LocationNotice } from './LocationNotice';
@@ -57,7 +57,7 @@ export function NearbyList({
   const { filters } = useAppSelector(selectDiscover);
   const isOnline = useIsOnline();
   const openPub = useOpenPub();
-  const refreshDiscover = useRefresh(nearby.hasRefreshFailed);
+  const refreshDiscover = useRefreshDiscover(nearby.hasRefreshFailed);
   const tabBarHeight = useBottomTabBarHeight();
   const { height } = useWindowDimensions();
   const SheetScrollView = useBottomSheetScrollableCreator();

@@ -13,7 +13,7 @@ import { SkeletonList } from '../../../components/SkeletonList';
 import {
   POSITION_FAILURE_MESSAGES,
   useLocateUser,
-  useSettingsAction,
+  useSystemSettingsAction,
 } from '../../../hooks/useLocateUser';
 import { usePosition } from '../../../hooks/usePosition';
 import { spacing } from '../../../theme/metrics';
@@ -24,7 +24,7 @@ export function TownPrompt() {
   const tabBarHeight = useBottomTabBarHeight();
   const { failure, isLocating } = usePosition();
   const locateUser = useLocateUser();
-  const getSettingsAction = useSettingsAction();
+  const getSystemSettingsAction = useSystemSettingsAction();
 
   if (failure === null) {
     return (
@@ -34,7 +34,7 @@ export function TownPrompt() {
       </>
     );
   }
-  const locationAction = getSettingsAction(failure) ?? {
+  const locationAction = getSystemSettingsAction(failure) ?? {
     label: failure === 'denied' ? 'Use my location' : 'Try again',
     onPress: locateUser,
   };

@@ -1,7 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import { calculateDistanceM, type Coordinate } from '../../../domain/geo';
+import {
+  calculateDistanceM,
+  getCoordinate,
+  type Coordinate,
+} from '../../../domain/geo';
 import type { PubArea } from '../../../domain/pubs/nearby';
 import { useSettings } from '../../../hooks/useSettings';
 import { useAppSelector } from '../../../store/hooks';
@@ -65,8 +69,7 @@ export function useDiscoverArea(): DiscoverArea | null {
   return {
     center,
     area: {
-      lat: center.lat,
-      lon: center.lon,
+      ...getCoordinate(center),
       radiusM: chosenRadiusM ?? defaultRadiusM,
       includeBars,
     },

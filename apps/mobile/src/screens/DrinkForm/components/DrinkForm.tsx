@@ -8,8 +8,6 @@ import { Dialog } from '../../../components/Dialog';
 import { Field } from '../../../components/Field';
 import { FormScrollView } from '../../../components/FormScrollView';
 import { IconButton } from '../../../components/IconButton';
-import { RatingInput } from '../../../components/RatingInput';
-import { SelectField } from '../../../components/SelectField';
 import { StackScreen } from '../../../components/StackScreen';
 import { useToast } from '../../../components/ToastProvider';
 import type { DrinkEntry } from '../../../domain/drinks/drink';
@@ -18,7 +16,7 @@ import {
   createEmptyFormValues,
   getDrinkFormValues,
 } from '../../../domain/drinks/drinkForm';
-import { formatDrinkTitle } from '../../../domain/drinks/drinkLabels';
+import { formatDrinkTitle } from '../../../domain/drinks/drinkText';
 import { useDrinkActions } from '../../../hooks/useDrinkActions';
 import { useServices } from '../../../services/ServicesContext';
 import {
@@ -30,7 +28,9 @@ import { useDrinkPub } from '../hooks/useDrinkPub';
 import { MeasureFields } from './MeasureFields';
 import { NameField } from './NameField';
 import { NotesField } from './NotesField';
+import { RatingInput } from './RatingInput';
 import { SaveBar } from './SaveBar';
+import { SelectField } from './SelectField';
 import { TimeField } from './TimeField';
 import { TypeChips } from './TypeChips';
 

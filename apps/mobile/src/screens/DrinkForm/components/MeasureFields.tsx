@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import type { DrinkFormValues } from '../../../domain/drinks/drinkForm';
-import { formatMeasure } from '../../../domain/drinks/drinkLabels';
+import { formatMeasure } from '../../../domain/drinks/drinkText';
 import { COMMON_VOLUMES_ML } from '../../../domain/drinks/measures';
 import { spacing } from '../../../theme/metrics';
 import { usePrefill } from '../hooks/usePrefill';

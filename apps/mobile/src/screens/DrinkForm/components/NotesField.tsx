@@ -1,10 +1,8 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import {
-  countCodePoints,
-  MAX_NOTES_LENGTH,
-} from '../../../domain/drinks/drink';
+import { MAX_NOTES_LENGTH } from '../../../domain/drinks/drink';
 import type { DrinkFormValues } from '../../../domain/drinks/drinkForm';
+import { countCodePoints } from '../../../domain/strings';
 import { DrinkTextField } from './DrinkTextField';
 
 export function NotesField() {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
-import { SelectField } from '../../../components/SelectField';
 import type { DrinkFormValues } from '../../../domain/drinks/drinkForm';
 import { formatUkDateTime } from '../../../domain/ukTime';
 import { useToday } from '../../../hooks/useToday';
 import { useServices } from '../../../services/ServicesContext';
+import { SelectField } from './SelectField';
 
 export function TimeField() {
   const { DateTimePicker, clock } = useServices();

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { DRINK_TYPES, type DrinkType } from '../../../domain/drinks/drink';
 import type { DrinkFormValues } from '../../../domain/drinks/drinkForm';
-import { DRINK_TYPE_LABELS } from '../../../domain/drinks/drinkLabels';
+import { DRINK_TYPE_LABELS } from '../../../domain/drinks/drinkText';
 import { DEFAULT_VOLUMES_ML, WATER } from '../../../domain/drinks/measures';
 import { spacing } from '../../../theme/metrics';
 import { usePrefill } from '../hooks/usePrefill';

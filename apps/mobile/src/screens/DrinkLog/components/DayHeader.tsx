@@ -14,13 +14,13 @@ interface DayHeaderProps {
 
 export function DayHeader({ day }: DayHeaderProps) {
   const today = useToday();
-  const { settings } = useSettings();
+  const { unitsDisplay } = useSettings().settings;
   return (
     <SectionHeader
       title={formatRelativeDate(day.date, 'long', today)}
       trailing={
         <AppText variant="metadata" color="textMuted" isTabular>
-          {formatTotals(day, settings.unitsDisplay)}
+          {formatTotals(day, unitsDisplay)}
         </AppText>
       }
       style={styles.header}

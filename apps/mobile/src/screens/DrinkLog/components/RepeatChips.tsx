@@ -4,10 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
-import {
-  formatTemplateLabel,
-  isWater,
-} from '../../../domain/drinks/drinkLabels';
+import { formatTemplateLabel, isWater } from '../../../domain/drinks/drinkText';
 import { WATER } from '../../../domain/drinks/measures';
 import { useDrinkActions } from '../../../hooks/useDrinkActions';
 import { usePositionRefresh } from '../../../hooks/usePosition';

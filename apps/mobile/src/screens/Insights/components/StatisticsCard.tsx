@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { StatisticRow } from '../../../components/StatisticRow';
-import { formatRating } from '../../../domain/drinks/drinkLabels';
+import { formatRating } from '../../../domain/drinks/drinkText';
 import {
   calculateWeeklyAverage,
   countDrinkFreeDays,

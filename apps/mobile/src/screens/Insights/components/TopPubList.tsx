@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +8,12 @@ import { PubSign } from '../../../components/PubSign/PubSign';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Touchable } from '../../../components/Touchable';
 import { formatCount } from '../../../domain/formatting';
+import { useOpenPub } from '../../../hooks/useOpenPub';
 import { useListTopPubsQuery } from '../../../store/drinks/insightsApi';
 import { spacing } from '../../../theme/metrics';
 
 export function TopPubList() {
-  const navigation = useNavigation();
+  const openPub = useOpenPub();
   const { data: topPubs, isError, refetch } = useListTopPubsQuery();
 
   if (isError) {
@@ -36,9 +36,7 @@ export function TopPubList() {
             {index > 0 && <Divider />}
             <Touchable
               accessibilityLabel={`${index + 1}. ${pub.name}, ${visitsText}`}
-              onPress={() =>
-                navigation.navigate('PubDetail', { pubId: pub.id })
-              }
+              onPress={() => openPub(pub)}
               style={styles.row}
             >
               <AppText variant="section" color="primaryText" isTabular>

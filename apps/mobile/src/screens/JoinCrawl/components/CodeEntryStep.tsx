@@ -11,6 +11,7 @@ import { IconTile } from '../../../components/IconTile';
 import { StackScreen } from '../../../components/StackScreen';
 import { TextButton } from '../../../components/TextButton';
 import { useToast } from '../../../components/ToastProvider';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import {
   findShareCode,
   parseShareCodeInput,
@@ -41,6 +42,7 @@ export function CodeEntryStep({
   const errorText = error === undefined ? null : describeSharingError(error);
   const isUnknownCode =
     errorText !== null && classifyError(error).kind === 'notFound';
+  useAnnouncement(errorText?.title);
 
   async function pasteCode() {
     const pastedCode = findShareCode(await clipboard.getText());
@@ -77,7 +79,7 @@ export function CodeEntryStep({
           onChangeText={text => onChangeCode(parseShareCodeInput(text))}
         />
         {errorText && (
-          <View role="alert" aria-live="polite">
+          <View role="alert">
             <AppText variant="row" color="dangerText" align="center">
               {errorText.title}
             </AppText>

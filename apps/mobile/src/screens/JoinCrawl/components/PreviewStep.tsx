@@ -4,19 +4,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { CrawlPreview } from '../../../api/schemas';
 import { AppText } from '../../../components/AppText';
+import { RouteMap } from '../../../components/map/RouteMap';
 import { OsmCredit } from '../../../components/OsmCredit';
-import { SectionHeader } from '../../../components/SectionHeader';
 import { StackScreen } from '../../../components/StackScreen';
 import { Tag } from '../../../components/Tag';
-import { RouteMap } from '../../../containers/RouteMap';
+import { StopListHeader } from '../../../containers/StopListHeader';
 import { StopRow } from '../../../containers/StopRow';
-import { formatTotalWalk } from '../../../domain/crawls/crawlText';
-import { sumWalks } from '../../../domain/crawls/leg';
 import { listPlannedVisits } from '../../../domain/crawls/schedule';
-import { formatCount } from '../../../domain/formatting';
 import { formatRelativeDate } from '../../../domain/ukTime';
 import { useLegs } from '../../../hooks/useLegs';
-import { useSettings } from '../../../hooks/useSettings';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme/metrics';
 import { JoinButton } from './JoinButton';
@@ -27,7 +23,6 @@ interface PreviewStepProps {
 
 export function PreviewStep({ preview }: PreviewStepProps) {
   const { name, date, startTime, stops, memberCount, shareCode } = preview;
-  const { distanceUnit } = useSettings().settings;
   const dateText = formatRelativeDate(date, 'long', useToday());
   const pubs = useMemo(() => stops.map(stop => stop.pub), [stops]);
   const legs = useLegs(pubs);
@@ -54,9 +49,9 @@ export function PreviewStep({ preview }: PreviewStepProps) {
               label={`${memberCount} going`}
             />
           </View>
-          <SectionHeader
-            title={formatCount(pubs.length, 'stop')}
-            subtitle={formatTotalWalk(sumWalks(legs), distanceUnit)}
+          <StopListHeader
+            stopCount={pubs.length}
+            legs={legs}
             style={styles.stopsHeader}
           />
         </View>

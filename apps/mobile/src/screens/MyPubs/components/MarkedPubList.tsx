@@ -12,10 +12,10 @@ import { PubRow } from '../../../containers/PubRow';
 import { MIN_STOP_COUNT } from '../../../domain/crawls/crawl';
 import type { MarkKind } from '../../../domain/pubs/marks';
 import type { Pub } from '../../../domain/pubs/pub';
-import { useCreateCrawlFromPubs } from '../../../hooks/useCreateCrawlFromPubs';
 import { useDistanceOrigin } from '../../../hooks/useDistanceOrigin';
 import { useOpenPub } from '../../../hooks/useOpenPub';
 import { spacing } from '../../../theme/metrics';
+import { useCreateCrawlFromPubs } from '../hooks/useCreateCrawlFromPubs';
 import { useRemoveMark } from '../hooks/useRemoveMark';
 
 const CRAWL_NAMES: Record<MarkKind, string> = {

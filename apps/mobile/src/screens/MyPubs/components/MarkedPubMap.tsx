@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { OsmCredit } from '../../../components/OsmCredit';
 import { PubMap } from '../../../containers/PubMap';
 import { SelectedPubCard } from '../../../containers/SelectedPubCard';
+import { getCoordinate } from '../../../domain/geo';
 import type { Pub } from '../../../domain/pubs/pub';
 import { useDistanceOrigin } from '../../../hooks/useDistanceOrigin';
 import { spacing } from '../../../theme/metrics';
@@ -25,7 +26,7 @@ export function MarkedPubMap({ pubs }: MarkedPubMapProps) {
         pubs={pubs}
         camera={{
           kind: 'fit',
-          coordinates: pubs.map(({ lat, lon }) => ({ lat, lon })),
+          coordinates: pubs.map(getCoordinate),
         }}
         padding={{ bottom: tabBarHeight }}
         selectedPubId={selectedPubId}

@@ -34,7 +34,7 @@ export function useMarkedPubs(origin: Coordinate | null) {
     pubsByKind,
     isLoading: marks.isLoading || pubs.isLoading,
     hasFailed: marks.isError || pubs.isError,
-    reloadPubs: () => {
+    refetchPubs: () => {
       marks.refetch();
       pubs.refetch();
     },

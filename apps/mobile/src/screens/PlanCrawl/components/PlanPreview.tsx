@@ -1,22 +1,18 @@
 import { faShuffle } from '@fortawesome/free-solid-svg-icons/faShuffle';
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { RouteMap } from '../../../components/map/RouteMap';
 import { OfflineLabel } from '../../../components/OfflineLabel';
 import { OsmCredit } from '../../../components/OsmCredit';
-import { SectionHeader } from '../../../components/SectionHeader';
 import { TextButton } from '../../../components/TextButton';
-import { RouteMap } from '../../../containers/RouteMap';
+import { StopListHeader } from '../../../containers/StopListHeader';
 import { StopRow } from '../../../containers/StopRow';
 import { DEFAULT_MINUTES_PER_STOP } from '../../../domain/crawls/crawl';
-import { formatTotalWalk } from '../../../domain/crawls/crawlText';
-import { sumWalks } from '../../../domain/crawls/leg';
 import { listVisits } from '../../../domain/crawls/schedule';
-import { formatCount } from '../../../domain/formatting';
 import type { Pub } from '../../../domain/pubs/pub';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLegs } from '../../../hooks/useLegs';
-import { useSettings } from '../../../hooks/useSettings';
+import { useOpenPub } from '../../../hooks/useOpenPub';
 import { spacing } from '../../../theme/metrics';
 
 interface PlanPreviewProps {
@@ -30,9 +26,8 @@ export function PlanPreview({
   firstArrival,
   onShuffle,
 }: PlanPreviewProps) {
-  const navigation = useNavigation();
+  const openPub = useOpenPub();
   const isOnline = useIsOnline();
-  const { distanceUnit } = useSettings().settings;
   const legs = useLegs(pubs);
   const visits = listVisits(firstArrival, DEFAULT_MINUTES_PER_STOP, legs);
 
@@ -40,9 +35,9 @@ export function PlanPreview({
     <>
       {!isOnline && <OfflineLabel />}
       <RouteMap pubs={pubs} legs={legs} />
-      <SectionHeader
-        title={formatCount(pubs.length, 'stop')}
-        subtitle={formatTotalWalk(sumWalks(legs), distanceUnit)}
+      <StopListHeader
+        stopCount={pubs.length}
+        legs={legs}
         trailing={
           onShuffle && (
             <TextButton label="Shuffle" icon={faShuffle} onPress={onShuffle} />
@@ -57,7 +52,7 @@ export function PlanPreview({
           stopNumber={index + 1}
           visit={visits[index]}
           nextLeg={legs[index]}
-          onPress={() => navigation.navigate('PubDetail', { pubId: pub.id })}
+          onPress={() => openPub(pub)}
         />
       ))}
       <OsmCredit />

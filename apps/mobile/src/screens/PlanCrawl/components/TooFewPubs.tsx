@@ -14,7 +14,7 @@ import type { PlanOptions } from '../hooks/useGeneratedCrawl';
 /** Pubs further apart than this make no walkable crawl. */
 const MAX_RADIUS_M = 5000;
 
-function getRemedy({
+function getRecoveryAction({
   filters,
   radiusM,
 }: PlanOptions): { label: string; changes: Partial<PlanOptions> } | undefined {
@@ -36,10 +36,10 @@ interface TooFewPubsProps {
 export function TooFewPubs({ pubCount, options, onChange }: TooFewPubsProps) {
   const { distanceUnit } = useSettings().settings;
   const radiusText = formatDistance(options.radiusM, distanceUnit);
-  const remedy = getRemedy(options);
-  const action = remedy && {
-    label: remedy.label,
-    onPress: () => onChange(remedy.changes),
+  const recoveryAction = getRecoveryAction(options);
+  const action = recoveryAction && {
+    label: recoveryAction.label,
+    onPress: () => onChange(recoveryAction.changes),
   };
 
   if (pubCount < MIN_STOP_COUNT) {

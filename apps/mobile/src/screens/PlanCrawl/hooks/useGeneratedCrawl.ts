@@ -3,12 +3,12 @@ import { useMemo, useState } from 'react';
 import { DEFAULT_MINUTES_PER_STOP } from '../../../domain/crawls/crawl';
 import { generateCrawl } from '../../../domain/crawls/generator';
 import { getDefaultFirstArrival } from '../../../domain/crawls/schedule';
-import { getSavedPubIds } from '../../../domain/crawls/suggestions';
 import type { Coordinate } from '../../../domain/geo';
 import {
   getFeatureFilters,
   type PubFilter,
 } from '../../../domain/pubs/filters';
+import { getSavedPubIds } from '../../../domain/pubs/marks';
 import type { Pub } from '../../../domain/pubs/pub';
 import { useNearbyPubs } from '../../../hooks/useNearbyPubs';
 import { useServices } from '../../../services/ServicesContext';

@@ -4,6 +4,7 @@ import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 
 import { ListRow } from '../../../components/ListRow';
 import { useToast } from '../../../components/ToastProvider';
+import { getCoordinate } from '../../../domain/geo';
 import { getPhoneLink, getWebsiteLink } from '../../../domain/pubs/contact';
 import type { Pub } from '../../../domain/pubs/pub';
 import { useServices } from '../../../services/ServicesContext';
@@ -31,10 +32,7 @@ export function ContactRows({ pub }: ContactRowsProps) {
         icon={faDiamondTurnRight}
         label="Directions"
         onPress={() =>
-          reportFailure(
-            links.openDirections({ lat: pub.lat, lon: pub.lon }),
-            'maps app',
-          )
+          reportFailure(links.openDirections(getCoordinate(pub)), 'maps app')
         }
       />
       {phone && (

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonGroup } from '../../../components/SkeletonGroup';
 import { radii, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
 import { useMapHeight } from '../hooks/useMapHeight';
@@ -17,18 +18,13 @@ export function PubDetailSkeleton() {
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <FloatingHeader title="" scrollOffset={scrollOffset} />
       <View style={{ height: mapHeight, backgroundColor: colors.mapLand }} />
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Loading"
-        style={styles.content}
-      >
+      <SkeletonGroup style={styles.content}>
         <Skeleton width="55%" height={26} />
         <Skeleton width="75%" height={14} />
         <Skeleton height={68} borderRadius={radii.card} />
         <Skeleton width="45%" height={14} />
         <Skeleton width="35%" height={14} />
-      </View>
+      </SkeletonGroup>
     </View>
   );
 }

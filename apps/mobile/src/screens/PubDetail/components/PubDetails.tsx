@@ -10,16 +10,16 @@ import Animated, {
 import { ButtonRow } from '../../../components/ButtonRow';
 import { OsmCredit } from '../../../components/OsmCredit';
 import { ScreenFooter } from '../../../components/ScreenFooter';
-import { AddToCrawlSheet } from '../../../containers/AddToCrawlSheet';
-import { PubDrinksRow } from '../../../containers/PubDrinksRow';
 import type { Pub } from '../../../domain/pubs/pub';
 import { spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
+import { AddToCrawlSheet } from './AddToCrawlSheet';
 import { CommunityRows } from './CommunityRows';
 import { ContactRows } from './ContactRows';
 import { FloatingHeader } from './FloatingHeader';
 import { HoursRow } from './HoursRow';
 import { MarkToggles } from './MarkToggles';
+import { PubDrinksRow } from './PubDrinksRow';
 import { PubSummary } from './PubSummary';
 
 interface PubDetailsProps {

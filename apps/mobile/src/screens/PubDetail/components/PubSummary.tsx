@@ -7,7 +7,7 @@ import { Banner } from '../../../components/Banner';
 import { FeatureTags, listFeatureTags } from '../../../components/FeatureTags';
 import { PubSign } from '../../../components/PubSign/PubSign';
 import { formatDistance } from '../../../domain/formatting';
-import { calculateDistanceM } from '../../../domain/geo';
+import { calculateDistanceM, getCoordinate } from '../../../domain/geo';
 import type { Pub } from '../../../domain/pubs/pub';
 import { useDistanceOrigin } from '../../../hooks/useDistanceOrigin';
 import { useSettings } from '../../../hooks/useSettings';
@@ -43,7 +43,7 @@ export function PubSummary({ pub }: PubSummaryProps) {
   const insets = useSafeAreaInsets();
   const mapHeight = useMapHeight();
   const subtitleLines = useSubtitleLines(pub);
-  const coordinate = { lat: pub.lat, lon: pub.lon };
+  const coordinate = getCoordinate(pub);
 
   return (
     <>

@@ -10,27 +10,27 @@ import { DeleteAccountDialog } from './DeleteAccountDialog';
 
 export function DeleteAccountButton() {
   const { colors } = useTheme();
-  const [openDialog, setOpenDialog] = useState<'delete' | 'clear' | null>(null);
-  const closeDialog = () => setOpenDialog(null);
+  const [overlay, setOverlay] = useState<'delete' | 'clear' | null>(null);
+  const closeOverlay = () => setOverlay(null);
 
   return (
     <>
       <Touchable
         accessibilityLabel="Delete my account and data"
-        onPress={() => setOpenDialog('delete')}
+        onPress={() => setOverlay('delete')}
         style={[styles.button, { backgroundColor: colors.dangerTint }]}
       >
         <AppText variant="row" color="dangerText" align="center">
           Delete my account and data
         </AppText>
       </Touchable>
-      {openDialog === 'delete' && (
+      {overlay === 'delete' && (
         <DeleteAccountDialog
-          onClearInstead={() => setOpenDialog('clear')}
-          onClose={closeDialog}
+          onClearInstead={() => setOverlay('clear')}
+          onClose={closeOverlay}
         />
       )}
-      {openDialog === 'clear' && <ClearDataDialog onClose={closeDialog} />}
+      {overlay === 'clear' && <ClearDataDialog onClose={closeOverlay} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { SettingRow } from '../../../containers/SettingRow';
-import { formatDistance } from '../../../domain/formatting';
-import { RADIUS_OPTIONS_M } from '../../../domain/pubs/nearby';
+import { listRadiusOptions } from '../../../domain/pubs/nearby';
 import { useSettings } from '../../../hooks/useSettings';
 
 export function PreferenceRows() {
@@ -11,10 +10,7 @@ export function PreferenceRows() {
         name="radiusM"
         label="Default radius"
         description="How far Discover looks for pubs"
-        options={RADIUS_OPTIONS_M.map(value => ({
-          value,
-          label: formatDistance(value, distanceUnit),
-        }))}
+        options={listRadiusOptions(distanceUnit)}
       />
       <SettingRow
         name="distanceUnit"

@@ -35,24 +35,22 @@ export function SyncSwitch({ collection }: SyncSwitchProps) {
   const requireSignIn = useRequireSignIn();
   const showToast = useToast();
   const [setSyncEnabled] = useSetSyncEnabledMutation();
-  const [openDialog, setOpenDialog] = useState<'turnOn' | 'serverCopy' | null>(
-    null,
-  );
-  const closeDialog = () => setOpenDialog(null);
+  const [overlay, setOverlay] = useState<'turnOn' | 'serverCopy' | null>(null);
+  const closeOverlay = () => setOverlay(null);
 
   async function saveSwitch(isEnabled: boolean) {
-    closeDialog();
+    closeOverlay();
     const { error } = await setSyncEnabled({ collection, isEnabled });
     if (error) {
       showToast({ message: "Couldn't save that setting", isError: true });
     } else if (!isEnabled && isSignedIn) {
-      setOpenDialog('serverCopy');
+      setOverlay('serverCopy');
     }
   }
 
   function handleChange(isEnabled: boolean) {
     if (isEnabled) {
-      requireSignIn('sync', () => setOpenDialog('turnOn'));
+      requireSignIn('sync', () => setOverlay('turnOn'));
     } else {
       saveSwitch(false);
     }
@@ -66,19 +64,19 @@ export function SyncSwitch({ collection }: SyncSwitchProps) {
         isOn={isOn}
         onChange={handleChange}
       />
-      {openDialog === 'turnOn' && (
+      {overlay === 'turnOn' && (
         <Dialog
           title={`Sync your ${noun}?`}
           message={disclosure}
           actions={[{ label: 'Turn on sync', onPress: () => saveSwitch(true) }]}
-          onClose={closeDialog}
+          onClose={closeOverlay}
         />
       )}
-      {openDialog === 'serverCopy' && (
+      {overlay === 'serverCopy' && (
         <ServerCopyDialog
           collection={collection}
           noun={noun}
-          onClose={closeDialog}
+          onClose={closeOverlay}
         />
       )}
     </>

@@ -10,6 +10,7 @@ import { CodeInput } from '../../../components/CodeInput';
 import { IconTile } from '../../../components/IconTile';
 import { TextButton } from '../../../components/TextButton';
 import { useToast } from '../../../components/ToastProvider';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import {
   extractSignInCode,
   findSignInCode,
@@ -24,16 +25,18 @@ import { StepHeader } from './StepHeader';
 
 interface CodeStepProps {
   email: string;
-  hasPicture: boolean;
+  hasIcon: boolean;
   onChangeEmail: () => void;
 }
 
-export function CodeStep({ email, hasPicture, onChangeEmail }: CodeStepProps) {
+export function CodeStep({ email, hasIcon, onChangeEmail }: CodeStepProps) {
   const { clipboard, haptics } = useServices();
   const showToast = useToast();
   const [verifyCode, verification] = useVerifyCodeMutation();
   const [code, setCode] = useState('');
   const { data: outcome, error, isLoading } = verification;
+  const errorText = error && describeSignInError(error);
+  useAnnouncement(errorText);
 
   async function submitCode(completeCode: string) {
     const result = await verifyCode({ email, code: completeCode });
@@ -73,8 +76,8 @@ export function CodeStep({ email, hasPicture, onChangeEmail }: CodeStepProps) {
   return (
     <>
       <StepHeader
-        picture={
-          hasPicture && <IconTile icon={faEnvelope} tone="primary" size={72} />
+        icon={
+          hasIcon && <IconTile icon={faEnvelope} tone="primary" size={72} />
         }
         title="Check your email"
       >
@@ -92,15 +95,9 @@ export function CodeStep({ email, hasPicture, onChangeEmail }: CodeStepProps) {
         autoFocus
         onChangeText={handleChange}
       />
-      {error && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="small"
-          color="dangerText"
-          align="center"
-        >
-          {describeSignInError(error)}
+      {errorText !== undefined && (
+        <AppText role="alert" variant="small" color="dangerText" align="center">
+          {errorText}
         </AppText>
       )}
       {code.length === SIGN_IN_CODE_LENGTH ? (

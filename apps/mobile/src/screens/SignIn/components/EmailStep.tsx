@@ -21,14 +21,14 @@ const TITLES: Record<SignInReason, string> = {
 interface EmailStepProps {
   reason: SignInReason | undefined;
   initialEmail: string;
-  hasPicture: boolean;
+  hasIcon: boolean;
   onContinue: (email: string) => void;
 }
 
 export function EmailStep({
   reason,
   initialEmail,
-  hasPicture,
+  hasIcon,
   onContinue,
 }: EmailStepProps) {
   const [requestCode, { error, isLoading }] = useRequestCodeMutation();
@@ -51,7 +51,7 @@ export function EmailStep({
   return (
     <>
       <StepHeader
-        picture={hasPicture && <AppIcon size={72} />}
+        icon={hasIcon && <AppIcon size={72} />}
         title={reason ? TITLES[reason] : 'Welcome to Ginnel'}
       >
         New or returning, we'll email you a code. No password needed.

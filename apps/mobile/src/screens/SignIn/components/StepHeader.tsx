@@ -6,15 +6,15 @@ import { spacing } from '../../../theme/metrics';
 import { maxFontScale } from '../../../theme/typography';
 
 interface StepHeaderProps {
-  picture: ReactNode;
+  icon: ReactNode;
   title: string;
   children: ReactNode;
 }
 
-export function StepHeader({ picture, title, children }: StepHeaderProps) {
+export function StepHeader({ icon, title, children }: StepHeaderProps) {
   return (
     <View style={styles.header}>
-      {picture}
+      {icon}
       <AppText
         role="heading"
         variant="pageTitle"

@@ -1,9 +1,9 @@
 import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
 
-import { Icon } from '../components/Icon';
-import { ListRow } from '../components/ListRow';
-import { useToast } from '../components/ToastProvider';
 import { useServices } from '../services/ServicesContext';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { useToast } from './ToastProvider';
 
 interface LinkRowProps {
   label: string;

@@ -1,8 +1,9 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { useTheme } from '../theme/ThemeContext';
-import { AppText } from './AppText';
-import { Field, fieldStyles } from './Field';
-import { Touchable } from './Touchable';
+
+import { AppText } from '../../../components/AppText';
+import { Field, fieldStyles } from '../../../components/Field';
+import { Touchable } from '../../../components/Touchable';
+import { useTheme } from '../../../theme/ThemeContext';
 
 interface SelectFieldProps {
   label: string;

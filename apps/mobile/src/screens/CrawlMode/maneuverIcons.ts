@@ -3,8 +3,8 @@ import { faArrowRight } from '@fortawesome/free-solid-svg-icons/faArrowRight';
 import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 
-import type { IconDefinition } from '../../../components/Icon';
-import type { Maneuver } from '../../../domain/crawls/guidance';
+import type { IconDefinition } from '../../components/Icon';
+import type { Maneuver } from '../../domain/crawls/guidance';
 
 export const MANEUVER_ICONS: Record<Maneuver, IconDefinition> = {
   left: faArrowLeft,

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useToast } from '../components/ToastProvider';
-import { MAX_STOP_COUNT } from '../domain/crawls/crawl';
-import { sortForShortWalk } from '../domain/crawls/stopOrder';
-import type { Pub } from '../domain/pubs/pub';
-import { getUkDate } from '../domain/ukTime';
-import { useServices } from '../services/ServicesContext';
-import { useCrawlActions } from './useCrawlActions';
+import { useToast } from '../../../components/ToastProvider';
+import { MAX_STOP_COUNT } from '../../../domain/crawls/crawl';
+import { sortForShortWalk } from '../../../domain/crawls/stopOrder';
+import type { Pub } from '../../../domain/pubs/pub';
+import { getUkDate } from '../../../domain/ukTime';
+import { useCrawlActions } from '../../../hooks/useCrawlActions';
+import { useServices } from '../../../services/ServicesContext';
 
 /** Returns a function that saves today's draft from the first 15 of `pubs` and opens it. */
 export function useCreateCrawlFromPubs() {

@@ -7,7 +7,7 @@ import { ErrorState } from './ErrorState';
 import type { IconDefinition } from './Icon';
 import { SkeletonList } from './SkeletonList';
 
-interface EmptyDrinkListProps {
+interface DrinksPlaceholderProps {
   query: { isLoading: boolean; isError: boolean; refetch: () => void };
   icon?: IconDefinition;
   title: string;
@@ -17,11 +17,11 @@ interface EmptyDrinkListProps {
 }
 
 /** What a screen shows in place of drinks: its loading, error or empty state. */
-export function EmptyDrinkList({
+export function DrinksPlaceholder({
   query,
   icon = faBookOpen,
   ...emptyProps
-}: EmptyDrinkListProps) {
+}: DrinksPlaceholderProps) {
   if (query.isLoading) {
     return <SkeletonList rowCount={4} />;
   }

@@ -1,6 +1,6 @@
-import { SegmentedProgress } from '../components/SegmentedProgress';
 import { listStopStatuses, type Crawl } from '../domain/crawls/crawl';
 import { formatReachedStops } from '../domain/crawls/crawlText';
+import { SegmentedProgress } from './SegmentedProgress';
 
 const SEGMENT_COLORS = {
   arrived: 'success',

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Dialog } from '../components/Dialog';
-import { TextField } from '../components/TextField';
 import { crawlNameSchema, type Crawl } from '../domain/crawls/crawl';
+import { Dialog } from './Dialog';
+import { TextField } from './TextField';
 
 const formSchema = z.object({ name: crawlNameSchema });
 

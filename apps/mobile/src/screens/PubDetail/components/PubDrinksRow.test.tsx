@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createPhoneWithDrinks } from '../../testing/drinkPhone';
-import { buildPub } from '../../testing/pubFactory';
-import { renderScreen } from '../../testing/render';
-import { drinkRoutes } from '../navigation/drinkRoutes';
+import { createPhoneWithDrinks } from '../../../../testing/drinkPhone';
+import { buildPub } from '../../../../testing/pubFactory';
+import { renderScreen } from '../../../../testing/render';
+import { pressButton } from '../../../../testing/userActions';
+import { drinkRoutes } from '../../../navigation/drinkRoutes';
 import { PubDrinksRow } from './PubDrinksRow';
 
 it("opens that pub's tasting notes and no others", async () => {
@@ -16,9 +17,7 @@ it("opens that pub's tasting notes and no others", async () => {
     routes: drinkRoutes,
   });
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: '1 drink logged here' }),
-  );
+  await pressButton('1 drink logged here');
 
   expect(await screen.findByText('Citrus')).toBeOnTheScreen();
   expect(screen.queryByText('Coffee')).not.toBeOnTheScreen();

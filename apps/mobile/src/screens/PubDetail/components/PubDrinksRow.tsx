@@ -1,12 +1,12 @@
 import { faBeerMugEmpty } from '@fortawesome/free-solid-svg-icons/faBeerMugEmpty';
 import { useNavigation } from '@react-navigation/native';
 
-import { ListRow } from '../components/ListRow';
-import { StarRating } from '../components/StarRating';
-import { formatRating } from '../domain/drinks/drinkLabels';
-import { formatCount } from '../domain/formatting';
-import type { Pub } from '../domain/pubs/pub';
-import { useGetPubDrinkTotalsQuery } from '../store/drinks/drinksApi';
+import { ListRow } from '../../../components/ListRow';
+import { StarRating } from '../../../components/StarRating';
+import { formatRating } from '../../../domain/drinks/drinkText';
+import { formatCount } from '../../../domain/formatting';
+import type { Pub } from '../../../domain/pubs/pub';
+import { useGetPubDrinkTotalsQuery } from '../../../store/drinks/drinksApi';
 
 interface PubDrinksRowProps {
   pub: Pick<Pub, 'id'>;

@@ -7,7 +7,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { refreshPosition } from '../../../store/pubs/positionSlice';
 
 /** Returns the function that refreshes Discover, and offers it in a toast after each failure. */
-export function useRefresh(hasRefreshFailed: boolean) {
+export function useRefreshDiscover(hasRefreshFailed: boolean) {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const showToast = useToast();

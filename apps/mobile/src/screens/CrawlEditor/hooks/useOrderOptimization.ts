@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useToast } from '../../../components/ToastProvider';
 import { getElement } from '../../../domain/arrays';
 import type { CrawlWithPubs } from '../../../domain/crawls/crawl';
-import { getCoordinate } from '../../../domain/crawls/leg';
 import {
   calculateStraightLineMatrix,
-  optimiseOrder,
+  optimizeOrder,
   type OrderChange,
 } from '../../../domain/crawls/stopOrder';
 import { formatDistance } from '../../../domain/formatting';
+import { getCoordinate } from '../../../domain/geo';
 import { useCrawlActions } from '../../../hooks/useCrawlActions';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSettings } from '../../../hooks/useSettings';
@@ -23,7 +23,7 @@ interface Offer {
   isEstimate: boolean;
 }
 
-export function useOrderOptimisation(crawl: CrawlWithPubs) {
+export function useOrderOptimization(crawl: CrawlWithPubs) {
   const isOnline = useIsOnline();
   const showToast = useToast();
   const { distanceUnit } = useSettings().settings;
@@ -62,7 +62,7 @@ export function useOrderOptimisation(crawl: CrawlWithPubs) {
     );
   }
 
-  async function optimiseStops() {
+  async function optimizeStops() {
     const { distancesM, isEstimate } = await getMatrix();
     const createOffer = (
       { order, savedDistanceM }: OrderChange,
@@ -73,7 +73,7 @@ export function useOrderOptimisation(crawl: CrawlWithPubs) {
       savedDistanceM,
       isEstimate,
     });
-    const { applied, offered } = optimiseOrder(distancesM);
+    const { applied, offered } = optimizeOrder(distancesM);
     const appliedOffer = applied && createOffer(applied, currentStopIds);
     setOffer(
       offered && createOffer(offered, appliedOffer?.stopIds ?? currentStopIds),
@@ -87,8 +87,8 @@ export function useOrderOptimisation(crawl: CrawlWithPubs) {
 
   const isOfferValid = offer?.baseStopIds.join() === currentStopIds.join();
   return {
-    isOptimising: isFetching,
-    optimiseStops,
+    isOptimizing: isFetching,
+    optimizeStops,
     offer: isOfferValid
       ? {
           savedDistanceM: offer.savedDistanceM,

@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildCrawl, walkCrawl } from '../../testing/crawlFactory';
-import { createOwnerPhone } from '../../testing/crawlScreens';
-import type { Phone } from '../../testing/phone';
-import { shareCrawl } from '../../testing/phoneActions';
-import { renderScreen } from '../../testing/render';
-import { saveCrawl } from '../storage/crawls/crawlRepository';
-import { useGetCrawlQuery } from '../store/crawls/crawlsApi';
+import { buildCrawl, walkCrawl } from '../../../../testing/crawlFactory';
+import { createOwnerPhone } from '../../../../testing/crawlPhone';
+import type { Phone } from '../../../../testing/phone';
+import { shareCrawl } from '../../../../testing/phoneActions';
+import { renderScreen } from '../../../../testing/render';
+import { pressButton, pressControl } from '../../../../testing/userActions';
+import { saveCrawl } from '../../../storage/crawls/crawlRepository';
+import { useGetCrawlQuery } from '../../../store/crawls/crawlsApi';
 import { ShareCrawlSheet } from './ShareCrawlSheet';
 
 const draft = buildCrawl();
@@ -65,7 +66,7 @@ it('copies the code', async () => {
   const { shareCode } = await shareCrawl(phone, draft);
   await renderSheet(phone);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Copy code' }));
+  await pressButton('Copy code');
 
   expect(await phone.services.clipboard.getText()).toBe(shareCode);
 });
@@ -75,7 +76,7 @@ it('sends the link', async () => {
   const { shareUrl } = await shareCrawl(phone, draft);
   await renderSheet(phone);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Send link' }));
+  await pressButton('Send link');
 
   expect(phone.services.share.sharedItems).toEqual([
     expect.stringContaining(shareUrl!),
@@ -95,7 +96,7 @@ it('says when the code has expired', async () => {
 it('lets an owner who shares after starting show their stop', async () => {
   await renderSheet(await createOwner(walkCrawl(draft, 1)));
 
-  fireEvent.press(await screen.findByRole('switch', { checked: false }));
+  await pressControl('switch', 'Show the group my stop');
 
   expect(
     await screen.findByRole('switch', { checked: true }),

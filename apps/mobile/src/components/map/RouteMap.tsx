@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { getCoordinate, type Leg } from '../domain/crawls/leg';
-import { formatCount } from '../domain/formatting';
-import type { Pub } from '../domain/pubs/pub';
-import type { StopMarker } from '../services/map';
-import { useServices } from '../services/ServicesContext';
+import type { Leg } from '../../domain/crawls/leg';
+import { formatCount } from '../../domain/formatting';
+import { getCoordinate } from '../../domain/geo';
+import type { Pub } from '../../domain/pubs/pub';
+import type { StopMarker } from '../../services/map';
+import { useServices } from '../../services/ServicesContext';
 import { createLegPolyline, createStopMarkers } from './routeOverlays';
 
 const HEIGHT_FRACTION = 0.2;

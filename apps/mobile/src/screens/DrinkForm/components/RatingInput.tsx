@@ -1,9 +1,11 @@
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { StyleSheet, View } from 'react-native';
-import { sizes } from '../theme/metrics';
-import { Icon } from './Icon';
-import { STAR_VALUES } from './StarRating';
-import { Touchable } from './Touchable';
+
+import { Icon } from '../../../components/Icon';
+import { STAR_VALUES } from '../../../components/StarRating';
+import { Touchable } from '../../../components/Touchable';
+import { formatCount } from '../../../domain/formatting';
+import { sizes } from '../../../theme/metrics';
 
 const STAR_SIZE = 32;
 
@@ -20,7 +22,7 @@ export function RatingInput({ rating, onChange }: RatingInputProps) {
         <Touchable
           key={value}
           role="radio"
-          accessibilityLabel={value === 1 ? '1 star' : `${value} stars`}
+          accessibilityLabel={formatCount(value, 'star')}
           aria-checked={value === rating}
           onPress={() => onChange(value === rating ? null : value)}
           style={styles.star}

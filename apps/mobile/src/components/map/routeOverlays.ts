@@ -1,6 +1,7 @@
-import { decodePath, getCoordinate, type Leg } from '../domain/crawls/leg';
-import type { Pub } from '../domain/pubs/pub';
-import type { MapPolyline, StopMarker } from '../services/map';
+import { decodePath, type Leg } from '../../domain/crawls/leg';
+import { getCoordinate } from '../../domain/geo';
+import type { Pub } from '../../domain/pubs/pub';
+import type { MapPolyline, StopMarker } from '../../services/map';
 
 export function createLegPolyline(id: string, leg: Leg): MapPolyline {
   return {

@@ -4,22 +4,22 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { useCallback, useEffect, useState } from 'react';
 
-import { describeSharingError } from '../api/describeSharingError';
-import { ButtonRow } from '../components/ButtonRow';
-import { EmptyState } from '../components/EmptyState';
-import { ErrorState } from '../components/ErrorState';
-import { Invitation } from '../components/Invitation';
-import { InvitationSkeleton } from '../components/InvitationSkeleton';
-import { Sheet } from '../components/Sheet';
-import { SwitchRow } from '../components/SwitchRow';
-import { useToast } from '../components/ToastProvider';
-import { isEditable, type Crawl } from '../domain/crawls/crawl';
-import { canShareProgress } from '../domain/crawls/progress';
-import { formatUkDate } from '../domain/ukTime';
-import { useCrawlActions } from '../hooks/useCrawlActions';
-import { useToday } from '../hooks/useToday';
-import { useServices } from '../services/ServicesContext';
-import { useShareCrawlMutation } from '../store/sync/sharingApi';
+import { describeSharingError } from '../../../api/describeSharingError';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { Sheet } from '../../../components/Sheet';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { useToast } from '../../../components/ToastProvider';
+import { isEditable, type Crawl } from '../../../domain/crawls/crawl';
+import { canShareProgress } from '../../../domain/crawls/progress';
+import { formatUkDate } from '../../../domain/ukTime';
+import { useCrawlActions } from '../../../hooks/useCrawlActions';
+import { useToday } from '../../../hooks/useToday';
+import { useServices } from '../../../services/ServicesContext';
+import { useShareCrawlMutation } from '../../../store/sync/sharingApi';
+import { Invitation } from './Invitation';
+import { InvitationSkeleton } from './InvitationSkeleton';
 
 interface ShareCrawlSheetProps {
   crawl: Crawl;

@@ -5,26 +5,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
-import { Button } from '../components/Button';
-import { ErrorState } from '../components/ErrorState';
-import { Icon } from '../components/Icon';
-import { ListRow } from '../components/ListRow';
-import { Sheet } from '../components/Sheet';
-import { SkeletonList } from '../components/SkeletonList';
-import { useToast } from '../components/ToastProvider';
-import { hasPub, isEditable, type Crawl } from '../domain/crawls/crawl';
+import { Button } from '../../../components/Button';
+import { CrawlNameDialog } from '../../../components/CrawlNameDialog';
+import { ErrorState } from '../../../components/ErrorState';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { Sheet } from '../../../components/Sheet';
+import { SkeletonList } from '../../../components/SkeletonList';
+import { useToast } from '../../../components/ToastProvider';
+import { hasPub, isEditable, type Crawl } from '../../../domain/crawls/crawl';
 import {
   getDefaultCrawlName,
   getDisplayDate,
   sortCrawls,
-} from '../domain/crawls/lifecycle';
-import { formatCount } from '../domain/formatting';
-import type { Pub } from '../domain/pubs/pub';
-import { formatRelativeDate } from '../domain/ukTime';
-import { useCrawlActions } from '../hooks/useCrawlActions';
-import { useToday } from '../hooks/useToday';
-import { useListCrawlsQuery } from '../store/crawls/crawlsApi';
-import { CrawlNameDialog } from './CrawlNameDialog';
+} from '../../../domain/crawls/lifecycle';
+import { formatCount } from '../../../domain/formatting';
+import type { Pub } from '../../../domain/pubs/pub';
+import { formatRelativeDate } from '../../../domain/ukTime';
+import { useCrawlActions } from '../../../hooks/useCrawlActions';
+import { useToday } from '../../../hooks/useToday';
+import { useListCrawlsQuery } from '../../../store/crawls/crawlsApi';
 
 interface AddToCrawlSheetProps {
   /** Must already be stored. */

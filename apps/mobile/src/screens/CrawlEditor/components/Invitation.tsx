@@ -1,10 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { radii, spacing } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeContext';
-import { AppText } from './AppText';
-import { CodeBoxes } from './CodeBoxes';
+import { AppText } from '../../../components/AppText';
+import { CodeBoxes } from '../../../components/CodeBoxes';
+import { radii, spacing } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeContext';
 
 const QR_CODE_HEIGHT_FRACTION = 0.21;
 

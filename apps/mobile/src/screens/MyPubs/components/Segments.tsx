@@ -1,8 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../theme/metrics';
-import { useTheme } from '../theme/ThemeContext';
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { sizes, spacing } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/ThemeContext';
 
 interface SegmentsProps<Value> {
   segments: readonly { value: Value; label: string; count?: number }[];

@@ -4,17 +4,17 @@ import {
   buildCrawl,
   buildCrawlId,
   buildSharedCrawl,
-} from '../../testing/crawlFactory';
-import { createCrawlPhone } from '../../testing/crawlScreens';
-import { buildPub } from '../../testing/pubFactory';
-import { renderScreen } from '../../testing/render';
-import { pressButton } from '../../testing/userActions';
-import type { Crawl } from '../domain/crawls/crawl';
-import { listCrawls } from '../storage/crawls/crawlRepository';
+} from '../../../../testing/crawlFactory';
+import { createPhoneWithCrawls } from '../../../../testing/crawlPhone';
+import { buildPub } from '../../../../testing/pubFactory';
+import { renderScreen } from '../../../../testing/render';
+import { pressButton } from '../../../../testing/userActions';
+import type { Crawl } from '../../../domain/crawls/crawl';
+import { listCrawls } from '../../../storage/crawls/crawlRepository';
 import { AddToCrawlSheet } from './AddToCrawlSheet';
 
 async function renderSheet(crawls: Crawl[], pubId: string) {
-  const phone = await createCrawlPhone(crawls);
+  const phone = await createPhoneWithCrawls(crawls);
   await renderScreen(phone, {
     content: (
       <AddToCrawlSheet pub={buildPub({ id: pubId })} onClose={jest.fn()} />

@@ -1,9 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SHARE_CODE_LENGTH } from '../domain/crawls/shareCode';
-import { radii, sizes, spacing } from '../theme/metrics';
-import { CodeBoxes } from './CodeBoxes';
-import { Skeleton } from './Skeleton';
+import { CodeBoxes } from '../../../components/CodeBoxes';
+import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonGroup } from '../../../components/SkeletonGroup';
+import { SHARE_CODE_LENGTH } from '../../../domain/crawls/shareCode';
+import { radii, sizes, spacing } from '../../../theme/metrics';
 
 /** The QR code with its margin. */
 const QR_TILE_HEIGHT_FRACTION = 0.25;
@@ -12,12 +13,7 @@ export function InvitationSkeleton() {
   const tileSize = useWindowDimensions().height * QR_TILE_HEIGHT_FRACTION;
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Getting a code"
-      style={styles.container}
-    >
+    <SkeletonGroup accessibilityLabel="Getting a code" style={styles.container}>
       <CodeBoxes code="" length={SHARE_CODE_LENGTH} />
       <View style={styles.centered}>
         <Skeleton
@@ -28,7 +24,7 @@ export function InvitationSkeleton() {
         <Skeleton width={140} height={14} />
       </View>
       <Skeleton height={sizes.button} borderRadius={radii.control} />
-    </View>
+    </SkeletonGroup>
   );
 }
 
