@@ -1,7 +1,7 @@
 import type { Client } from 'pg';
 
 import type { Device } from './support/Device';
-import { getPubRow, markPub } from './support/discovery';
+import { getPubRow, markPub } from './support/discoverySteps';
 import { logDrink } from './support/drinkSteps';
 import { expect, test } from './support/fixtures';
 import {
@@ -69,8 +69,7 @@ test('acceptance 11: with sync off, no drink reaches the server', async ({
     .toContain('pub_marks');
 
   await device.openTab('Settings');
-  await device.pressButton('Sign out');
-  await page.getByRole('button', { name: 'Sign out' }).last().click();
+  await device.signOut();
   await expect(page.getByText('Not signed in')).toBeVisible();
 
   expect(await listTablesContaining(database, [userId])).not.toContain(
@@ -108,8 +107,7 @@ test.describe('acceptance 12: deleting the account', () => {
     const { email } = await createSyncedAccount(device, database);
 
     await deleteAccount(device);
-    await device.pressButton('Yes');
-    await device.pressButton('Allow location');
+    await device.answerOnboarding();
     await device.signIn(email);
     await turnOnDrinkSync(device);
     await expect(page.getByText('Nothing waiting to sync')).toBeVisible();
@@ -156,7 +154,7 @@ test('a second phone receives saved pubs and drinks', async ({
   await turnOnDrinkSync(secondDevice);
 
   await secondDevice.openTab('My Pubs');
-  await expect(getPubRow(secondDevice.page, PUB_NAME)).toBeVisible();
+  await expect(getPubRow(secondDevice, PUB_NAME)).toBeVisible();
   await secondDevice.openTab('Drinks');
   await expect(getDrinkRow(secondDevice, 'Stout')).toBeVisible();
 });

@@ -6,11 +6,10 @@ import {
   NEARBY_PUBS_URL,
   openPub,
   panMap,
-  searchFor,
+  enterSearchQuery,
   swipeLeft,
   swipeRowLeft,
-  toggleCheckbox,
-} from './support/discovery';
+} from './support/discoverySteps';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 1: without location, entering Leeds lists pubs near its centre', async ({
@@ -27,26 +26,25 @@ test('acceptance 1: without location, entering Leeds lists pubs near its centre'
   await expect(
     page.getByRole('heading', { name: /^\d+ pubs near Leeds$/ }),
   ).toBeVisible();
-  await expect(getPubRows(page).first()).toHaveAccessibleName(
+  await expect(getPubRows(device).first()).toHaveAccessibleName(
     /^The Crown, 80 m/,
   );
 });
 
 test('acceptance 2: the quiz and beer garden filters keep only pubs with both', async ({
   device,
-  page,
 }) => {
   await device.completeOnboarding();
 
-  await toggleCheckbox(page, 'Pub quiz');
-  await toggleCheckbox(page, 'Beer garden');
+  await device.toggleCheckbox('Pub quiz');
+  await device.toggleCheckbox('Beer garden');
 
   // The Blue Bell has a garden but only one quiz report.
-  await expect(getPubRows(page)).toHaveCount(2);
-  await expect(getPubRow(page, 'The Crown')).toHaveAccessibleName(
+  await expect(getPubRows(device)).toHaveCount(2);
+  await expect(getPubRow(device, 'The Crown')).toHaveAccessibleName(
     /Quiz Tue, Beer garden/,
   );
-  await expect(getPubRow(page, 'The Red Lion')).toHaveAccessibleName(
+  await expect(getPubRow(device, 'The Red Lion')).toHaveAccessibleName(
     /Quiz Sun, Beer garden/,
   );
 });
@@ -61,7 +59,7 @@ test('acceptance 3: a favourite opens from the cache after an offline restart', 
   await device.goOffline();
   await device.restartApp();
   await device.openTab('My Pubs');
-  await getPubRow(page, 'The Crown').click();
+  await getPubRow(device, 'The Crown').click();
 
   await expect(page.getByRole('heading', { name: 'The Crown' })).toBeVisible();
   await expect(page.getByRole('checkbox', { name: 'Favourite' })).toBeChecked();
@@ -72,13 +70,13 @@ test('Discover lists cached pubs after an offline restart', async ({
   page,
 }) => {
   await device.completeOnboarding();
-  await expect(getPubRow(page, 'The Crown')).toBeVisible();
+  await expect(getPubRow(device, 'The Crown')).toBeVisible();
 
   await device.goOffline();
   await device.restartApp();
 
   await expect(page.getByText('Offline, showing saved results')).toBeVisible();
-  await expect(getPubRow(page, 'The Crown')).toBeVisible();
+  await expect(getPubRow(device, 'The Crown')).toBeVisible();
 });
 
 test('Retry loads the pubs after the service has failed', async ({
@@ -93,7 +91,7 @@ test('Retry loads the pubs after the service has failed', async ({
 
   await device.pressButton('Retry');
 
-  await expect(getPubRow(page, 'The Crown')).toBeVisible();
+  await expect(getPubRow(device, 'The Crown')).toBeVisible();
 });
 
 test('the nearest pub is in view under the rankings', async ({
@@ -104,7 +102,7 @@ test('the nearest pub is in view under the rankings', async ({
 
   await expect(page.getByRole('tab', { name: 'Trending' })).toBeVisible();
 
-  await expect(getPubRow(page, 'The Crown')).toBeInViewport({ ratio: 1 });
+  await expect(getPubRow(device, 'The Crown')).toBeInViewport({ ratio: 1 });
 });
 
 test('a ranking carousel scrolls sideways inside the sheet', async ({
@@ -114,7 +112,7 @@ test('a ranking carousel scrolls sideways inside the sheet', async ({
   await device.completeOnboarding();
   await page.getByRole('tab', { name: 'Hidden gems' }).click();
 
-  await swipeLeft(page, 540);
+  await swipeLeft(device, 540);
 
   await expect(page.getByText('The Fox & Hounds').first()).toBeInViewport();
   await expect(page.getByRole('tab', { name: 'Hidden gems' })).toBeVisible();
@@ -125,14 +123,14 @@ test('dragging the sheet up lets the list scroll to its last pub', async ({
   page,
 }) => {
   await device.completeOnboarding();
-  await expect(getPubRow(page, 'The Crown')).toBeVisible();
+  await expect(getPubRow(device, 'The Crown')).toBeVisible();
 
-  await dragPointer(page, { x: 120, y: 430 }, { x: 120, y: 120 });
+  await dragPointer(device, { x: 120, y: 430 }, { x: 120, y: 120 });
 
   await expect(async () => {
     await page.mouse.move(200, 500);
     await page.mouse.wheel(0, 3000);
-    await expect(getPubRow(page, '1.4 km')).toBeInViewport({ timeout: 500 });
+    await expect(getPubRow(device, '1.4 km')).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
 
@@ -141,9 +139,9 @@ test('"Search this area" lists the pubs where the map was dragged', async ({
   page,
 }) => {
   await device.completeOnboarding();
-  await expect(getPubRow(page, 'The Crown')).toBeVisible();
+  await expect(getPubRow(device, 'The Crown')).toBeVisible();
 
-  await panMap(page);
+  await panMap(device);
   await device.pressButton('Search this area');
 
   await expect(
@@ -153,13 +151,12 @@ test('"Search this area" lists the pubs where the map was dragged', async ({
 
 test('a misspelt name finds the nearest pub of that name', async ({
   device,
-  page,
 }) => {
   await device.completeOnboarding();
 
-  await searchFor(device, 'red lyon');
+  await enterSearchQuery(device, 'red lyon');
 
-  await expect(getPubRows(page).first()).toHaveAccessibleName(
+  await expect(getPubRows(device).first()).toHaveAccessibleName(
     /^The Red Lion, 430 m/,
   );
 });
@@ -172,12 +169,12 @@ test('a swipe removes a favourite and Undo restores it', async ({
   await markPub(device, 'The Crown', 'Favourite');
   await device.openTab('My Pubs');
 
-  await swipeRowLeft(page, 'The Crown');
+  await swipeRowLeft(device, 'The Crown');
   await device.pressButton('Remove The Crown');
   await expect(page.getByText('Save pubs from Discover')).toBeVisible();
   await device.pressButton('Undo');
 
-  await expect(getPubRow(page, 'The Crown')).toBeVisible();
+  await expect(getPubRow(device, 'The Crown')).toBeVisible();
 });
 
 test('an answer given before signing in becomes a badge', async ({

@@ -14,8 +14,7 @@ test('export, clear and import gives equal data', async ({ device, page }) => {
 
   await device.pressButton('Clear local data');
   await device.pressButton('Clear everything');
-  await device.pressButton('Yes');
-  await device.pressButton('Allow location');
+  await device.answerOnboarding();
   await importData(device, exportedText);
 
   await expect(page.getByRole('dialog')).toContainText(

@@ -1,4 +1,4 @@
-import { getPubRow, NEARBY_PUBS_URL } from './support/discovery';
+import { getPubRow, NEARBY_PUBS_URL } from './support/discoverySteps';
 import { expect, test } from './support/fixtures';
 
 test('a request to a hung server times out and the cached pubs stay', async ({
@@ -6,12 +6,12 @@ test('a request to a hung server times out and the cached pubs stay', async ({
   page,
 }) => {
   await device.completeOnboarding();
-  await expect(getPubRow(page, 'The Crown')).toBeVisible();
+  await expect(getPubRow(device, 'The Crown')).toBeVisible();
   // A route handler that never answers leaves the request pending.
   await page.route(NEARBY_PUBS_URL, () => {});
 
   await device.restartApp();
 
   await expect(page.getByText("Couldn't refresh")).toBeVisible();
-  await expect(getPubRow(page, 'The Crown')).toBeVisible();
+  await expect(getPubRow(device, 'The Crown')).toBeVisible();
 });

@@ -53,8 +53,7 @@ test('a link that arrives at the age gate opens after it', async ({
   await page.getByText('Are you 18 or over?').waitFor();
 
   await device.openLink('ginnel://join/H4WQ9D');
-  await device.pressButton('Yes');
-  await device.pressButton('Allow location');
+  await device.answerOnboarding();
 
   await expect(
     page.getByRole('heading', { name: 'Birthday crawl' }),

@@ -9,10 +9,7 @@ test.beforeEach(async ({ device }) => {
 test('the right code signs in after a wrong one', async ({ device, page }) => {
   const email = createEmail();
   await device.pressButton('Sign in');
-  await page.getByRole('textbox', { name: 'Email' }).fill(email.toUpperCase());
-  await device.pressButton('Email me a code');
-  const codeInput = page.getByRole('textbox', { name: '6-digit code' });
-  await codeInput.waitFor();
+  const codeInput = await device.requestSignInCode(email.toUpperCase());
   const code = await device.readSignInCode(email);
 
   await codeInput.fill(code === '000000' ? '111111' : '000000');

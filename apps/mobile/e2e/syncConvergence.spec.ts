@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import { createStandInSqlite } from '../dev/standIns/sqlite';
@@ -17,9 +18,12 @@ import {
 
 const SEQUENCE_COUNT = Number(process.env.SYNC_SEQUENCE_COUNT ?? 30);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
-const HOUR_MS = 3_600_000;
 
-const clockSkewArbitrary = fc.constantFrom(0, HOUR_MS, -HOUR_MS);
+const clockSkewArbitrary = fc.constantFrom(
+  0,
+  millisecondsInHour,
+  -millisecondsInHour,
+);
 
 async function syncPhones(...phones: HeadlessPhone[]) {
   for (const { app } of phones) {

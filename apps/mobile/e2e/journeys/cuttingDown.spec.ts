@@ -32,7 +32,7 @@ test('someone cutting down keeps their log and limit on a new phone', async ({
     await oldPhone.setTime(THURSDAY);
     await oldPhone.pressButton('Log a drink');
     await page.getByRole('textbox', { name: 'Name' }).fill('Stout');
-    await page.getByRole('checkbox', { name: 'Alcohol-free' }).click();
+    await oldPhone.toggleCheckbox('Alcohol-free');
     await oldPhone.pressButton('Save drink');
     await expect(page.getByLabel(/^Stout, 0.0 units/)).toBeVisible();
   });

@@ -1,11 +1,11 @@
-import { getPubRow, toggleCheckbox } from '../support/discovery';
+import { getPubRow } from '../support/discoverySteps';
 import { expect, test } from '../support/fixtures';
 
 test('a dog owner in an unfamiliar town finds a pub and records that it welcomes dogs', async ({
   device,
   page,
 }) => {
-  const pubRow = getPubRow(page, 'The Three Tuns');
+  const pubRow = getPubRow(device, 'The Three Tuns');
 
   await test.step('choose the town without sharing a location', async () => {
     await device.completeOnboarding({ location: null });
@@ -17,7 +17,7 @@ test('a dog owner in an unfamiliar town finds a pub and records that it welcomes
 
   await test.step('learn that most pubs have no answer about dogs', async () => {
     await device.pressButton('Raise or lower the list');
-    await toggleCheckbox(page, 'Dog friendly');
+    await device.toggleCheckbox('Dog friendly');
     await expect(page.getByText(/^\d+ pubs left out/)).toBeVisible();
     await expect(pubRow).toBeHidden();
   });
@@ -25,7 +25,7 @@ test('a dog owner in an unfamiliar town finds a pub and records that it welcomes
   await test.step('visit a pub with outdoor seating instead', async () => {
     await device.pressButton('Try outdoor seating');
     await pubRow.click();
-    await toggleCheckbox(page, 'Visited');
+    await device.toggleCheckbox('Visited');
     await expect(page.getByRole('checkbox', { name: 'Visited' })).toBeChecked();
   });
 
@@ -37,7 +37,7 @@ test('a dog owner in an unfamiliar town finds a pub and records that it welcomes
 
   await test.step('find the pub under Dog friendly', async () => {
     await device.pressButton('Back');
-    await toggleCheckbox(page, 'Dog friendly');
+    await device.toggleCheckbox('Dog friendly');
     await expect(pubRow).toContainText('Dog friendly');
   });
 

@@ -5,6 +5,7 @@ import {
   getProgressHeading,
   getStopRows,
 } from '../support/crawlSteps';
+import { getPubRows } from '../support/discoverySteps';
 import { expect, test } from '../support/fixtures';
 
 const LONGEST_CRAWL_NAME =
@@ -21,7 +22,7 @@ test('fifteen stops and the longest names', async ({ device, page }) => {
   await createCrawl(device, LONGEST_CRAWL_NAME, PUB_NAMES);
   await device.pressButton('Add stop');
   for (let index = PUB_NAMES.length; index < MAX_STOP_COUNT; index += 1) {
-    await page.getByTestId('pub-row').filter({ visible: true }).first().click();
+    await getPubRows(device).first().click();
     await page
       .getByText(`${index + 1} stops`, { exact: true })
       .waitFor({ state: 'attached' });

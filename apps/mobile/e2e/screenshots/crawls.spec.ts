@@ -5,6 +5,7 @@ import {
   getProgressHeading,
   getStopRows,
 } from '../support/crawlSteps';
+import { getPubRow, NEARBY_PUBS_URL } from '../support/discoverySteps';
 import { expect, test } from '../support/fixtures';
 import { createSharedCrawl, joinCrawlByLink } from '../support/sharingSteps';
 
@@ -66,7 +67,7 @@ test('planning a crawl', async ({ device, page }) => {
   await device.pressButton('Choose a start');
   await captureScene(device, 'crawl-plan-start');
   await page.getByRole('searchbox').fill('Leeds');
-  await page.route('**/api/pubs?*', route => route.abort());
+  await page.route(NEARBY_PUBS_URL, route => route.abort());
   await page
     .getByRole('button', { name: /^Leeds/ })
     .first()
@@ -75,13 +76,13 @@ test('planning a crawl', async ({ device, page }) => {
   await captureScene(device, 'crawl-plan-error');
   await device.goOffline();
   await captureScene(device, 'crawl-plan-offline');
-  await page.unroute('**/api/pubs?*');
+  await page.unroute(NEARBY_PUBS_URL);
   await device.goOnline();
   await expect(getStopRows(device)).toHaveCount(4);
   await captureScene(device, 'crawl-plan');
-  await page.getByRole('checkbox', { name: 'Pub quiz' }).click();
+  await device.toggleCheckbox('Pub quiz');
   await captureScene(device, 'crawl-plan-few-pubs');
-  await page.getByRole('checkbox', { name: 'Dog friendly' }).click();
+  await device.toggleCheckbox('Dog friendly');
   await captureScene(device, 'crawl-plan-no-pubs');
 });
 
@@ -90,11 +91,7 @@ test('walking a crawl', async ({ device, page }) => {
   await createCrawl(device, 'Quiz circuit', ['The Crown', 'The Red Lion']);
   await device.pressButton('Back');
   await device.openTab('Discover');
-  await page
-    .getByTestId('pub-row')
-    .filter({ hasText: 'The Crown' })
-    .first()
-    .click();
+  await getPubRow(device, 'The Crown').click();
   await device.pressButton('Add to crawl');
   await captureScene(device, 'crawl-add-to-crawl');
   await page.keyboard.press('Escape');

@@ -5,9 +5,8 @@ import {
   getPubRow,
   NEARBY_PUBS_URL,
   panMap,
-  searchFor,
-  toggleCheckbox,
-} from '../support/discovery';
+  enterSearchQuery,
+} from '../support/discoverySteps';
 import { test } from '../support/fixtures';
 
 const now = '2027-01-14T22:35:00Z';
@@ -26,7 +25,7 @@ test('onboarding', async ({ device, page }) => {
   await device.pressButton('Not now');
   await page.getByText('Which town are you in?').waitFor();
   await captureScene(device, 'discover-town-prompt');
-  await searchFor(device, 'York');
+  await enterSearchQuery(device, 'York');
   await page.keyboard.press('Enter');
   await page.getByText('Trending across the UK').waitFor();
   await captureScene(device, 'discover-town');
@@ -41,7 +40,7 @@ test('Discover', async ({ device, page }) => {
   await device.pressButton('Raise or lower the list');
   await page.getByLabel('Map pin: The Hope & Anchor').click();
   await captureScene(device, 'discover-selected');
-  await panMap(page);
+  await panMap(device);
   await page.getByText('Search this area').waitFor();
   await captureScene(device, 'discover-panned');
   await device.pressButton(/^Search radius/);
@@ -50,19 +49,19 @@ test('Discover', async ({ device, page }) => {
 
 test('Discover filters', async ({ device, page }) => {
   await device.completeOnboarding({ now });
-  await toggleCheckbox(page, 'Pub quiz');
-  await toggleCheckbox(page, 'Beer garden');
+  await device.toggleCheckbox('Pub quiz');
+  await device.toggleCheckbox('Beer garden');
   await device.pressButton('Raise or lower the list');
   await captureScene(device, 'discover-filtered');
   await device.pressButton('Raise or lower the list');
-  await toggleCheckbox(page, 'Dog friendly');
-  await toggleCheckbox(page, 'Real ale');
+  await device.toggleCheckbox('Dog friendly');
+  await device.toggleCheckbox('Real ale');
   await page.getByText('No pubs match').waitFor();
   await captureScene(device, 'discover-no-match');
 });
 
 test('Discover without data', async ({ device, page }) => {
-  await disableRequestTimeouts(page);
+  await disableRequestTimeouts(device);
   await page.route(NEARBY_PUBS_URL, () => {}, { times: 1 });
   await device.completeOnboarding({ location: MOORLAND, now });
   await page.getByText('Pubs near you').waitFor();
@@ -84,7 +83,7 @@ test('Discover without data', async ({ device, page }) => {
 
 test('Discover notices', async ({ device, page }) => {
   await device.completeOnboarding({ now });
-  await getPubRow(page, 'The Crown').waitFor();
+  await getPubRow(device, 'The Crown').waitFor();
   await device.goOffline();
   await captureScene(device, 'discover-offline');
   await device.goOnline();
@@ -100,15 +99,14 @@ test('Discover notices', async ({ device, page }) => {
 test('Discover with location failures', async ({ device, page }) => {
   await device.launchApp({ now });
   await device.setLocationFailure('blocked');
-  await device.pressButton('Yes');
-  await device.pressButton('Allow location');
+  await device.answerOnboarding();
   await page.getByText('Location is blocked').waitFor();
   await captureScene(device, 'discover-location-blocked');
   await device.setLocationFailure('timedOut');
   await device.restartApp();
   await page.getByText('Finding you took too long').waitFor();
   await captureScene(device, 'discover-location-timed-out');
-  await searchFor(device, 'York');
+  await enterSearchQuery(device, 'York');
   await page.keyboard.press('Enter');
   await page.getByText('Trending across the UK').waitFor();
   await device.setLocationFailure('switchedOff');

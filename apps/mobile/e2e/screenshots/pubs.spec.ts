@@ -6,17 +6,16 @@ import {
   getPubRow,
   markPub,
   openPub,
-  searchFor,
+  enterSearchQuery,
   swipeRowLeft,
-  toggleCheckbox,
-} from '../support/discovery';
+} from '../support/discoverySteps';
 import { test } from '../support/fixtures';
 
 const now = '2027-01-14T22:35:00Z';
 
 test('Search', async ({ device, page }) => {
   await device.completeOnboarding({ now });
-  await searchFor(device, '');
+  await enterSearchQuery(device, '');
   await captureScene(device, 'search-start');
   await page.getByRole('searchbox').fill('ho');
   await page.getByText('Holbeck', { exact: true }).waitFor();
@@ -39,8 +38,8 @@ test('Search', async ({ device, page }) => {
 
 test('Pub Detail', async ({ device, page }) => {
   await device.completeOnboarding({ now: '2027-01-14T20:14:00Z' });
-  await getPubRow(page, 'The Crown').click();
-  await toggleCheckbox(page, 'Favourite');
+  await getPubRow(device, 'The Crown').click();
+  await device.toggleCheckbox('Favourite');
   await captureScene(device, 'pub-detail');
   await device.pressButton(/^Opening hours/);
   await page.getByText('Is there a beer garden?').scrollIntoViewIfNeeded();
@@ -69,7 +68,7 @@ test('Pub Detail on unusual data', async ({ device, page }) => {
 test('Pub Detail without a cached pub', async ({ device, page }) => {
   const pubUrl = '**/api/pubs/node/0';
   const pub = { id: 'node/0', name: 'The Unicorn', address: null };
-  await disableRequestTimeouts(page);
+  await disableRequestTimeouts(device);
   await page.addInitScript(
     json => localStorage.setItem('storage:recentSearches', json),
     JSON.stringify({ version: 1, data: [{ kind: 'pub', pub }] }),
@@ -78,7 +77,7 @@ test('Pub Detail without a cached pub', async ({ device, page }) => {
     page.route(pubUrl, resolve, { times: 1 }),
   );
   await device.completeOnboarding({ now });
-  await searchFor(device, '');
+  await enterSearchQuery(device, '');
   await device.pressButton('The Unicorn');
   await captureScene(device, 'pub-detail-loading');
   await (await pendingRoute).fulfill({ status: 503 });
@@ -121,6 +120,6 @@ test('My Pubs', async ({ device, page }) => {
   await captureScene(device, 'my-pubs-map');
   await device.pressButton('List');
   await device.goOffline();
-  await swipeRowLeft(page, 'The Royal Oak');
+  await swipeRowLeft(device, 'The Royal Oak');
   await captureScene(device, 'my-pubs-offline-swipe');
 });

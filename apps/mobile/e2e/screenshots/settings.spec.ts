@@ -1,16 +1,8 @@
 import { captureScene } from '../support/captureScene';
-import { createEmail, type Device } from '../support/Device';
+import { createEmail } from '../support/Device';
 import { buildHistoryFile } from '../support/drinkHistory';
 import { importData, logDrink } from '../support/drinkSteps';
 import { expect, test } from '../support/fixtures';
-
-async function requestCode(device: Device, email: string) {
-  await device.page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await device.pressButton('Email me a code');
-  const codeInput = device.page.getByRole('textbox', { name: '6-digit code' });
-  await codeInput.waitFor();
-  return codeInput;
-}
 
 test.beforeEach(async ({ device }) => {
   await device.completeOnboarding();
@@ -38,7 +30,7 @@ test('sign-in', async ({ device, page }) => {
   await device.pressButton('Sign in');
   await captureScene(device, 'sign-in-email');
 
-  const codeInput = await requestCode(device, createEmail());
+  const codeInput = await device.requestSignInCode(createEmail());
   await codeInput.fill('042');
   await captureScene(device, 'sign-in-code');
 
@@ -53,7 +45,7 @@ test('sign-in', async ({ device, page }) => {
 
 test('refused sign-in', async ({ device, page }) => {
   await device.pressButton('Sign in');
-  const codeInput = await requestCode(device, createEmail());
+  const codeInput = await device.requestSignInCode(createEmail());
   await page.route('**/api/auth/verify', route =>
     route.fulfill({
       status: 400,
@@ -123,13 +115,9 @@ test('deletion', async ({ device }) => {
 test('another account', async ({ device, page }) => {
   const email = createEmail();
   await device.signIn();
-  await device.pressButton('Sign out');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await device.signOut();
   await device.pressButton('Sign in');
-  const codeInput = await requestCode(device, email);
+  const codeInput = await device.requestSignInCode(email);
   await codeInput.fill(await device.readSignInCode(email));
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScene(device, 'sign-in-other-account');

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { type CDPSession, expect, type Page } from '@playwright/test';
+import {
+  expect,
+  type CDPSession,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import { LEEDS_CENTER } from '../../dev/standIns/location';
 import type { Coordinate } from '../../src/domain/geo';
 import { PHONE_SIZES, type PhoneSize } from './phoneSizes';
@@ -58,6 +63,11 @@ export class Device {
   /** Launches the app and passes the age gate and the location explainer. */
   async completeOnboarding(options: LaunchOptions = {}) {
     await this.launchApp(options);
+    await this.answerOnboarding();
+  }
+
+  /** The age gate must be showing. */
+  async answerOnboarding() {
     await this.pressButton('Yes');
     const allowButton = this.page.getByRole('button', {
       name: 'Allow location',
@@ -76,6 +86,10 @@ export class Device {
 
   async pressButton(name: string | RegExp) {
     await this.page.getByRole('button', { name, exact: true }).click();
+  }
+
+  async toggleCheckbox(name: string) {
+    await this.page.getByRole('checkbox', { name, exact: true }).click();
   }
 
   async openLink(url: string) {
@@ -151,12 +165,18 @@ export class Device {
     return (await response.json()).code;
   }
 
-  /** Completes the sign-in screen, which must be showing. Returns the address. */
-  async completeSignIn(email = createEmail()): Promise<string> {
+  /** The sign-in screen must be showing. Returns its code input. */
+  async requestSignInCode(email: string): Promise<Locator> {
     await this.page.getByRole('textbox', { name: 'Email' }).fill(email);
     await this.pressButton('Email me a code');
     const codeInput = this.page.getByRole('textbox', { name: '6-digit code' });
     await codeInput.waitFor();
+    return codeInput;
+  }
+
+  /** Completes the sign-in screen, which must be showing. Returns the address. */
+  async completeSignIn(email = createEmail()): Promise<string> {
+    const codeInput = await this.requestSignInCode(email);
     await codeInput.fill(await this.readSignInCode(email));
     await expect(codeInput).toBeHidden();
     return email;
@@ -167,5 +187,14 @@ export class Device {
     await this.openTab('Settings');
     await this.pressButton(/^Sign in/);
     return this.completeSignIn(email);
+  }
+
+  /** The Settings tab must be showing. */
+  async signOut() {
+    await this.pressButton('Sign out');
+    await this.page
+      .getByRole('dialog')
+      .getByRole('button', { name: 'Sign out' })
+      .click();
   }
 }

@@ -1,51 +1,48 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
+
 import type { Device } from './Device';
 
 export const NEARBY_PUBS_URL = '**/api/pubs?*';
 
 /** Stops the app's requests from timing out, so that a loading state lasts for a whole capture. */
-export async function disableRequestTimeouts(page: Page) {
+export async function disableRequestTimeouts({ page }: Device) {
   await page.addInitScript(() => {
     Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
   });
 }
 
-export function getPubRows(page: Page): Locator {
+export function getPubRows({ page }: Device): Locator {
   // The role excludes the rows of covered screens.
   return page.getByRole('button').and(page.getByTestId('pub-row'));
 }
 
-export function getPubRow(page: Page, name: string): Locator {
-  return getPubRows(page).filter({ hasText: name }).first();
+export function getPubRow(device: Device, name: string): Locator {
+  return getPubRows(device).filter({ hasText: name }).first();
 }
 
-export async function toggleCheckbox(page: Page, name: string) {
-  await page.getByRole('checkbox', { name, exact: true }).click();
-}
-
-export async function searchFor(device: Device, query: string) {
+export async function enterSearchQuery(device: Device, query: string) {
   await device.pressButton('Search pubs, towns or areas');
   await device.page.getByRole('searchbox').fill(query);
 }
 
 /** Opens a pub from Discover by way of Search, because only the nearest rows are in view. */
 export async function openPub(device: Device, name: string) {
-  await searchFor(device, name);
-  await getPubRow(device.page, name).click();
+  await enterSearchQuery(device, name);
+  await getPubRow(device, name).click();
   await expect(device.page.getByRole('heading', { name })).toBeVisible();
 }
 
 /** Starts and ends on Discover. */
 export async function markPub(device: Device, name: string, mark: string) {
   await openPub(device, name);
-  await toggleCheckbox(device.page, mark);
+  await device.toggleCheckbox(mark);
   await expect(device.page.getByRole('checkbox', { name: mark })).toBeChecked();
   await device.pressButton('Back');
   await device.pressButton('Back');
 }
 
 export async function dragPointer(
-  page: Page,
+  { page }: Device,
   from: { x: number; y: number },
   to: { x: number; y: number },
 ) {
@@ -56,7 +53,7 @@ export async function dragPointer(
 }
 
 /** Uses touch, because a mouse drag that ends on the control it began on also clicks it. */
-export async function swipeLeft(page: Page, y: number) {
+export async function swipeLeft({ page }: Device, y: number) {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchStart',
@@ -74,14 +71,14 @@ export async function swipeLeft(page: Page, y: number) {
   });
 }
 
-export async function swipeRowLeft(page: Page, name: string) {
-  const box = await getPubRow(page, name).boundingBox();
+export async function swipeRowLeft(device: Device, name: string) {
+  const box = await getPubRow(device, name).boundingBox();
   if (box === null) {
     throw new Error(`the row of "${name}" has no bounding box`);
   }
-  await swipeLeft(page, box.y + box.height / 2);
+  await swipeLeft(device, box.y + box.height / 2);
 }
 
-export async function panMap(page: Page) {
-  await dragPointer(page, { x: 360, y: 190 }, { x: 60, y: 210 });
+export async function panMap(device: Device) {
+  await dragPointer(device, { x: 360, y: 190 }, { x: 60, y: 210 });
 }
