@@ -9,6 +9,7 @@ from sqlalchemy import Connection
 
 from ginnel.core.database import create_sync_engine
 from ginnel.core.settings import DataSettings
+from ginnel.marks.merging import move_saves_to_canonical_pubs
 from ginnel.osm import repository, tile_store
 from ginnel.osm.errors import OsmImportError
 from ginnel.osm.extract import read_extract
@@ -17,6 +18,7 @@ from ginnel.osm.places import Area, list_postcode_districts
 from ginnel.osm.rows import build_alias_rows, build_place_row, build_pub_row
 from ginnel.osm.venue_filter import SkipReason
 from ginnel.osm.venues import StoredPub, Venue, list_missing_pub_ids, merge_venues
+from ginnel.pubs.reports.merging import move_reports_to_canonical_pubs
 from ginnel.routing.tiles import get_tiles_root
 
 MAX_CLOSED_FRACTION = 0.2
@@ -69,6 +71,8 @@ def import_osm_file(
         with connection.begin():
             repository.close_pubs(connection, missing_pub_ids)
             _save_venues_and_areas(connection, venues, [*extract.settlements, *districts])
+            move_reports_to_canonical_pubs(connection)
+            move_saves_to_canonical_pubs(connection)
             repository.insert_data_set(connection, tiles_directory_name)
         _remove_unused_tiles(connection, tiles_root)
 
