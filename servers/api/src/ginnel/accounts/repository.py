@@ -1,11 +1,14 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, exists, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from ginnel.accounts.models import EmailCode, Login, User
+
+# A waiting request holds a pool connection, which other users' requests need.
+LOCK_TIMEOUT_MS = 2000
 
 
 async def upsert_user(session: AsyncSession, email: str, now: datetime) -> UUID:
@@ -23,7 +26,15 @@ async def find_user_id(session: AsyncSession, email: str) -> UUID | None:
     return await session.scalar(select(User.id).where(User.email == email))
 
 
+async def is_user_active(session: AsyncSession, user_id: UUID) -> bool:
+    """Return False for a deleted user, both before and after the purge."""
+    is_active = exists().where(User.id == user_id, User.deleted_at.is_(None))
+    return bool(await session.scalar(select(is_active)))
+
+
 async def lock_user(session: AsyncSession, user_id: UUID) -> User | None:
+    """A wait of over `LOCK_TIMEOUT_MS` raises `OperationalError`, which becomes a 503."""
+    await session.execute(text(f"SET LOCAL lock_timeout = {LOCK_TIMEOUT_MS}"))
     return await session.scalar(
         select(User)
         .where(User.id == user_id, User.deleted_at.is_(None))

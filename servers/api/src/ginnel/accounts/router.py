@@ -1,7 +1,7 @@
 from fastapi import APIRouter, BackgroundTasks
 
 from ginnel.accounts import service
-from ginnel.accounts.dependencies import CodeServiceDep, LoginDep, UserIdDep
+from ginnel.accounts.dependencies import CodeServiceDep, LoginDep, TokenDep
 from ginnel.accounts.models import CodePurpose
 from ginnel.accounts.schemas import CodeRequest, SignInResponse, VerifyRequest
 from ginnel.accounts.tasks import enqueue_purge
@@ -38,12 +38,19 @@ async def sign_out(login: LoginDep, session: SessionDep) -> None:
 
 @router.delete("/account", status_code=204, responses=describe_errors(401))
 async def delete_account(
-    user_id: UserIdDep,
+    token: TokenDep,
     session: SessionDep,
     settings: SettingsDep,
     now: NowDep,
     background_tasks: BackgroundTasks,
 ) -> None:
-    """Revoke every token and free the address at once; a worker then purges the rows."""
-    await service.delete_account(session, user_id, now)
+    """Revoke every token and free the address at once; a worker then purges the rows.
+
+    Succeeds also when the token's account is already deleted.
+    """
+    try:
+        login = await service.authenticate_token(session, token, settings.secret_key, now)
+    except service.AccountDeletedError:
+        return
+    await service.delete_account(session, login.user_id, now)
     background_tasks.add_task(enqueue_purge, settings)

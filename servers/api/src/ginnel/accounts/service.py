@@ -11,13 +11,18 @@ from ginnel.accounts.tokens import TOKEN_LIFETIME, decode_token, encode_token
 from ginnel.core.errors import ErrorCode, UnauthorizedError
 
 
+class AccountDeletedError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.ACCOUNT_DELETED, "the bearer token's account was deleted")
+
+
 async def create_login(
     session: AsyncSession, email: str, secret_key: SecretStr, now: datetime
 ) -> SignInResponse:
     """Issue a token for a verified `email`, creating its account on first use."""
     user_id = await repository.upsert_user(session, email, now)
     login = await repository.add_login(session, user_id, now + TOKEN_LIFETIME)
-    return SignInResponse(token=encode_token(login.id, secret_key), user_id=user_id)
+    return SignInResponse(token=encode_token(login.id, user_id, secret_key), user_id=user_id)
 
 
 async def authenticate_token(
@@ -25,8 +30,11 @@ async def authenticate_token(
 ) -> Login:
     if token is None:
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "bearer token is missing")
-    login = await repository.find_login(session, decode_token(token, secret_key), now)
+    claims = decode_token(token, secret_key)
+    login = await repository.find_login(session, claims.login_id, now)
     if login is None:
+        if not await repository.is_user_active(session, claims.user_id):
+            raise AccountDeletedError
         raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "bearer token is revoked or expired")
     return login
 
@@ -39,7 +47,7 @@ async def lock_account(session: AsyncSession, user_id: UUID) -> User:
     """Serialise this transaction with the user's other writes and with their deletion."""
     user = await repository.lock_user(session, user_id)
     if user is None:
-        raise UnauthorizedError(ErrorCode.UNAUTHORIZED, "the account was deleted")
+        raise AccountDeletedError
     return user
 
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from jose import JWTError, jwt
@@ -11,22 +12,27 @@ TOKEN_LIFETIME = timedelta(days=180)
 _ALGORITHM = "HS256"
 
 
-def encode_token(login_id: UUID, secret_key: SecretStr) -> str:
+class TokenClaims(NamedTuple):
+    login_id: UUID
+    user_id: UUID
+
+
+def encode_token(login_id: UUID, user_id: UUID, secret_key: SecretStr) -> str:
     # python-jose checks `exp` against the system clock, so the injected clock does not apply.
-    claims = {"jti": str(login_id), "exp": get_utc_now() + TOKEN_LIFETIME}
+    claims = {"jti": str(login_id), "sub": str(user_id), "exp": get_utc_now() + TOKEN_LIFETIME}
     return jwt.encode(claims, secret_key.get_secret_value(), algorithm=_ALGORITHM)
 
 
-def decode_token(token: str, secret_key: SecretStr) -> UUID:
-    """Return the login id in `token`, or raise `UnauthorizedError`."""
+def decode_token(token: str, secret_key: SecretStr) -> TokenClaims:
+    """Return the claims of `token`, or raise `UnauthorizedError`."""
     try:
         claims = jwt.decode(
             token,
             secret_key.get_secret_value(),
             algorithms=[_ALGORITHM],
-            options={"require_exp": True, "require_jti": True},
+            options={"require_exp": True, "require_jti": True, "require_sub": True},
         )
-        return UUID(claims["jti"])
+        return TokenClaims(login_id=UUID(claims["jti"]), user_id=UUID(claims["sub"]))
     except (JWTError, ValueError) as error:
         raise UnauthorizedError(
             ErrorCode.UNAUTHORIZED, "bearer token is invalid or expired"

@@ -19,6 +19,7 @@ class ErrorCode(StrEnum):
     INVALID_CODE = auto()
     CODE_EXPIRED = auto()
     MAIL_UNAVAILABLE = auto()
+    ACCOUNT_DELETED = auto()
     SYNC_QUOTA_REACHED = auto()
 
     PUB_NOT_FOUND = auto()
@@ -28,6 +29,7 @@ class ErrorCode(StrEnum):
     CODE_NOT_FOUND = auto()
     CRAWL_NOT_FOUND = auto()
     STOP_NOT_FOUND = auto()
+    NOT_CRAWL_MEMBER = auto()
     NOT_CRAWL_OWNER = auto()
     OWNER_CANNOT_LEAVE = auto()
     CRAWL_LIMIT_REACHED = auto()

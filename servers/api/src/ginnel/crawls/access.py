@@ -59,6 +59,8 @@ class ShareCodeLookup:
 async def get_joined_crawl(session: AsyncSession, crawl_id: UUID, user_id: UUID) -> Crawl:
     crawl = await repository.find_joined_crawl(session, crawl_id, user_id)
     if crawl is None:
+        if await repository.has_member_left(session, crawl_id, user_id):
+            raise NotFoundError(ErrorCode.NOT_CRAWL_MEMBER, f"the user has left crawl {crawl_id}")
         raise NotFoundError(
             ErrorCode.CRAWL_NOT_FOUND, f"crawl {crawl_id} does not exist or has not been joined"
         )

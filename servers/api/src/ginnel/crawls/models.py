@@ -1,7 +1,7 @@
 import datetime as dt
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, SmallInteger
+from sqlalchemy import ForeignKey, SmallInteger, false
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from ginnel.accounts.models import User
@@ -24,7 +24,7 @@ class CrawlStop(Base):
 
 
 class CrawlMember(Base):
-    """A user who may read a crawl. The owner is a member too."""
+    """A user who has joined a crawl. The owner is a member too."""
 
     __tablename__ = "crawl_members"
 
@@ -35,6 +35,8 @@ class CrawlMember(Base):
         ForeignKey(User.id, ondelete="CASCADE"), primary_key=True, index=True
     )
     joined_at: Mapped[dt.datetime]
+    # Ends access. The row stays, so that the user's other devices can tell this from a deletion.
+    has_left: Mapped[bool] = mapped_column(server_default=false())
 
 
 class Crawl(Base):

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import with_expression
@@ -10,7 +10,11 @@ from ginnel.accounts.models import User
 from ginnel.crawls.models import Crawl, CrawlMember, CrawlTombstone
 from ginnel.crawls.schemas import CrawlPublishRequest
 
-_MEMBER_COUNT = select(func.count()).where(CrawlMember.crawl_id == Crawl.id).scalar_subquery()
+_MEMBER_COUNT = (
+    select(func.count())
+    .where(CrawlMember.crawl_id == Crawl.id, ~CrawlMember.has_left)
+    .scalar_subquery()
+)
 _SELECT_CRAWLS = (
     select(Crawl)
     .options(with_expression(Crawl.member_count, _MEMBER_COUNT))
@@ -97,20 +101,35 @@ async def add_member(session: AsyncSession, crawl_id: UUID, user_id: UUID, now: 
     added_id = await session.scalar(
         insert(CrawlMember)
         .values(crawl_id=crawl_id, user_id=user_id, joined_at=now)
-        .on_conflict_do_nothing()
+        .on_conflict_do_update(
+            index_elements=[CrawlMember.crawl_id, CrawlMember.user_id],
+            set_={"joined_at": now, "has_left": False},
+            where=CrawlMember.has_left.is_(True),
+        )
         .returning(CrawlMember.user_id)
     )
     return added_id is not None
 
 
-async def delete_member(session: AsyncSession, crawl_id: UUID, user_id: UUID) -> None:
+async def mark_member_left(session: AsyncSession, crawl_id: UUID, user_id: UUID) -> None:
     await session.execute(
-        delete(CrawlMember).where(CrawlMember.crawl_id == crawl_id, CrawlMember.user_id == user_id)
+        update(CrawlMember)
+        .where(CrawlMember.crawl_id == crawl_id, CrawlMember.user_id == user_id)
+        .values(has_left=True)
     )
 
 
+async def has_member_left(session: AsyncSession, crawl_id: UUID, user_id: UUID) -> bool:
+    has_left = exists().where(
+        CrawlMember.crawl_id == crawl_id, CrawlMember.user_id == user_id, CrawlMember.has_left
+    )
+    return bool(await session.scalar(select(has_left)))
+
+
 def _has_member(user_id: UUID) -> ColumnElement[bool]:
-    return Crawl.id.in_(select(CrawlMember.crawl_id).where(CrawlMember.user_id == user_id))
+    return Crawl.id.in_(
+        select(CrawlMember.crawl_id).where(CrawlMember.user_id == user_id, ~CrawlMember.has_left)
+    )
 
 
 async def _list_crawls(session: AsyncSession, *conditions: ColumnElement[bool]) -> list[Crawl]:

@@ -78,7 +78,7 @@ class CrawlService:
             raise ConflictError(
                 ErrorCode.OWNER_CANNOT_LEAVE, f"the owner must delete crawl {crawl_id} to leave it"
             )
-        await repository.delete_member(self.session, crawl_id, self.login.user_id)
+        await repository.mark_member_left(self.session, crawl_id, self.login.user_id)
         await self._commit_and_notify(crawl_id)
 
     async def set_progress(self, crawl_id: UUID, request: ProgressRequest) -> None:

@@ -86,6 +86,31 @@ def test_deletion_revokes_the_tokens_of_other_devices(
     assert client.get("/crawls", headers=other_device).status_code == 401
 
 
+@pytest.mark.parametrize("is_purged", [False, True])
+def test_token_of_a_deleted_account_gets_account_deleted(
+    client: TestClient, owner: Headers, settings: Settings, is_purged: bool
+) -> None:
+    client.delete("/account", headers=owner)
+    if is_purged:
+        run_scheduled_tasks(settings)
+
+    response = client.get("/crawls", headers=owner)
+
+    assert (response.status_code, response.json()["errorCode"]) == (401, "account_deleted")
+
+
+def test_deletion_can_be_repeated(client: TestClient, owner: Headers) -> None:
+    client.delete("/account", headers=owner)
+
+    assert client.delete("/account", headers=owner).status_code == 204
+
+
+def test_deletion_with_a_revoked_token_is_unauthorized(client: TestClient, owner: Headers) -> None:
+    client.post("/auth/sign-out", headers=owner)
+
+    assert client.delete("/account", headers=owner).json()["errorCode"] == "unauthorized"
+
+
 def test_signing_in_again_creates_an_empty_account(
     client: TestClient, mailer: RecordingMailer, owner: Headers, database: Session
 ) -> None:

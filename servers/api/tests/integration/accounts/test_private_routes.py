@@ -105,9 +105,10 @@ def test_invalid_token_for_a_current_login_is_401(
     secret_key: str | None,
     algorithm: str,
 ) -> None:
-    login_id = jwt.get_unverified_claims(get_token(owner))["jti"]
+    issued_claims = jwt.get_unverified_claims(get_token(owner))
+    id_claims = {"jti": issued_claims["jti"], "sub": issued_claims["sub"]}
     signing_key = secret_key or settings.secret_key.get_secret_value()
-    token = jwt.encode({"jti": login_id, **claims}, signing_key, algorithm)
+    token = jwt.encode(id_claims | claims, signing_key, algorithm)
 
     assert client.get("/crawls", headers={"Authorization": f"Bearer {token}"}).status_code == 401
 

@@ -107,7 +107,25 @@ def test_owner_who_enters_their_own_code_counts_once(crawl: PublishedCrawl) -> N
 def test_leaving_ends_access(client: TestClient, crawl: PublishedCrawl, member: Headers) -> None:
     client.delete(f"{crawl.path}/membership", headers=member)
 
-    assert crawl.fetch_as(member).status_code == 404
+    response = crawl.fetch_as(member)
+
+    assert (response.status_code, response.json()["errorCode"]) == (404, "not_crawl_member")
+
+
+def test_member_who_left_is_not_counted(
+    client: TestClient, crawl: PublishedCrawl, member: Headers
+) -> None:
+    client.delete(f"{crawl.path}/membership", headers=member)
+
+    assert crawl.fetch_preview().json()["memberCount"] == 1
+
+
+def test_member_who_left_can_join_again(
+    client: TestClient, crawl: PublishedCrawl, member: Headers
+) -> None:
+    client.delete(f"{crawl.path}/membership", headers=member)
+
+    assert crawl.join_as(member).json()["memberCount"] == 2
 
 
 def test_leaving_can_be_repeated(

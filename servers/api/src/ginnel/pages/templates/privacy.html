@@ -32,7 +32,7 @@
       <dt>Drinks, only if you turn on sync</dt>
       <dd>Each drink's type, name, size, strength, rating, notes, pub, crawl and time. Ratings help to rank Hidden gems. Other users never see your drinks or ratings.</dd>
       <dt>Crawls you share or join</dt>
-      <dd>Anyone with the code sees the name, date, times, stops and how many are going, but not who. We keep who joined and when. The stops count towards Trending.</dd>
+      <dd>Anyone with the code sees the name, date, times, stops and how many are going, but not who. We keep who joined, when, and whether they left. The stops count towards Trending.</dd>
       <dt>The stop you've reached, only if you agree</dt>
       <dd>An organiser can show it to the people who joined their crawl. It's erased after 3 hours.</dd>
       <dt>Your reports</dt>
