@@ -4,7 +4,7 @@ import { removeCrawl } from './crawlRoutes';
 import { createRandomCode, defineRoute, FakeApiError } from './route';
 import type { FakeUser } from './state';
 
-function normaliseEmail(email: string): string {
+function normalizeEmail(email: string): string {
   return email.trim().toLowerCase();
 }
 
@@ -23,12 +23,12 @@ export const accountRoutes = [
   defineRoute('post', '/auth/code', ({ state, body }) => {
     // Without the digit 0, "000000" is always a wrong code.
     state.signInCodesByEmail.set(
-      normaliseEmail(body.email),
+      normalizeEmail(body.email),
       createRandomCode('123456789'),
     );
   }),
   defineRoute('post', '/auth/verify', ({ state, body }) => {
-    const email = normaliseEmail(body.email);
+    const email = normalizeEmail(body.email);
     if (state.signInCodesByEmail.get(email) !== body.code) {
       throw new FakeApiError(400, 'invalid_code');
     }

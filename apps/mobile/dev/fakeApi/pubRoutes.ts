@@ -7,7 +7,7 @@ import {
 } from '../../src/domain/geo';
 import { filterPubs, PUB_FILTERS } from '../../src/domain/pubs/filters';
 import type { Pub } from '../../src/domain/pubs/pub';
-import { normaliseSearchText } from '../../src/domain/pubs/search';
+import { normalizeSearchText } from '../../src/domain/pubs/search';
 import { defineRoute, FakeApiError } from './route';
 import { SAMPLE_PLACES } from './sampleData';
 import type { FakeState } from './state';
@@ -71,7 +71,7 @@ export const pubRoutes = [
   ),
   defineRoute('get', '/search', ({ state, query }) => {
     const matchesQuery = ({ name }: { name: string }) =>
-      normaliseSearchText(name).includes(normaliseSearchText(query.q));
+      normalizeSearchText(name).includes(normalizeSearchText(query.q));
     return {
       places: SAMPLE_PLACES.filter(matchesQuery),
       pubs: state.pubs.filter(matchesQuery),

@@ -1,4 +1,4 @@
-import { normaliseSearchText } from '../pubs/search';
+import { normalizeSearchText } from '../pubs/search';
 import type { DrinkTemplate } from './drink';
 import { formatTemplateLabel, isWater } from './drinkText';
 import { WATER } from './measures';
@@ -26,11 +26,11 @@ export function suggestTemplates(
   templates: DrinkTemplate[],
   text: string,
 ): DrinkTemplate[] {
-  const query = normaliseSearchText(text);
+  const query = normalizeSearchText(text);
   if (query === '') {
     return [];
   }
   return templates
-    .filter(({ name }) => ` ${normaliseSearchText(name)}`.includes(` ${query}`))
+    .filter(({ name }) => ` ${normalizeSearchText(name)}`.includes(` ${query}`))
     .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -2,7 +2,7 @@ import { buildPub, buildPubs } from '../../../testing/pubFactory';
 import type { Pub } from './pub';
 import {
   isSearchable,
-  normaliseSearchText,
+  normalizeSearchText,
   prependRecentSearch,
   type RecentSearch,
 } from './search';
@@ -11,7 +11,7 @@ function buildRecentSearch(pub: Pub): RecentSearch {
   return { kind: 'pub', pub };
 }
 
-describe('normaliseSearchText', () => {
+describe('normalizeSearchText', () => {
   it.each([
     ["Whitelock's", 'whitelocks'],
     ['Whitelock’s', 'whitelocks'],
@@ -20,7 +20,7 @@ describe('normaliseSearchText', () => {
     ['Theatre Royal', 'theatre royal'],
     ['100%_bar', '100%_bar'],
   ])('turns "%s" into "%s"', (text, expected) => {
-    expect(normaliseSearchText(text)).toBe(expected);
+    expect(normalizeSearchText(text)).toBe(expected);
   });
 });
 

@@ -20,7 +20,7 @@ export function isSearchable(query: string): boolean {
 }
 
 /** Removes case, accents, punctuation and a leading "The"; "&" becomes "and". */
-export function normaliseSearchText(text: string): string {
+export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -35,8 +35,8 @@ export function findPlaceByName(
   places: readonly Place[],
   name: string,
 ): Place | undefined {
-  const searchText = normaliseSearchText(name);
-  return places.find(place => normaliseSearchText(place.name) === searchText);
+  const searchText = normalizeSearchText(name);
+  return places.find(place => normalizeSearchText(place.name) === searchText);
 }
 
 export function getPlaceKey({ name, lat, lon }: Place): string {

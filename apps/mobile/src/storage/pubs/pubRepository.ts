@@ -20,7 +20,7 @@ import {
 } from '../../domain/geo';
 import type { PubArea } from '../../domain/pubs/nearby';
 import type { Pub } from '../../domain/pubs/pub';
-import { normaliseSearchText } from '../../domain/pubs/search';
+import { normalizeSearchText } from '../../domain/pubs/search';
 import { buildUpsertSet, splitIntoBatches } from '../batches';
 import type { Database } from '../database';
 import { pubs } from './tables';
@@ -31,7 +31,7 @@ function buildRow(pub: Pub, cachedAt: string): typeof pubs.$inferInsert {
   return {
     id: pub.id,
     name: pub.name,
-    searchText: normaliseSearchText(`${pub.name} ${pub.address ?? ''}`),
+    searchText: normalizeSearchText(`${pub.name} ${pub.address ?? ''}`),
     lat: pub.lat,
     lon: pub.lon,
     isListed: !pub.isClosed,
@@ -163,7 +163,7 @@ export async function searchCachedPubs(
   query: string,
   origin: Coordinate | null,
 ): Promise<Pub[]> {
-  const searchText = normaliseSearchText(query);
+  const searchText = normalizeSearchText(query);
   if (searchText === '') {
     return [];
   }

@@ -7,8 +7,8 @@ import { TextButton } from '../../../components/TextButton';
 import { useToast } from '../../../components/ToastProvider';
 import { formatCount } from '../../../domain/formatting';
 import { useSession } from '../../../hooks/useSession';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useSignOutMutation } from '../../../store/account/signInApi';
+import { useSyncStatus } from '../hooks/useSyncStatus';
 
 export function AccountRow() {
   const navigation = useNavigation();

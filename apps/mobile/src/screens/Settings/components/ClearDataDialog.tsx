@@ -6,8 +6,8 @@ import { ErrorBanner } from '../../../components/ErrorBanner';
 import { formatCount } from '../../../domain/formatting';
 import { useExportData } from '../../../hooks/useExportData';
 import { useSession } from '../../../hooks/useSession';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useClearLocalDataMutation } from '../../../store/account/deletionApi';
+import { useSyncStatus } from '../hooks/useSyncStatus';
 
 interface ClearDataDialogProps {
   onClose: () => void;

@@ -5,28 +5,26 @@ import { ClearDataDialog } from './ClearDataDialog';
 
 /** Follows a deletion that was made elsewhere, or whose response was lost. */
 export function DeletedAccountDialog() {
-  const [openDialog, setOpenDialog] = useState<'notice' | 'clear' | null>(
-    'notice',
-  );
-  const closeDialog = () => setOpenDialog(null);
+  const [overlay, setOverlay] = useState<'notice' | 'clear' | null>('notice');
+  const closeOverlay = () => setOverlay(null);
 
   return (
     <>
-      {openDialog === 'notice' && (
+      {overlay === 'notice' && (
         <Dialog
           title="Your account has been deleted"
           message="Your drinks, crawls and pubs are still on this phone, but they can't be restored from our server."
           actions={[
             {
               label: 'Clear local data',
-              onPress: () => setOpenDialog('clear'),
+              onPress: () => setOverlay('clear'),
             },
           ]}
           closeLabel="Keep them"
-          onClose={closeDialog}
+          onClose={closeOverlay}
         />
       )}
-      {openDialog === 'clear' && <ClearDataDialog onClose={closeDialog} />}
+      {overlay === 'clear' && <ClearDataDialog onClose={closeOverlay} />}
     </>
   );
 }

@@ -6,8 +6,8 @@ import { Banner } from '../../../components/Banner';
 import { Dialog } from '../../../components/Dialog';
 import { ListRow } from '../../../components/ListRow';
 import { formatCount, formatInteger } from '../../../domain/formatting';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useDismissRejectedItemsMutation } from '../../../store/sync/syncApi';
+import { useSyncStatus } from '../hooks/useSyncStatus';
 
 const MAX_LISTED_ITEM_COUNT = 10;
 

@@ -8,8 +8,8 @@ import { TextButton } from '../../../components/TextButton';
 import { formatCount } from '../../../domain/formatting';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSettings } from '../../../hooks/useSettings';
-import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useSyncNowMutation } from '../../../store/sync/syncApi';
+import { useSyncStatus } from '../hooks/useSyncStatus';
 
 export function SyncStatusRow() {
   const isOnline = useIsOnline();

@@ -1,10 +1,10 @@
-import { useAppSelector } from '../store/hooks';
+import { useSettings } from '../../../hooks/useSettings';
+import { useAppSelector } from '../../../store/hooks';
 import {
   useCountUnsyncedRecordsQuery,
   useListRejectedItemsQuery,
-} from '../store/sync/syncApi';
-import { selectSyncActivity } from '../store/sync/syncSlice';
-import { useSettings } from './useSettings';
+} from '../../../store/sync/syncApi';
+import { selectSyncActivity } from '../../../store/sync/syncSlice';
 
 const ZERO_COUNTS = { marks: 0, drinks: 0, crawls: 0, reports: 0, rejected: 0 };
 
