@@ -11,6 +11,7 @@ import { getCurrentStop, type CrawlWithPubs } from '../domain/crawls/crawl';
 import { formatProgress } from '../domain/crawls/crawlText';
 import { formatDuration } from '../domain/formatting';
 import { useItinerary } from '../hooks/useItinerary';
+import { useLiveCrawl } from '../hooks/useLiveCrawl';
 import { useGetActiveCrawlQuery } from '../store/crawls/crawlsApi';
 import { ANIMATION_DURATION_MS, radii, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
@@ -68,6 +69,7 @@ function CrawlBar({ crawl }: CrawlBarProps) {
 /** The way back to the active crawl, above the tabs. */
 export function ActiveCrawlBar() {
   const { data: crawl } = useGetActiveCrawlQuery();
+  useLiveCrawl(crawl);
   return crawl ? <CrawlBar crawl={crawl} /> : null;
 }
 

@@ -29,7 +29,7 @@ export function useCrawlActions() {
     const { kind, message } = classifyError(error);
     haptics.playFeedback('warning');
     showToast({
-      message: kind === 'rule' ? message : "Couldn't save that. Try again",
+      message: kind === 'rule' ? message : "Couldn't save that. Try again.",
       isError: true,
     });
     return null;
