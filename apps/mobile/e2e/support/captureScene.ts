@@ -70,6 +70,7 @@ export async function captureScene(device: Device, name: string) {
 
   await device.setSize(PHONE_SIZES.regular);
   await page.emulateMedia({ colorScheme: 'light' });
+  await page.evaluate(waitForStableDocument);
   await sharp(screenshots, {
     join: { across: 4, shim: 48, background: 'grey' },
   })
