@@ -55,7 +55,7 @@ def _draw_ring(radius_m: float, random: Random) -> LineString:
     phase = random.uniform(0, math.tau)
     angles = [math.radians(degrees) for degrees in [*range(0, 360, 4), 0]]
     return LineString(
-        _move(
+        _translate_point(
             Point(0, 0),
             angle,
             radius_m * (1 + 0.09 * math.sin(2 * angle + phase) + 0.05 * math.sin(5 * angle)),
@@ -69,11 +69,11 @@ def _draw_main_roads(radius_m: float, random: Random) -> list[LineString]:
     roads = [LineString([(-radius_m, 420), (-300, 130), (300, 90), (radius_m, 560)])]
     for degrees in (86, 278, 128, 42, 228, 322):
         angle = math.radians(degrees + random.uniform(-7, 7))
-        inner_point = _move(Point(random.uniform(-200, 200), 110), angle, -200)
-        outer_point = _move(inner_point, angle, radius_m * 1.15)
+        inner_point = _translate_point(Point(random.uniform(-200, 200), 110), angle, -200)
+        outer_point = _translate_point(inner_point, angle, radius_m * 1.15)
         crossings = LineString([outer_point, inner_point]).intersection(shapely.union_all(roads))
         fork = min(shapely.get_parts(crossings), key=outer_point.distance)
-        roads.append(LineString([_move(fork, angle, -OVERSHOOT_M), outer_point]))
+        roads.append(LineString([_translate_point(fork, angle, -OVERSHOOT_M), outer_point]))
     return roads
 
 
@@ -104,9 +104,11 @@ def _draw_cuts(block: Polygon, random: Random) -> list[LineString]:
     length_m = start.distance(end)
     side_angle = math.atan2(end.y - start.y, end.x - start.x)
 
-    middle = _move(block.centroid, side_angle, length_m * random.uniform(-0.15, 0.15))
+    middle = _translate_point(block.centroid, side_angle, length_m * random.uniform(-0.15, 0.15))
     angle = side_angle + math.pi / 2 + random.uniform(-0.09, 0.09)
-    line = LineString([_move(middle, angle, -length_m), _move(middle, angle, length_m)])
+    line = LineString(
+        [_translate_point(middle, angle, -length_m), _translate_point(middle, angle, length_m)]
+    )
     return list(shapely.get_parts(line.intersection(block.buffer(OVERSHOOT_M, quad_segs=1))))
 
 
@@ -117,5 +119,5 @@ def _draw_alley(cut: LineString, random: Random) -> Street:
     return Street(LineString([cut.interpolate(0), dead_end]), "service")
 
 
-def _move(origin: Point, angle: float, distance_m: float) -> Point:
+def _translate_point(origin: Point, angle: float, distance_m: float) -> Point:
     return Point(origin.x + distance_m * math.cos(angle), origin.y + distance_m * math.sin(angle))
