@@ -9,6 +9,7 @@ import {
 } from '../domain/drinks/units';
 import { radii, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
+import { useTextSize } from '../theme/useTextSize';
 import { AppText } from './AppText';
 import { DrinkTile } from './DrinkTile';
 import { StarRating } from './StarRating';
@@ -20,7 +21,7 @@ interface DrinkRowProps extends Omit<
 > {
   drink: DrinkTemplate;
   rating?: number | null;
-  /** Follows the measure and ABV, and is shortened first when space runs out. */
+  /** Follows the measure and ABV, and is shortened first. With large text it has its own line. */
   pubName?: string | null;
   timeText?: string;
   notes?: string | null;
@@ -36,8 +37,10 @@ export function DrinkRow({
   ...touchableProps
 }: DrinkRowProps) {
   const { colors } = useTheme();
+  const { isLargeText } = useTextSize();
   const title = formatDrinkTitle(drink);
-  const details = [formatServing(drink), pubName].filter(Boolean).join(' · ');
+  const serving = formatServing(drink);
+  const details = [serving, pubName].filter(Boolean).join(' · ');
   const unitTenths = calculateUnitTenths(drink.volumeMl, drink.abv);
   const labelParts = [
     title,
@@ -70,7 +73,7 @@ export function DrinkRow({
               numberOfLines={1}
               style={styles.shrink}
             >
-              {details}
+              {isLargeText ? serving : details}
             </AppText>
             {timeText !== undefined && (
               <AppText variant="metadata" color="textMuted" style={styles.time}>
@@ -78,6 +81,11 @@ export function DrinkRow({
               </AppText>
             )}
           </View>
+          {isLargeText && pubName ? (
+            <AppText variant="metadata" color="textMuted" numberOfLines={1}>
+              {pubName}
+            </AppText>
+          ) : null}
         </View>
         <View style={styles.units}>
           <AppText variant="row" isTabular>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_QUERY_LENGTH } from '../domain/pubs/search';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
+import { maxFontScale } from '../theme/typography';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -36,6 +37,7 @@ export function SearchField({
         autoCorrect={false}
         autoFocus={autoFocus}
         enterKeyHint="search"
+        maxFontSizeMultiplier={maxFontScale.compact}
         maxLength={MAX_QUERY_LENGTH}
         placeholder={placeholder}
         value={value}

@@ -55,6 +55,7 @@ export function StackScreen({
           ) : (
             <TextButton
               label={backLabel}
+              maxFontSizeMultiplier={maxFontScale.compact}
               onPress={handleBack}
               style={styles.backText}
             />

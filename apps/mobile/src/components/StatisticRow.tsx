@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/metrics';
+import { maxFontScale } from '../theme/typography';
+import { useTextSize } from '../theme/useTextSize';
 import { AppText } from './AppText';
 
 interface StatisticRowProps {
@@ -9,6 +11,8 @@ interface StatisticRowProps {
 
 /** Figures side by side, each above its label, across the full width of a card. */
 export function StatisticRow({ statistics }: StatisticRowProps) {
+  const { isLargeText } = useTextSize();
+
   return (
     <View style={styles.row}>
       {statistics.map(({ label, value }) => (
@@ -17,9 +21,14 @@ export function StatisticRow({ statistics }: StatisticRowProps) {
           accessible
           role="group"
           aria-label={`${label}, ${value}`}
-          style={styles.statistic}
+          style={[styles.statistic, isLargeText && styles.padded]}
         >
-          <AppText variant="title" align="center" isTabular>
+          <AppText
+            variant="title"
+            align="center"
+            isTabular
+            maxFontSizeMultiplier={maxFontScale.compact}
+          >
             {value}
           </AppText>
           <AppText variant="caption" color="textMuted" align="center">
@@ -34,4 +43,5 @@ export function StatisticRow({ statistics }: StatisticRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -spacing.md },
   statistic: { flex: 1, gap: 2 },
+  padded: { paddingHorizontal: spacing.xs },
 });

@@ -18,7 +18,12 @@ export function Tag({ label, tone, icon }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} size={11} color={foreground} />}
-      <AppText variant="caption" weight="medium" color={foreground}>
+      <AppText
+        variant="caption"
+        weight="medium"
+        color={foreground}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -35,4 +40,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radii.tag,
   },
+  label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { sizes } from '../theme/metrics';
+import { maxFontScale } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconDefinition } from './Icon';
 import { Touchable } from './Touchable';
@@ -12,6 +13,7 @@ interface TextButtonProps {
   color?: ColorName;
   isDisabled?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +24,7 @@ export function TextButton({
   color = 'primaryText',
   isDisabled = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier = maxFontScale.default,
   style,
 }: TextButtonProps) {
   return (
@@ -32,7 +35,12 @@ export function TextButton({
       style={[styles.button, style]}
     >
       {icon && <Icon icon={icon} size={14} color={color} />}
-      <AppText color={color} weight="semiBold" style={styles.label}>
+      <AppText
+        color={color}
+        weight="semiBold"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

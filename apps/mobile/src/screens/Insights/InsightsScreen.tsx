@@ -70,7 +70,11 @@ export function InsightsScreen({ navigation }: RootScreenProps<'Insights'>) {
         </RowGroup>
         <View style={styles.footnote}>
           <Icon icon={faLock} size={12} color="textMuted" />
-          <AppText variant="metadata" color="textMuted">
+          <AppText
+            variant="metadata"
+            color="textMuted"
+            style={styles.footnoteText}
+          >
             Worked out on this phone
           </AppText>
         </View>
@@ -92,4 +96,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
+  footnoteText: { flexShrink: 1 },
 });

@@ -62,6 +62,7 @@ export function ProgressCard({ crawl }: ProgressCardProps) {
         <TextButton
           label="End crawl"
           color="dangerText"
+          maxFontSizeMultiplier={maxFontScale.compact}
           onPress={() => setIsEnding(true)}
           style={styles.endButton}
         />

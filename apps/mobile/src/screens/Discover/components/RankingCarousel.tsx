@@ -15,9 +15,11 @@ import { useOpenPub } from '../../../hooks/useOpenPub';
 import { useSettings } from '../../../hooks/useSettings';
 import { radii, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
+import { useTextSize } from '../../../theme/useTextSize';
 import { RankingTileText } from './RankingTileText';
 
 const ITEM_WIDTH = 256;
+const LARGE_TEXT_ITEM_WIDTH = 304;
 const TILE_HEIGHT = 68;
 
 /** Leaves vertical drags to the sheet. */
@@ -34,6 +36,7 @@ interface RankingCarouselProps {
 
 export function RankingCarousel({ ranking, origin }: RankingCarouselProps) {
   const { colors } = useTheme();
+  const { isLargeText } = useTextSize();
   const { width } = useWindowDimensions();
   const { distanceUnit } = useSettings().settings;
   const openPub = useOpenPub();
@@ -50,7 +53,7 @@ export function RankingCarousel({ ranking, origin }: RankingCarouselProps) {
     <Carousel
       ref={carouselRef}
       data={ranking.entries}
-      itemSize={ITEM_WIDTH}
+      itemSize={isLargeText ? LARGE_TEXT_ITEM_WIDTH : ITEM_WIDTH}
       keyExtractor={entry => entry.pub.id}
       loop={false}
       snapMode="nearest"

@@ -15,6 +15,8 @@ import {
 import { formatCount } from '../../../domain/formatting';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
+import { typography } from '../../../theme/typography';
+import { useTextSize } from '../../../theme/useTextSize';
 
 interface LegendLineProps {
   color: ColorName;
@@ -23,6 +25,8 @@ interface LegendLineProps {
 }
 
 function LegendLine({ color, label, weekCount }: LegendLineProps) {
+  const { fontScale } = useTextSize();
+  const lineHeight = typography.metadata.lineHeight * fontScale;
   const countText = formatCount(weekCount, 'week');
   return (
     <View
@@ -31,7 +35,7 @@ function LegendLine({ color, label, weekCount }: LegendLineProps) {
       aria-label={`${label}: ${countText}`}
       style={styles.line}
     >
-      <View style={styles.dot}>
+      <View style={[styles.dot, { height: lineHeight }]}>
         <Icon
           icon={faCircle}
           size={8}
@@ -75,6 +79,6 @@ export function ChartLegend({ weeks, limitUnits }: ChartLegendProps) {
 const styles = StyleSheet.create({
   legend: { gap: spacing.xs, marginTop: spacing.md },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
-  dot: { paddingTop: 5 },
+  dot: { justifyContent: 'center' },
   label: { flex: 1 },
 });

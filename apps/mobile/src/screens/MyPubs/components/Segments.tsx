@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { sizes, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
+import { useTextSize } from '../../../theme/useTextSize';
 
 interface SegmentsProps<Value> {
   segments: readonly { value: Value; label: string; count?: number }[];
@@ -18,6 +19,7 @@ export function Segments<Value extends string>({
   onSelect,
 }: SegmentsProps<Value>) {
   const { colors } = useTheme();
+  const { isLargeText } = useTextSize();
 
   return (
     <View style={[styles.container, { borderBottomColor: colors.border }]}>
@@ -39,6 +41,7 @@ export function Segments<Value extends string>({
                 onPress={() => onSelect(value)}
                 style={[
                   styles.tab,
+                  isLargeText && styles.largeTextTab,
                   {
                     borderBottomColor: isSelected
                       ? colors.primary
@@ -73,4 +76,5 @@ const styles = StyleSheet.create({
     paddingTop: 3,
     borderBottomWidth: 3,
   },
+  largeTextTab: { paddingHorizontal: spacing.md },
 });

@@ -8,6 +8,11 @@ import { formatUnits } from '../../../domain/drinks/units';
 import { formatUkDate, type UkDate } from '../../../domain/ukTime';
 import { radii, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/ThemeContext';
+import { useTextSize } from '../../../theme/useTextSize';
+
+/** Column widths at the default text size, which align the bars of all rows. */
+const DATE_WIDTH = 92;
+const VALUE_WIDTH = 72;
 
 interface DayRowProps {
   day: DayTotals;
@@ -37,6 +42,7 @@ export function DayRow({
   isDrinkFree,
 }: DayRowProps) {
   const { colors } = useTheme();
+  const { fontScale } = useTextSize();
   const description = describeDay({ day, today, isDrinkFree });
   const hasBar = day.unitTenths > 0 && !isDrinkFree;
 
@@ -50,7 +56,7 @@ export function DayRow({
       <AppText
         weight="medium"
         color={day.date > today ? 'textMuted' : 'text'}
-        style={styles.date}
+        style={{ minWidth: DATE_WIDTH * fontScale }}
       >
         {day.date === today ? 'Today' : formatUkDate(day.date, 'medium')}
       </AppText>
@@ -67,7 +73,7 @@ export function DayRow({
           />
         )}
       </View>
-      <View style={styles.value}>
+      <View style={{ minWidth: VALUE_WIDTH * fontScale }}>
         {isDrinkFree ? (
           <Tag label={description} tone="success" icon={faCheck} />
         ) : (
@@ -96,8 +102,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     borderBottomWidth: 1,
   },
-  date: { minWidth: 92 },
-  track: { flex: 1 },
+  track: { flex: 1, minWidth: 12 },
   bar: { minWidth: 12, height: 12, borderRadius: radii.pill },
-  value: { minWidth: 72 },
 });
