@@ -34,7 +34,11 @@ export function IconButton({
       onPress={() => onPress()}
       style={[
         styles.button,
-        isFloating && [shadows.floating, { backgroundColor: colors.elevated }],
+        isFloating && [
+          styles.floating,
+          shadows.floating,
+          { backgroundColor: colors.elevated, borderColor: colors.border },
+        ],
         style,
       ]}
     >
@@ -51,4 +55,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
+  floating: { borderWidth: 1 },
 });

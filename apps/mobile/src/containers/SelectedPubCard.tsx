@@ -36,6 +36,7 @@ export function SelectedPubCard({ pub, origin }: SelectedPubCardProps) {
 
 const styles = StyleSheet.create({
   card: {
+    marginTop: spacing.xs,
     marginHorizontal: spacing.sm,
     marginBottom: spacing.sm,
     borderRadius: radii.tile,

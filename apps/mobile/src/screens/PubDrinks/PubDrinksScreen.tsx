@@ -56,15 +56,17 @@ export function PubDrinksScreen({
         data={drinks}
         keyExtractor={drink => drink.id}
         renderItem={({ item: drink }) => (
-          <DrinkEntryRow
-            drink={drink}
-            notes={drink.notes}
-            timeText={formatRelativeDate(
-              getUkDate(drink.loggedAt),
-              'short',
-              today,
-            )}
-          />
+          <View style={styles.gutter}>
+            <DrinkEntryRow
+              drink={drink}
+              notes={drink.notes}
+              timeText={formatRelativeDate(
+                getUkDate(drink.loggedAt),
+                'short',
+                today,
+              )}
+            />
+          </View>
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => history.hasNextPage && history.fetchNextPage()}
@@ -94,11 +96,13 @@ export function PubDrinksScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  content: { paddingBottom: spacing.gutter },
+  gutter: { paddingHorizontal: spacing.gutter },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },
   title: { flex: 1 },

@@ -1,4 +1,4 @@
-import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
+import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
@@ -18,7 +18,7 @@ export function PubsUnavailable() {
     />
   ) : (
     <EmptyState
-      icon={faCloudArrowDown}
+      icon={faWifi}
       tone="neutral"
       title="Needs connection"
       hint="No pubs are saved for this area yet. We'll plan it once you're back online."
