@@ -154,6 +154,9 @@ test('following a shared crawl', async ({
   await owner.pressButton('Arrived');
   await guest.page.getByText('Group reached').waitFor();
   await captureScene(guest, 'crawl-mode-catch-up');
+  await guest.pressButton('Log drink');
+  await captureScene(guest, 'crawl-mode-log-drink');
+  await guest.page.keyboard.press('Escape');
 
   await owner.pressButton('All stops');
   await owner.pressButton('Share');

@@ -1,10 +1,23 @@
 import { captureScene } from '../support/captureScene';
+import type { Device } from '../support/Device';
 import { buildHistoryFile, HISTORY_NOW } from '../support/drinkHistory';
 import { importData, pickImportFile } from '../support/drinkSteps';
 import { expect, test } from '../support/fixtures';
 import { injectReadFault } from '../support/storageFaults';
 
 const AT_THE_CROWN = { lat: 53.79774, lon: -1.54269 };
+
+/** Captures a screen whose read of the drinks has failed, then its pending retry. */
+async function captureErrorAndLoading(device: Device, namePrefix: string) {
+  const retryButton = device.page.getByRole('button', { name: 'Try again' });
+  await expect(retryButton).toBeVisible();
+  await captureScene(device, `${namePrefix}-error`);
+
+  await injectReadFault(device, 'drinks', 'hang');
+  await retryButton.click();
+  await expect(retryButton).toBeHidden();
+  await captureScene(device, `${namePrefix}-loading`);
+}
 
 test.beforeEach(({ device }) =>
   device.completeOnboarding({ now: HISTORY_NOW, location: AT_THE_CROWN }),
@@ -136,5 +149,30 @@ test.describe('with a history', () => {
     await device.pressButton(/^1\. The Crown/);
     await device.pressButton(/drinks logged here/);
     await captureScene(device, 'drinks-at-pub');
+  });
+
+  test('unreadable drink', async ({ device }) => {
+    await injectReadFault(device, 'drinks', 'error');
+    await device.pressButton(/^Pale ale.*19:52/);
+    await captureErrorAndLoading(device, 'drinks-form-edit');
+  });
+
+  test('unreadable week', async ({ device, page }) => {
+    await device.pressButton('Insights');
+    const weekButton = page.getByRole('button', { name: /^21 to 27 December/ });
+    await expect(weekButton).toBeVisible();
+    await injectReadFault(device, 'drinks', 'error');
+    await weekButton.click();
+    await captureErrorAndLoading(device, 'drinks-week-summary');
+  });
+
+  test('unreadable drinks at a pub', async ({ device, page }) => {
+    await device.pressButton('Insights');
+    await device.pressButton(/^1\. The Crown/);
+    const drinksRow = page.getByRole('button', { name: /drinks logged here/ });
+    await expect(drinksRow).toBeVisible();
+    await injectReadFault(device, 'drinks', 'error');
+    await drinksRow.click();
+    await captureErrorAndLoading(device, 'drinks-at-pub');
   });
 });
