@@ -17,7 +17,13 @@ from sqlalchemy import Engine
 
 from ginnel.core.database import create_sync_engine
 from ginnel.core.migrations import upgrade_database
-from tests.support.processes import LOOPBACK_HOST, ManagedProcess, find_free_port, wait_until
+from tests.support.processes import (
+    GINNEL_COMMAND,
+    LOOPBACK_HOST,
+    ManagedProcess,
+    find_free_port,
+    wait_until,
+)
 
 SECRET_KEY = "a-secret-key-for-the-fault-tests-only"
 SCRIPT_DIRECTORY = Path(sys.executable).parent
@@ -37,7 +43,7 @@ class Cluster:
         return create_sync_engine(self.environment["DATABASE_URL"])
 
     def create_importer(self, osm_file: Path) -> ManagedProcess:
-        command = (SCRIPT_DIRECTORY / "ginnel", "import-osm", "--replace", osm_file)
+        command = (*GINNEL_COMMAND, "import-osm", "--replace", osm_file)
         return ManagedProcess(command, self.directory / "import.log", self.environment)
 
 
@@ -71,7 +77,7 @@ def run_cluster(directory: Path) -> Iterator[Cluster]:
         }
 
         def start_process(*command: str) -> ManagedProcess:
-            log_file = directory / f"{command[0]}.log"
+            log_file = directory / f"{Path(command[0]).name}.log"
             return stack.enter_context(ManagedProcess(command, log_file, environment))
 
         redis_options = ["--bind", LOOPBACK_HOST, "--port", redis_port, "--dir", str(directory)]
@@ -80,7 +86,7 @@ def run_cluster(directory: Path) -> Iterator[Cluster]:
             environment,
             postgresql,
             redis=start_process("redis-server", *redis_options, "--save", ""),
-            api=start_process("ginnel", "serve", "--port", api_port, "--workers", "2"),
+            api=start_process(*GINNEL_COMMAND, "serve", "--port", api_port, "--workers", "2"),
             celery=start_process("celery", "--app", "ginnel.worker", "worker", "--beat"),
         )
 

@@ -2,6 +2,7 @@ import os
 import signal
 import socket
 import subprocess
+import sys
 import time
 from collections.abc import Callable, Sequence
 from contextlib import suppress
@@ -11,6 +12,8 @@ from typing import Self
 
 import psutil
 
+# Names the interpreter, because `poetry -C` can give the script a relative shebang.
+GINNEL_COMMAND = (sys.executable, str(Path(sys.executable).with_name("ginnel")))
 LOOPBACK_HOST = "127.0.0.1"
 TIMEOUT_S = 180
 POLL_INTERVAL_S = 0.05

@@ -13,9 +13,15 @@ from sqlalchemy import text
 from sqlalchemy.orm import Session
 from websockets.sync.client import connect
 
-from benchmarks.deployment import GINNEL_EXECUTABLE, Deployment
+from benchmarks.deployment import Deployment
 from ginnel.core.settings import Settings
-from tests.support.processes import LOOPBACK_HOST, ManagedProcess, find_free_port, wait_until
+from tests.support.processes import (
+    GINNEL_COMMAND,
+    LOOPBACK_HOST,
+    ManagedProcess,
+    find_free_port,
+    wait_until,
+)
 
 BLOCKED_QUERY_COUNT = text(
     "SELECT count(*) FROM pg_stat_activity"
@@ -44,7 +50,7 @@ def port() -> int:
 
 @pytest.fixture
 def server(settings: Settings, port: int, tmp_path: Path) -> Iterator[ManagedProcess]:
-    command = [GINNEL_EXECUTABLE, "serve", f"--port={port}"]
+    command = [*GINNEL_COMMAND, "serve", f"--port={port}"]
     with ManagedProcess(command, tmp_path / "log", Deployment(settings).environment) as server:
         wait_until(lambda: is_listening(port), "the server listens")
         yield server
